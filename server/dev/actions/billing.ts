@@ -1,0 +1,3 @@
+import type { DevAction } from './action.js';
+
+export const billingActions: DevAction[] = [];

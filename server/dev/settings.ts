@@ -1,0 +1,23 @@
+import { fileURLToPath } from 'node:url';
+import { parseSettings, type Settings } from '../src/settings.js';
+
+const defaults = {
+  DATABASE_URL: 'mysql://root@127.0.0.1:3306/lapel_dev',
+  SMTP_URL: 'smtp://127.0.0.1:1025',
+  MAIL_FROM: 'Lapel <no-reply@lapel.example>',
+  TOKEN_SECRET: 'development-secret-never-used-in-production',
+  MEDIA_DIRECTORY: fileURLToPath(new URL('../.media', import.meta.url)),
+  PORT: '4000',
+  SUPPORT_EMAIL: 'support@lapel.example',
+};
+
+export function getDevSettings(overrides: NodeJS.ProcessEnv = {}): Settings {
+  return parseSettings({ ...defaults, ...process.env, ...overrides });
+}
+
+/** The URL of another database on the MySQL server that DATABASE_URL names. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(getDevSettings().DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
+}

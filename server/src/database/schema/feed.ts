@@ -1,0 +1,22 @@
+import { index, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
+import { limits } from '../../limits.js';
+import { instantColumn, uuidColumn } from '../columns.js';
+import { memberIdColumn } from './accounts.js';
+import { photos } from './photos.js';
+
+/** A post stores no position: it is wherever its author's search row is now. */
+export const feedPosts = mysqlTable(
+  'feed_posts',
+  {
+    id: uuidColumn().primaryKey(),
+    userId: memberIdColumn(),
+    kind: mysqlEnum(['status', 'photo', 'joined']).notNull(),
+    text: varchar({ length: limits.statusMaxLength }),
+    photoId: uuidColumn().references(() => photos.id, { onDelete: 'cascade' }),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    index('feed_posts_author').on(table.userId, table.createdAt),
+    index('feed_posts_created_at').on(table.createdAt, table.userId),
+  ],
+);

@@ -1,0 +1,40 @@
+import { asc, inArray } from 'drizzle-orm';
+import type { Database, Transaction } from './connection.js';
+import { users } from './schema/accounts.js';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+/** Returns the driver's code, such as `ER_DUP_ENTRY`. Drizzle wraps the driver's error. */
+export function getDatabaseErrorCode(error: unknown): unknown {
+  const driverError = error instanceof Error ? (error.cause ?? error) : error;
+  return driverError instanceof Error && 'code' in driverError ? driverError.code : undefined;
+}
+
+/**
+ * Runs `work` atomically at READ COMMITTED, so a read that follows `lockMembers` sees every earlier
+ * commit. A deadlock repeats `work`: keep side effects out of it, and query only through
+ * `transaction`, since a second connection can exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await database.transaction(work, { isolationLevel: 'read committed' });
+    } catch (error) {
+      const isDeadlock = getDatabaseErrorCode(error) === 'ER_LOCK_DEADLOCK';
+      if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
+
+/** Serializes changes to the members until the transaction ends. Locks in id order. */
+export async function lockMembers(transaction: Transaction, ...memberIds: string[]): Promise<void> {
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, memberIds))
+    .orderBy(asc(users.id))
+    .for('update');
+}

@@ -1,0 +1,21 @@
+import type { ErrorRequestHandler } from 'express';
+import type { Logger } from 'pino';
+import { ApiError, createParameterError } from './api-error.js';
+
+/** Maps any thrown value to the error that a client may see, and logs unexpected ones. */
+export function convertToApiError(logger: Logger, error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof URIError) return createParameterError('path', 'invalid percent-encoding');
+  logger.error({ error }, 'unexpected error');
+  return new ApiError('internal_error', 'unexpected server error');
+}
+
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error, _request, response, next) => {
+    if (response.headersSent) return next(error);
+    const apiError = convertToApiError(logger, error);
+    const retryAfterSeconds = apiError.details?.retryAfterSeconds;
+    if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
+    response.status(apiError.status).set('Cache-Control', 'no-store').json(apiError);
+  };
+}

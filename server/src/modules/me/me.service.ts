@@ -1,0 +1,98 @@
+import { and, asc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { users } from '../../database/schema/accounts.js';
+import { subscriptions } from '../../database/schema/billing.js';
+import { locationSettings } from '../../database/schema/locations.js';
+import { photos } from '../../database/schema/photos.js';
+import { notificationSettings, privacySettings, profiles } from '../../database/schema/profiles.js';
+import { lockMembers, runTransaction } from '../../database/transaction.js';
+import { ApiError } from '../../http/api-error.js';
+import { isPremiumAt } from '../../rules/entitlement.js';
+import { syncSearchRow } from '../../rules/search-row.js';
+import { requireAllowedText } from '../../rules/word-filter.js';
+import { calculateAge } from '../../utils/age.js';
+import type { Me, NotificationSettings, PrivacySettings, ProfileUpdate } from './me.schemas.js';
+
+export async function getMe({ database, clock }: Context, memberId: string): Promise<Me> {
+  const [[account], ownPhotos] = await Promise.all([
+    database
+      .select({
+        user: users,
+        profile: profiles,
+        privacy: privacySettings,
+        notifications: notificationSettings,
+        location: locationSettings,
+        premiumUntil: subscriptions.currentPeriodEnd,
+      })
+      .from(users)
+      .innerJoin(profiles, eq(profiles.userId, users.id))
+      .innerJoin(privacySettings, eq(privacySettings.userId, users.id))
+      .innerJoin(notificationSettings, eq(notificationSettings.userId, users.id))
+      .leftJoin(locationSettings, eq(locationSettings.userId, users.id))
+      .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+      .where(eq(users.id, memberId)),
+    database
+      .select({ id: photos.id, thumbhash: photos.thumbhash, state: photos.state })
+      .from(photos)
+      .where(and(eq(photos.userId, memberId), eq(photos.purpose, 'profile')))
+      .orderBy(asc(photos.sortOrder)),
+  ]);
+  if (!account?.user.authSubject) throw new ApiError('unauthorized', 'the account is deleted');
+
+  const { user, ...details } = account;
+  return {
+    ...details,
+    id: user.id,
+    email: account.user.authSubject,
+    role: user.role,
+    age: calculateAge(details.profile.birthDate, clock.now()),
+    isSetupComplete: user.setupCompletedAt !== null,
+    isPremium: isPremiumAt(details.premiumUntil, clock.now()),
+    photos: ownPhotos,
+  };
+}
+
+// Each update also sets `userId` to itself, which keeps the statement valid when `changes` is empty.
+
+export async function updateProfile(
+  context: Context,
+  userId: string,
+  changes: ProfileUpdate,
+): Promise<void> {
+  requireAllowedText('displayName', changes.displayName ?? '');
+  requireAllowedText('bio', changes.bio ?? '');
+  await runTransaction(context.database, async (transaction) => {
+    await lockMembers(transaction, userId);
+    await transaction
+      .update(profiles)
+      .set({ ...changes, userId })
+      .where(eq(profiles.userId, userId));
+    await syncSearchRow(transaction, userId);
+  });
+}
+
+export async function updatePrivacySettings(
+  context: Context,
+  userId: string,
+  changes: Partial<PrivacySettings>,
+): Promise<void> {
+  await runTransaction(context.database, async (transaction) => {
+    await lockMembers(transaction, userId);
+    await transaction
+      .update(privacySettings)
+      .set({ ...changes, userId })
+      .where(eq(privacySettings.userId, userId));
+    await syncSearchRow(transaction, userId);
+  });
+}
+
+export async function updateNotificationSettings(
+  context: Context,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): Promise<void> {
+  await context.database
+    .update(notificationSettings)
+    .set({ ...changes, userId })
+    .where(eq(notificationSettings.userId, userId));
+}

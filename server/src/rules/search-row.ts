@@ -1,0 +1,61 @@
+import { eq } from 'drizzle-orm';
+import { catalog } from '../catalog.js';
+import type { Transaction } from '../database/connection.js';
+import { users } from '../database/schema/accounts.js';
+import { locationSettings } from '../database/schema/locations.js';
+import { privacySettings, profiles } from '../database/schema/profiles.js';
+import { searchRows } from '../database/schema/search.js';
+import { lockMembers } from '../database/transaction.js';
+
+export function getLatitudeBand(latitudeE2: number): number {
+  return Math.floor(latitudeE2 / 10);
+}
+
+/** Sets one bit per value, at the value's index in `allValues`. */
+export function encodeMask<Value>(allValues: readonly Value[], values: readonly Value[]): bigint {
+  return values.reduce((mask, value) => mask | (1n << BigInt(allValues.indexOf(value))), 0n);
+}
+
+/**
+ * Rebuilds the member's search row, or removes it when he is not listed by place. Call it in every
+ * transaction that changes his status, profile, main photo, privacy settings or location.
+ */
+export async function syncSearchRow(transaction: Transaction, memberId: string): Promise<void> {
+  await lockMembers(transaction, memberId);
+  const [member] = await transaction
+    .select({
+      user: users,
+      profile: profiles,
+      location: locationSettings,
+      privacy: privacySettings,
+    })
+    .from(users)
+    .innerJoin(profiles, eq(profiles.userId, users.id))
+    .innerJoin(locationSettings, eq(locationSettings.userId, users.id))
+    .innerJoin(privacySettings, eq(privacySettings.userId, users.id))
+    .where(eq(users.id, memberId));
+  await transaction.delete(searchRows).where(eq(searchRows.userId, memberId));
+  if (!member) return;
+
+  const { user, profile, location, privacy } = member;
+  if (user.status !== 'active' || !user.setupCompletedAt || location.mode === 'off') return;
+  await transaction.insert(searchRows).values({
+    latitudeBand: getLatitudeBand(location.latitudeE2),
+    longitudeE2: location.longitudeE2,
+    latitudeE2: location.latitudeE2,
+    userId: memberId,
+    isCityOnly: location.mode === 'city',
+    showInExplore: privacy.showInExplore,
+    hasPhoto: profile.mainPhotoId !== null,
+    birthDate: profile.birthDate,
+    lookingForMask: Number(encodeMask(catalog.lookingFor, profile.lookingFor)),
+    tagMask: encodeMask(catalog.tags, profile.tags),
+    languageMask: encodeMask(catalog.languages, profile.languages),
+    heightCm: profile.heightCm,
+    bodyType: profile.bodyType,
+    position: profile.position,
+    relationship: profile.relationship,
+    joinedAt: user.setupCompletedAt,
+    lastActiveAt: profile.lastActiveAt,
+  });
+}

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Context } from './context.js';
+import { closeContext } from './create-context.js';
+import { jobs } from './jobs/jobs.js';
+import { startScheduler } from './jobs/scheduler.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  port: number;
+  /** Stops accepting connections and resolves when the requests in progress have finished. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(context: Context, app: RequestListener): Promise<RunningServer> {
+  const httpServer = createServer(app).listen(context.settings.PORT);
+  await once(httpServer, 'listening');
+  const { port } = httpServer.address() as AddressInfo;
+  context.logger.info({ port }, 'server listening');
+
+  return {
+    port,
+    async stop() {
+      const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(httpServer.close(), 'close');
+      clearTimeout(timeout);
+    },
+  };
+}
+
+/** Runs the scheduled jobs beside `server` until SIGINT or SIGTERM, then shuts both down. */
+export function runUntilSignal(context: Context, server: RunningServer): void {
+  const scheduler = startScheduler(context, jobs);
+  const shutDown = async () => {
+    context.logger.info('server stopping');
+    await Promise.all([scheduler.stop(), server.stop()]);
+    await closeContext(context);
+  };
+  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(shutDown);
+}
