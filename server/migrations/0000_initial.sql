@@ -98,6 +98,7 @@ CREATE TABLE `feed_posts` (
 	`kind` enum('status','photo','joined') NOT NULL,
 	`text` varchar(200),
 	`photo_id` char(36) character set ascii collate ascii_bin,
+	`is_deleted` boolean NOT NULL DEFAULT false,
 	`created_at` datetime(3) NOT NULL,
 	CONSTRAINT `feed_posts_id` PRIMARY KEY(`id`)
 );

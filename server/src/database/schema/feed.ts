@@ -1,4 +1,4 @@
-import { index, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
+import { boolean, index, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
 import { limits } from '../../limits.js';
 import { instantColumn, uuidColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
@@ -13,6 +13,11 @@ export const feedPosts = mysqlTable(
     kind: mysqlEnum(['status', 'photo', 'joined']).notNull(),
     text: varchar({ length: limits.statusMaxLength }),
     photoId: uuidColumn().references(() => photos.id, { onDelete: 'cascade' }),
+    /**
+     * A deleted post loses its content and keeps its row until it expires, so that it still counts
+     * toward the daily limit and a repeated request cannot restore it.
+     */
+    isDeleted: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
