@@ -331,6 +331,7 @@ CREATE INDEX `accepted_invites_inviter` ON `accepted_invites` (`inviter_id`,`acc
 CREATE INDEX `reports_queue` ON `reports` (`state`,`created_at`);--> statement-breakpoint
 CREATE INDEX `photos_owner` ON `photos` (`user_id`,`purpose`,`sort_order`);--> statement-breakpoint
 CREATE INDEX `photos_review_queue` ON `photos` (`state`,`created_at`);--> statement-breakpoint
+CREATE INDEX `photos_unsent` ON `photos` (`purpose`,`recipient_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `point_entries_history` ON `point_entries` (`user_id`,`id`);--> statement-breakpoint
 CREATE INDEX `promotions_active` ON `promotions` (`kind`,`ends_at`,`starts_at`,`user_id`);--> statement-breakpoint
 CREATE INDEX `promotions_member` ON `promotions` (`user_id`,`kind`,`ends_at`);--> statement-breakpoint

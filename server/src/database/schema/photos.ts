@@ -23,5 +23,6 @@ export const photos = mysqlTable(
   (table) => [
     index('photos_owner').on(table.userId, table.purpose, table.sortOrder),
     index('photos_review_queue').on(table.state, table.createdAt),
+    index('photos_unsent').on(table.purpose, table.recipientId, table.createdAt),
   ],
 );

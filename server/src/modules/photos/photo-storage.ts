@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { and, asc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import type { Queryable, Transaction } from '../../database/connection.js';
+import { users } from '../../database/schema/accounts.js';
+import { photos } from '../../database/schema/photos.js';
+import { lockMembers, runTransaction } from '../../database/transaction.js';
+import { ApiError } from '../../http/api-error.js';
+import { limits } from '../../limits.js';
+import { syncMainPhoto } from '../../rules/main-photo.js';
+import type { ProcessedPhoto } from './photo-processing.js';
+import { photoSizes, type PhotoSize } from './photos.schemas.js';
+
+export { processPhoto, type ProcessedPhoto } from './photo-processing.js';
+
+export type Photo = typeof photos.$inferSelect;
+
+interface NewPhoto extends Pick<Photo, 'userId' | 'purpose' | 'state'> {
+  processed: ProcessedPhoto;
+}
+
+function getMediaKey(photoId: string, size: PhotoSize): string {
+  return `${photoId}-${size}.webp`;
+}
+
+export function readPhotoFile(context: Context, photoId: string, size: PhotoSize): Promise<Buffer> {
+  return context.mediaStore.read(getMediaKey(photoId, size));
+}
+
+/** Removes both files, and succeeds when they are absent. It leaves the row. */
+export async function removePhotoFiles(context: Context, photoId: string): Promise<void> {
+  for (const size of photoSizes) await context.mediaStore.remove(getMediaKey(photoId, size));
+}
+
+/** The member's profile photos in every state, in display order. */
+export function listProfilePhotos(database: Queryable, userId: string): Promise<Photo[]> {
+  return database
+    .select()
+    .from(photos)
+    .where(and(eq(photos.userId, userId), eq(photos.purpose, 'profile')))
+    .orderBy(asc(photos.sortOrder));
+}
+
+/** Throws `photo_limit_reached` when the profile is full. */
+export async function getNextSortOrder(database: Queryable, userId: string): Promise<number> {
+  const photoCount = (await listProfilePhotos(database, userId)).length;
+  const limit = limits.photoMaxCount;
+  if (photoCount >= limit) {
+    throw new ApiError('photo_limit_reached', `a profile holds at most ${limit} photos`, { limit });
+  }
+  return photoCount;
+}
+
+/** An upload can still be in progress when its account is deleted. */
+async function requireUndeletedOwner(transaction: Transaction, userId: string): Promise<void> {
+  const deletedCount = await transaction.$count(
+    users,
+    and(eq(users.id, userId), eq(users.status, 'deleted')),
+  );
+  if (deletedCount > 0) throw new ApiError('unauthorized', 'the account is deleted');
+}
+
+async function insertPhoto(
+  transaction: Transaction,
+  fields: Omit<Photo, 'sortOrder'>,
+): Promise<Photo> {
+  const { userId, purpose } = fields;
+  await lockMembers(transaction, userId);
+  if (purpose !== 'evidence') await requireUndeletedOwner(transaction, userId);
+  const sortOrder = purpose === 'profile' ? await getNextSortOrder(transaction, userId) : 0;
+  const photo = { ...fields, sortOrder };
+  await transaction.insert(photos).values(photo);
+  if (purpose === 'profile' && photo.state === 'approved') await syncMainPhoto(transaction, userId);
+  return photo;
+}
+
+/**
+ * Writes the files and then the row, so that no row lacks its files. A profile photo is appended
+ * to the member's others. It opens its own transaction: do not call it inside one.
+ */
+export async function storePhoto(context: Context, newPhoto: NewPhoto): Promise<Photo> {
+  const { processed, ...ownership } = newPhoto;
+  const { thumbhash, width, height } = processed;
+  const id = randomUUID();
+  const createdAt = context.clock.now();
+  const fields = { ...ownership, id, recipientId: null, thumbhash, width, height, createdAt };
+  try {
+    for (const size of photoSizes) {
+      await context.mediaStore.write(getMediaKey(id, size), processed[size]);
+    }
+    return await runTransaction(context.database, (transaction) =>
+      insertPhoto(transaction, fields),
+    );
+  } catch (error) {
+    await removePhotoFiles(context, id);
+    throw error;
+  }
+}
+
+/**
+ * Makes a copy that only moderators can read and that outlives the original. Returns undefined
+ * when `photoId` is unknown. The caller authorizes the reporter, outside any transaction.
+ */
+export async function copyPhotoAsEvidence(
+  context: Context,
+  photoId: string,
+): Promise<Photo | undefined> {
+  const [photo] = await context.database.select().from(photos).where(eq(photos.id, photoId));
+  if (!photo) return undefined;
+  const { userId, thumbhash, width, height } = photo;
+  const tile = await readPhotoFile(context, photoId, 'tile');
+  const full = await readPhotoFile(context, photoId, 'full');
+  const processed = { tile, full, thumbhash, width, height };
+  return storePhoto(context, { userId, purpose: 'evidence', state: 'approved', processed });
+}
