@@ -125,6 +125,7 @@ CREATE TABLE `gifts` (
 CREATE TABLE `accepted_invites` (
 	`invitee_email_hash` varchar(64) character set ascii collate ascii_bin NOT NULL,
 	`inviter_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`is_rewarded` boolean NOT NULL,
 	`accepted_at` datetime(3) NOT NULL,
 	CONSTRAINT `accepted_invites_invitee_email_hash` PRIMARY KEY(`invitee_email_hash`)
 );
@@ -276,15 +277,19 @@ CREATE TABLE `search_rows` (
 --> statement-breakpoint
 CREATE TABLE `profile_views` (
 	`viewed_id` char(36) character set ascii collate ascii_bin NOT NULL,
-	`viewer_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`viewed_at` datetime(3) NOT NULL,
-	CONSTRAINT `profile_views_viewed_id_viewer_id_viewed_at_pk` PRIMARY KEY(`viewed_id`,`viewer_id`,`viewed_at`)
+	`viewer_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`is_latest` boolean NOT NULL DEFAULT true,
+	`previous_viewed_at` datetime(3),
+	`is_hidden` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `profile_views_viewed_id_viewed_at_viewer_id_pk` PRIMARY KEY(`viewed_id`,`viewed_at`,`viewer_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `viewer_list_states` (
 	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`seen_at` datetime(3),
 	`unlocked_until` datetime(3),
+	`notified_at` datetime(3),
 	CONSTRAINT `viewer_list_states_user_id` PRIMARY KEY(`user_id`)
 );
 --> statement-breakpoint
@@ -336,4 +341,5 @@ CREATE INDEX `point_entries_history` ON `point_entries` (`user_id`,`id`);--> sta
 CREATE INDEX `promotions_active` ON `promotions` (`kind`,`ends_at`,`starts_at`,`user_id`);--> statement-breakpoint
 CREATE INDEX `promotions_member` ON `promotions` (`user_id`,`kind`,`ends_at`);--> statement-breakpoint
 CREATE INDEX `blocks_blocked` ON `blocks` (`blocked_id`,`blocker_id`);--> statement-breakpoint
+CREATE INDEX `profile_views_pair` ON `profile_views` (`viewer_id`,`viewed_id`,`viewed_at`);--> statement-breakpoint
 CREATE INDEX `profile_views_viewed_at` ON `profile_views` (`viewed_at`);

@@ -1,4 +1,4 @@
-import { index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { boolean, index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { asciiColumn, instantColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
 
@@ -13,6 +13,8 @@ export const acceptedInvites = mysqlTable(
   {
     inviteeEmailHash: asciiColumn({ length: 64 }).primaryKey(),
     inviterId: memberIdColumn(),
+    /** False when the inviter had reached his limit. */
+    isRewarded: boolean().notNull(),
     acceptedAt: instantColumn().notNull(),
   },
   (table) => [index('accepted_invites_inviter').on(table.inviterId, table.acceptedAt)],
