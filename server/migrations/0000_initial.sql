@@ -149,13 +149,42 @@ CREATE TABLE `location_settings` (
 	CONSTRAINT `location_settings_user_id` PRIMARY KEY(`user_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `moderation_actions` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`moderator_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`member_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` enum('approvePhoto','hidePhoto','warn','suspend','liftSuspension','dismiss') NOT NULL,
+	`reason` enum('spam','nudity','underage','abuse','other'),
+	`report_id` char(36) character set ascii collate ascii_bin,
+	`photo_id` char(36) character set ascii collate ascii_bin,
+	`created_at` datetime(3) NOT NULL,
+	`acknowledged_at` datetime(3),
+	CONSTRAINT `moderation_actions_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `pending_erasures` (
+	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`requested_at` datetime(3) NOT NULL,
+	CONSTRAINT `pending_erasures_user_id` PRIMARY KEY(`user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `report_photos` (
+	`report_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`sort_order` tinyint NOT NULL,
+	`photo_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`source_photo_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `report_photos_report_id_sort_order_pk` PRIMARY KEY(`report_id`,`sort_order`)
+);
+--> statement-breakpoint
 CREATE TABLE `reports` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`reporter_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`target_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`subject_kind` enum('member','photo','post','conversation','message') NOT NULL,
 	`reason` enum('spam','nudity','underage','abuse','other') NOT NULL,
 	`text` text,
-	`evidence` mediumtext,
+	`evidence` mediumtext NOT NULL,
+	`priority` tinyint NOT NULL,
 	`state` enum('open','actioned','dismissed') NOT NULL DEFAULT 'open',
 	`created_at` datetime(3) NOT NULL,
 	`closed_at` datetime(3),
@@ -310,6 +339,11 @@ ALTER TABLE `gift_sends` ADD CONSTRAINT `gift_sends_to_id_users_id_fk` FOREIGN K
 ALTER TABLE `accepted_invites` ADD CONSTRAINT `accepted_invites_inviter_id_users_id_fk` FOREIGN KEY (`inviter_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `invite_codes` ADD CONSTRAINT `invite_codes_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `location_settings` ADD CONSTRAINT `location_settings_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `moderation_actions` ADD CONSTRAINT `moderation_actions_moderator_id_users_id_fk` FOREIGN KEY (`moderator_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `moderation_actions` ADD CONSTRAINT `moderation_actions_member_id_users_id_fk` FOREIGN KEY (`member_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `pending_erasures` ADD CONSTRAINT `pending_erasures_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `report_photos` ADD CONSTRAINT `report_photos_report_id_reports_id_fk` FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `report_photos` ADD CONSTRAINT `report_photos_photo_id_photos_id_fk` FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reports` ADD CONSTRAINT `reports_reporter_id_users_id_fk` FOREIGN KEY (`reporter_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reports` ADD CONSTRAINT `reports_target_id_users_id_fk` FOREIGN KEY (`target_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `photos` ADD CONSTRAINT `photos_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -333,7 +367,10 @@ CREATE INDEX `participants_recent` ON `participants` (`user_id`,`last_message_at
 CREATE INDEX `feed_posts_author` ON `feed_posts` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `feed_posts_created_at` ON `feed_posts` (`created_at`,`user_id`);--> statement-breakpoint
 CREATE INDEX `accepted_invites_inviter` ON `accepted_invites` (`inviter_id`,`accepted_at`);--> statement-breakpoint
-CREATE INDEX `reports_queue` ON `reports` (`state`,`created_at`);--> statement-breakpoint
+CREATE INDEX `moderation_actions_member` ON `moderation_actions` (`member_id`,`kind`);--> statement-breakpoint
+CREATE INDEX `reports_queue` ON `reports` (`state`,`priority`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `reports_closed_at` ON `reports` (`closed_at`);--> statement-breakpoint
+CREATE INDEX `suspensions_created_at` ON `suspensions` (`created_at`,`email_hash`);--> statement-breakpoint
 CREATE INDEX `photos_owner` ON `photos` (`user_id`,`purpose`,`sort_order`);--> statement-breakpoint
 CREATE INDEX `photos_review_queue` ON `photos` (`state`,`created_at`);--> statement-breakpoint
 CREATE INDEX `photos_unsent` ON `photos` (`purpose`,`recipient_id`,`created_at`);--> statement-breakpoint
