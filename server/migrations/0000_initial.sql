@@ -39,8 +39,9 @@ CREATE TABLE `users` (
 --> statement-breakpoint
 CREATE TABLE `purchases` (
 	`transaction_id` varchar(128) character set ascii collate ascii_bin NOT NULL,
-	`user_id` char(36) character set ascii collate ascii_bin,
-	`product_id` varchar(32) character set ascii collate ascii_bin NOT NULL,
+	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`product_id` enum('m1','m3','m12','points500','points1000','points2500') NOT NULL,
+	`credited_points` int NOT NULL DEFAULT 0,
 	`created_at` datetime(3) NOT NULL,
 	`refunded_at` datetime(3),
 	CONSTRAINT `purchases_transaction_id` PRIMARY KEY(`transaction_id`)
@@ -135,6 +136,12 @@ CREATE TABLE `invite_codes` (
 	`code` varchar(12) character set ascii collate ascii_bin NOT NULL,
 	CONSTRAINT `invite_codes_user_id` PRIMARY KEY(`user_id`),
 	CONSTRAINT `invite_codes_code` UNIQUE(`code`)
+);
+--> statement-breakpoint
+CREATE TABLE `job_leases` (
+	`job_name` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `job_leases_job_name` PRIMARY KEY(`job_name`)
 );
 --> statement-breakpoint
 CREATE TABLE `location_settings` (
@@ -324,6 +331,7 @@ CREATE TABLE `viewer_list_states` (
 --> statement-breakpoint
 ALTER TABLE `devices` ADD CONSTRAINT `devices_session_id_sessions_id_fk` FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `purchases` ADD CONSTRAINT `purchases_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `subscriptions` ADD CONSTRAINT `subscriptions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `conversations` ADD CONSTRAINT `conversations_starter_id_users_id_fk` FOREIGN KEY (`starter_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `messages` ADD CONSTRAINT `messages_conversation_id_conversations_id_fk` FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint

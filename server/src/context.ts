@@ -1,3 +1,4 @@
+import type { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock.js';
 import type { EventBus } from './adapters/event-bus.js';
@@ -17,6 +18,8 @@ export interface Context {
   logger: Logger;
   clock: Clock;
   database: Database;
+  /** The connection behind `eventBus` and `rateLimiter`. Null without REDIS_URL. */
+  redis: Redis | null;
   mailer: Mailer;
   mediaStore: MediaStore;
   eventBus: EventBus;

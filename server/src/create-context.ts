@@ -1,10 +1,11 @@
 import { systemClock } from './adapters/clock.js';
-import { createInProcessEventBus } from './adapters/event-bus.js';
+import { createInProcessEventBus, createRedisEventBus } from './adapters/event-bus.js';
 import { createSmtpMailer } from './adapters/mailer.js';
 import { createFileMediaStore } from './adapters/media-store.js';
 import { unavailablePushSender } from './adapters/push-sender.js';
-import { createMemoryRateLimiter } from './adapters/rate-limiter.js';
+import { createMemoryRateLimiter, createRedisRateLimiter } from './adapters/rate-limiter.js';
 import { unavailableReceiptVerifier } from './adapters/receipt-verifier.js';
+import { connectRedis } from './adapters/redis.js';
 import type { Context } from './context.js';
 import { closeDatabase, connectDatabase } from './database/connection.js';
 import { deriveKeys } from './keys.js';
@@ -13,16 +14,19 @@ import type { Settings } from './settings.js';
 
 /** Builds the production context. The dev entry and the tests replace adapters with `overrides`. */
 export function createContext(settings: Settings, overrides: Partial<Context> = {}): Context {
+  const logger = overrides.logger ?? createLogger();
+  const redis = settings.REDIS_URL ? connectRedis(settings.REDIS_URL, logger) : null;
   return {
     settings,
     keys: deriveKeys(settings.TOKEN_SECRET),
-    logger: createLogger(),
+    logger,
     clock: systemClock,
     database: connectDatabase(settings.DATABASE_URL),
+    redis,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaStore: createFileMediaStore(settings.MEDIA_DIRECTORY),
-    eventBus: createInProcessEventBus(),
-    rateLimiter: createMemoryRateLimiter(),
+    eventBus: redis ? createRedisEventBus(redis, logger) : createInProcessEventBus(),
+    rateLimiter: redis ? createRedisRateLimiter(redis) : createMemoryRateLimiter(),
     pushSender: unavailablePushSender,
     receiptVerifier: unavailableReceiptVerifier,
     ...overrides,
@@ -30,5 +34,6 @@ export function createContext(settings: Settings, overrides: Partial<Context> = 
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  context.redis?.disconnect();
   await closeDatabase(context.database);
 }

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { OutageError } from './outage-error.js';
 
 const SMTP_TIMEOUT_MS = 5000;
 
@@ -21,7 +22,11 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      try {
+        await transport.sendMail({ ...mail, from });
+      } catch (error) {
+        throw new OutageError('the SMTP server', error);
+      }
     },
   };
 }

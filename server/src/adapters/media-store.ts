@@ -1,5 +1,6 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { OutageError } from './outage-error.js';
 
 /** Stores files by key. The server generates every key; none comes from a request. */
 export interface MediaStore {
@@ -14,8 +15,12 @@ export function createFileMediaStore(mediaDirectory: string): MediaStore {
   const getPath = (key: string) => join(mediaDirectory, key.slice(0, 2), key);
   return {
     async write(key, content) {
-      await mkdir(dirname(getPath(key)), { recursive: true });
-      await writeFile(getPath(key), content, { flush: true });
+      try {
+        await mkdir(dirname(getPath(key)), { recursive: true });
+        await writeFile(getPath(key), content, { flush: true });
+      } catch (error) {
+        throw new OutageError('the media directory', error);
+      }
     },
     read: (key) => readFile(getPath(key)),
     remove: (key) => rm(getPath(key), { force: true }),

@@ -1,5 +1,12 @@
-import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import type { Redis } from 'ioredis';
+import {
+  RateLimiterMemory,
+  RateLimiterRedis,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from 'rate-limiter-flexible';
 import { ApiError } from '../http/api-error.js';
+import { OutageError } from './outage-error.js';
 
 export interface RateLimit {
   name: string;
@@ -24,7 +31,8 @@ function createRateLimiter(
       try {
         await counter.consume(key);
       } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        if (!(rejection instanceof RateLimiterRes))
+          throw new OutageError('the rate limit store', rejection);
         throw new ApiError(
           'rate_limited',
           `${name} is limited to ${limit} per ${windowSeconds} s`,
@@ -41,5 +49,17 @@ function createRateLimiter(
 export function createMemoryRateLimiter(): RateLimiter {
   return createRateLimiter(
     ({ limit, windowSeconds }) => new RateLimiterMemory({ points: limit, duration: windowSeconds }),
+  );
+}
+
+export function createRedisRateLimiter(redis: Redis): RateLimiter {
+  return createRateLimiter(
+    ({ name, limit, windowSeconds }) =>
+      new RateLimiterRedis({
+        storeClient: redis,
+        keyPrefix: `lapel:limit:${name}`,
+        points: limit,
+        duration: windowSeconds,
+      }),
   );
 }

@@ -4,10 +4,29 @@ import { users } from './schema/accounts.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Returns the driver's code, such as `ER_DUP_ENTRY`. Drizzle wraps the driver's error. */
-export function getDatabaseErrorCode(error: unknown): unknown {
+const TRANSIENT_ERROR_CODES = new Set<unknown>([
+  'ER_CON_COUNT_ERROR',
+  'ER_LOCK_DEADLOCK',
+  'ER_LOCK_WAIT_TIMEOUT',
+  'ER_QUERY_INTERRUPTED',
+  'ER_SERVER_SHUTDOWN',
+]);
+
+/** Drizzle wraps the driver's error. */
+function getDriverError(error: unknown): { code?: unknown; fatal?: unknown } {
   const driverError = error instanceof Error ? (error.cause ?? error) : error;
-  return driverError instanceof Error && 'code' in driverError ? driverError.code : undefined;
+  return driverError instanceof Error ? (driverError as object) : {};
+}
+
+/** Returns the driver's code, such as `ER_DUP_ENTRY`. */
+export function getDatabaseErrorCode(error: unknown): unknown {
+  return getDriverError(error).code;
+}
+
+/** True when the connection was lost or refused (mysql2 sets `fatal`), or the server is overloaded. */
+export function isDatabaseOutage(error: unknown): boolean {
+  const { code, fatal } = getDriverError(error);
+  return fatal === true || TRANSIENT_ERROR_CODES.has(code);
 }
 
 /**
