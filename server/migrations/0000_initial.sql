@@ -84,6 +84,7 @@ CREATE TABLE `participants` (
 	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`other_member_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`conversation_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`sent_sequence` int NOT NULL DEFAULT 0,
 	`delivered_sequence` int NOT NULL DEFAULT 0,
 	`read_sequence` int NOT NULL DEFAULT 0,
 	`cleared_sequence` int NOT NULL DEFAULT 0,

@@ -5,18 +5,20 @@ import type { Context } from './context.js';
 import { closeContext } from './create-context.js';
 import { jobs } from './jobs/jobs.js';
 import { startScheduler } from './jobs/scheduler.js';
+import { startSocketServer } from './realtime/socket-server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 export interface RunningServer {
   port: number;
-  /** Stops accepting connections and resolves when the requests in progress have finished. */
+  /** Stops accepting connections and resolves when the requests and frames in progress have finished. */
   stop(): Promise<void>;
 }
 
 export async function startServer(context: Context, app: RequestListener): Promise<RunningServer> {
   const httpServer = createServer(app).listen(context.settings.PORT);
   await once(httpServer, 'listening');
+  const socketServer = startSocketServer(context, httpServer);
   const { port } = httpServer.address() as AddressInfo;
   context.logger.info({ port }, 'server listening');
 
@@ -24,7 +26,7 @@ export async function startServer(context: Context, app: RequestListener): Promi
     port,
     async stop() {
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-      await once(httpServer.close(), 'close');
+      await Promise.all([once(httpServer.close(), 'close'), socketServer.stop()]);
       clearTimeout(timeout);
     },
   };

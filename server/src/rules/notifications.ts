@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { PushNotification } from '../adapters/push-sender.js';
 import type { Context } from '../context.js';
 import { devices, sessions } from '../database/schema/accounts.js';
@@ -12,26 +12,35 @@ const notificationKinds = {
   feed: { setting: notificationSettings.feed, body: 'There is a new update.' },
 };
 
-/** Pushes to the members who left this kind switched on. Call it after commit; it never throws. */
+/**
+ * Pushes to the members who left this kind switched on. Call it after commit. It never throws, and
+ * it does not wait for the push service.
+ */
 export async function notifyMembers(
   context: Context,
   memberIds: string[],
   data: PushNotification['data'],
 ): Promise<void> {
   const { setting, body } = notificationKinds[data.kind];
+  const logFailure = (error: unknown) =>
+    context.logger.error({ error, kind: data.kind }, 'push failed');
   try {
     const recipients = await context.database
       .select({ pushToken: devices.pushToken })
       .from(sessions)
       .innerJoin(devices, eq(devices.sessionId, sessions.id))
       .innerJoin(notificationSettings, eq(notificationSettings.userId, sessions.userId))
-      .where(and(inArray(sessions.userId, memberIds), eq(setting, true)));
-    await Promise.all(
-      recipients.map(({ pushToken }) =>
-        context.pushSender.send(pushToken, { title: 'Lapel', body, data }),
-      ),
-    );
+      .where(
+        and(
+          inArray(sessions.userId, memberIds),
+          gt(sessions.expiresAt, context.clock.now()),
+          eq(setting, true),
+        ),
+      );
+    for (const { pushToken } of recipients) {
+      context.pushSender.send(pushToken, { title: 'Lapel', body, data }).catch(logFailure);
+    }
   } catch (error) {
-    context.logger.error({ error, kind: data.kind }, 'push failed');
+    logFailure(error);
   }
 }

@@ -34,6 +34,8 @@ export const participants = mysqlTable(
     userId: memberIdColumn(),
     otherMemberId: memberIdColumn(),
     conversationId: conversationIdColumn(),
+    /** The sequence of this member's latest message; 0 until he sends one. */
+    sentSequence: int().notNull().default(0),
     deliveredSequence: int().notNull().default(0),
     readSequence: int().notNull().default(0),
     /** Messages up to this sequence are deleted for this member only. */

@@ -1,0 +1,101 @@
+import { and, asc, desc, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../database/connection.js';
+import { users } from '../../database/schema/accounts.js';
+import { messages } from '../../database/schema/chat.js';
+import { gifts, giftSends } from '../../database/schema/gifts.js';
+import { photos } from '../../database/schema/photos.js';
+import { createParameterError } from '../../http/api-error.js';
+import type { Message, MessagePage, MessageQuery } from './chat.schemas.js';
+import { requireParticipant } from './participants.js';
+
+const PAGE_SIZE = 50;
+
+export type MessageKey = Pick<Message, 'conversationId' | 'sequence'>;
+
+async function selectMessages(
+  database: Queryable,
+  condition: SQL | undefined,
+  order: SQL,
+  limit: number,
+): Promise<Message[]> {
+  const rows = await database
+    .select({
+      message: messages,
+      isSenderDeleted: eq(users.status, 'deleted').mapWith(Boolean),
+      photo: {
+        id: photos.id,
+        thumbhash: photos.thumbhash,
+        width: photos.width,
+        height: photos.height,
+      },
+      gift: { name: gifts.name, icon: gifts.icon },
+      giftNote: giftSends.note,
+    })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.senderId))
+    .leftJoin(photos, and(eq(photos.id, messages.photoId), ne(photos.state, 'hidden')))
+    .leftJoin(giftSends, eq(giftSends.id, messages.giftSendId))
+    .leftJoin(gifts, eq(gifts.id, giftSends.giftId))
+    .where(condition)
+    .orderBy(order)
+    .limit(limit);
+
+  // Only text outlives its sender's account, also before the erasure job has run.
+  return rows.map(({ message, isSenderDeleted, photo, gift, giftNote }) => {
+    const { photoId, giftSendId, sentAt, ...fields } = message;
+    return {
+      ...fields,
+      photo: isSenderDeleted ? null : photo,
+      gift: gift && { ...gift, note: isSenderDeleted ? null : giftNote },
+      sentAt: sentAt.toISOString(),
+    };
+  });
+}
+
+/** Loads messages by primary key, without an access check. */
+export async function getMessages(database: Queryable, keys: MessageKey[]): Promise<Message[]> {
+  if (keys.length === 0) return [];
+  const conditions = keys.map(({ conversationId, sequence }) =>
+    and(eq(messages.conversationId, conversationId), eq(messages.sequence, sequence)),
+  );
+  return selectMessages(database, or(...conditions), asc(messages.conversationId), keys.length);
+}
+
+async function getSequence(
+  database: Queryable,
+  conversationId: string,
+  parameter: keyof MessageQuery,
+  messageId: string,
+): Promise<number> {
+  const [message] = await database
+    .select({ sequence: messages.sequence })
+    .from(messages)
+    .where(and(eq(messages.id, messageId), eq(messages.conversationId, conversationId)));
+  if (!message) throw createParameterError(parameter, 'not a message of this conversation');
+  return message.sequence;
+}
+
+/** Lists the newest page, the page that precedes `before`, or the page that follows `after`. */
+export async function listMessages(
+  database: Queryable,
+  memberId: string,
+  conversationId: string,
+  { after, before }: MessageQuery,
+): Promise<MessagePage> {
+  const { clearedSequence } = await requireParticipant(database, memberId, conversationId);
+  const afterSequence = after ? await getSequence(database, conversationId, 'after', after) : 0;
+  const beforeSequence = before && (await getSequence(database, conversationId, 'before', before));
+
+  const rows = await selectMessages(
+    database,
+    and(
+      eq(messages.conversationId, conversationId),
+      gt(messages.sequence, Math.max(clearedSequence, afterSequence)),
+      beforeSequence ? lt(messages.sequence, beforeSequence) : undefined,
+    ),
+    after ? asc(messages.sequence) : desc(messages.sequence),
+    PAGE_SIZE + 1,
+  );
+  const items = rows.slice(0, PAGE_SIZE);
+  return { items: after ? items : items.toReversed(), hasMore: rows.length > PAGE_SIZE };
+}

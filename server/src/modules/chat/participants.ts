@@ -1,0 +1,43 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../database/connection.js';
+import { users } from '../../database/schema/accounts.js';
+import { participants } from '../../database/schema/chat.js';
+import { createUnavailableError, isUnblocked } from '../../rules/visibility.js';
+
+export type Participant = typeof participants.$inferSelect;
+
+export function matchesPair(memberId: string, otherMemberId: string): SQL | undefined {
+  return and(eq(participants.userId, memberId), eq(participants.otherMemberId, otherMemberId));
+}
+
+/**
+ * SQL condition on `participants` joined to the other member's `users` row: the member may read this
+ * conversation. A block or a suspension hides it; a deleted account does not.
+ */
+export function isReadableBy(memberId: string): SQL {
+  return sql`(${participants.userId} = ${memberId} and ${users.status} <> 'suspended' and ${isUnblocked(memberId, participants.otherMemberId)})`;
+}
+
+export async function findParticipant(
+  database: Queryable,
+  memberId: string,
+  conversationId: string,
+): Promise<Participant | undefined> {
+  const [row] = await database
+    .select({ participant: participants })
+    .from(participants)
+    .innerJoin(users, eq(users.id, participants.otherMemberId))
+    .where(and(eq(participants.conversationId, conversationId), isReadableBy(memberId)));
+  return row?.participant;
+}
+
+/** An unknown conversation, a hidden one and one of other members get the same answer. */
+export async function requireParticipant(
+  database: Queryable,
+  memberId: string,
+  conversationId: string,
+): Promise<Participant> {
+  const participant = await findParticipant(database, memberId, conversationId);
+  if (!participant) throw createUnavailableError();
+  return participant;
+}

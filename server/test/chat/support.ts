@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { MemberOptions } from '../../dev/create-member.js';
+import { users } from '../../src/database/schema/accounts.js';
+import { blocks, favorites } from '../../src/database/schema/relationships.js';
+import { sendMessage } from '../../src/modules/chat/send.service.js';
+import { connectSocket } from '../support/socket-client.js';
+import type { TestMember, TestServer } from '../support/test-server.js';
+
+type Member = { id: string };
+
+export async function connectMember(server: TestServer, options?: MemberOptions) {
+  const member = await server.createMember(options);
+  return { ...member, client: await connectSocket(server, member) };
+}
+
+export async function createMembers(server: TestServer, memberCount: number) {
+  const members: TestMember[] = [];
+  while (members.length < memberCount) members.push(await server.createMember());
+  return members;
+}
+
+/** Sends without a socket and without the daily limit. */
+export function sendText(server: TestServer, sender: Member, recipient: Member, body = 'Hello') {
+  return sendMessage(
+    server.context,
+    { memberId: sender.id, isPremium: true },
+    { clientId: randomUUID(), recipientId: recipient.id, content: { kind: 'text', body } },
+  );
+}
+
+export async function listBodies(member: TestMember, conversationId: string, query = {}) {
+  const response = await member.api.get(`/conversations/${conversationId}/messages`).query(query);
+  return response.body.items.map(({ body }) => body);
+}
+
+export async function blockMember(
+  { context, clock }: TestServer,
+  blocker: Member,
+  blocked: Member,
+) {
+  await context.database
+    .insert(blocks)
+    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: clock.now() });
+}
+
+export async function addFavorite(
+  { context, clock }: TestServer,
+  member: Member,
+  favorite: Member,
+) {
+  await context.database
+    .insert(favorites)
+    .values({ userId: member.id, favoriteId: favorite.id, createdAt: clock.now() });
+}
+
+export async function setStatus(
+  server: TestServer,
+  member: Member,
+  status: 'suspended' | 'deleted',
+) {
+  await server.context.database.update(users).set({ status }).where(eq(users.id, member.id));
+}
