@@ -387,5 +387,7 @@ CREATE INDEX `point_entries_history` ON `point_entries` (`user_id`,`id`);--> sta
 CREATE INDEX `promotions_active` ON `promotions` (`kind`,`ends_at`,`starts_at`,`user_id`);--> statement-breakpoint
 CREATE INDEX `promotions_member` ON `promotions` (`user_id`,`kind`,`ends_at`);--> statement-breakpoint
 CREATE INDEX `blocks_blocked` ON `blocks` (`blocked_id`,`blocker_id`);--> statement-breakpoint
+CREATE INDEX `blocks_recent` ON `blocks` (`blocker_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `favorites_recent` ON `favorites` (`user_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `profile_views_pair` ON `profile_views` (`viewer_id`,`viewed_id`,`viewed_at`);--> statement-breakpoint
 CREATE INDEX `profile_views_viewed_at` ON `profile_views` (`viewed_at`);

@@ -98,18 +98,24 @@ export async function storePhoto(context: Context, newPhoto: NewPhoto): Promise<
 }
 
 /**
- * Makes a copy that only moderators can read and that outlives the original. Returns undefined
- * when `photoId` is unknown. The caller authorizes the reporter, outside any transaction.
+ * Makes a copy that only moderators can read and that outlives the original. Returns its id, or
+ * null when `photoId` is unknown. The caller authorizes the reporter, outside any transaction.
  */
 export async function copyPhotoAsEvidence(
   context: Context,
   photoId: string,
-): Promise<Photo | undefined> {
+): Promise<string | null> {
   const [photo] = await context.database.select().from(photos).where(eq(photos.id, photoId));
-  if (!photo) return undefined;
+  if (!photo) return null;
   const { userId, thumbhash, width, height } = photo;
   const tile = await readPhotoFile(context, photoId, 'tile');
   const full = await readPhotoFile(context, photoId, 'full');
   const processed = { tile, full, thumbhash, width, height };
-  return storePhoto(context, { userId, purpose: 'evidence', state: 'approved', processed });
+  const copy = await storePhoto(context, {
+    userId,
+    purpose: 'evidence',
+    state: 'approved',
+    processed,
+  });
+  return copy.id;
 }

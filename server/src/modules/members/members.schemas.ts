@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { memberSummarySchema, photoReferenceSchema } from '../../rules/member-summary.js';
+import { profileFieldsSchema } from '../me/me.schemas.js';
+
+/** All that the profile screen reveals about another member. */
+export const memberProfileSchema = z
+  .object({
+    ...memberSummarySchema.shape,
+    ...profileFieldsSchema.shape,
+    photos: z.array(photoReferenceSchema).describe('The approved photos, in display order.'),
+    cityName: z.string().nullable().describe('Null in location mode `off`.'),
+  })
+  .meta({ id: 'MemberProfile' });
+
+export type MemberProfile = z.infer<typeof memberProfileSchema>;

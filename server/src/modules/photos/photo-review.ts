@@ -1,0 +1,70 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import type { Transaction } from '../../database/connection.js';
+import { users } from '../../database/schema/accounts.js';
+import { photos } from '../../database/schema/photos.js';
+import { lockMembers, runTransaction } from '../../database/transaction.js';
+import { ApiError } from '../../http/api-error.js';
+import { syncMainPhoto } from '../../rules/main-photo.js';
+import { createPhotoPost } from '../feed/automatic-posts.js';
+import { announcePost } from '../feed/post-announcement.js';
+import type { Photo } from './photo-storage.js';
+
+/** A post about a photo from setup would announce a member who chose to join unannounced. */
+async function isUploadedAfterSetup(transaction: Transaction, photo: Photo): Promise<boolean> {
+  const [owner] = await transaction
+    .select({ setupCompletedAt: users.setupCompletedAt })
+    .from(users)
+    .where(eq(users.id, photo.userId));
+  return owner?.setupCompletedAt != null && owner.setupCompletedAt < photo.createdAt;
+}
+
+export interface PhotoApproval {
+  ownerId: string;
+  isPosted: boolean;
+}
+
+/**
+ * Makes a pending profile photo visible to others. Throws `not_found` for a removed photo, and
+ * `already_resolved` for an approved or hidden one. Call `publishPhotoApproval` after the commit.
+ */
+export async function applyPhotoApproval(
+  transaction: Transaction,
+  photoId: string,
+  now: Date,
+): Promise<PhotoApproval> {
+  const [photo] = await transaction
+    .select()
+    .from(photos)
+    .where(and(eq(photos.id, photoId), eq(photos.purpose, 'profile')));
+  if (!photo) throw new ApiError('not_found', 'no profile photo has this photoId');
+
+  await lockMembers(transaction, photo.userId);
+  const [result] = await transaction
+    .update(photos)
+    .set({ state: 'approved' })
+    .where(and(eq(photos.id, photoId), eq(photos.state, 'pending')));
+  if (result.affectedRows === 0) throw new ApiError('already_resolved', 'the photo is not pending');
+
+  await syncMainPhoto(transaction, photo.userId);
+  const isPosted =
+    (await isUploadedAfterSetup(transaction, photo)) &&
+    (await createPhotoPost(transaction, photo, now));
+  return { ownerId: photo.userId, isPosted };
+}
+
+export async function publishPhotoApproval(
+  context: Context,
+  { ownerId, isPosted }: PhotoApproval,
+): Promise<void> {
+  const event = { type: 'account.changed' } as const;
+  context.eventBus.publish({ type: 'deliver', memberIds: [ownerId], event });
+  if (isPosted) await announcePost(context, ownerId);
+}
+
+export async function approvePhoto(context: Context, photoId: string): Promise<void> {
+  const approval = await runTransaction(context.database, (transaction) =>
+    applyPhotoApproval(transaction, photoId, context.clock.now()),
+  );
+  await publishPhotoApproval(context, approval);
+}
