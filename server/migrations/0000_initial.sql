@@ -291,11 +291,11 @@ CREATE TABLE `favorites` (
 );
 --> statement-breakpoint
 CREATE TABLE `search_rows` (
-	`latitude_band` smallint NOT NULL,
-	`longitude_e_2` smallint NOT NULL,
-	`latitude_e_2` smallint NOT NULL,
-	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`is_city_only` boolean NOT NULL,
+	`latitude_band` smallint NOT NULL,
+	`latitude_e_2` smallint NOT NULL,
+	`longitude_e_2` smallint NOT NULL,
+	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`show_in_explore` boolean NOT NULL,
 	`has_photo` boolean NOT NULL,
 	`birth_date` date NOT NULL,
@@ -308,7 +308,9 @@ CREATE TABLE `search_rows` (
 	`relationship` enum('single','dating','partnered','married','open'),
 	`joined_at` datetime(3) NOT NULL,
 	`last_active_at` datetime(3) NOT NULL,
-	CONSTRAINT `search_rows_position` PRIMARY KEY(`latitude_band`,`longitude_e_2`,`latitude_e_2`,`user_id`),
+	`boost_ends_at` datetime(3),
+	`spotlight_ends_at` datetime(3),
+	CONSTRAINT `search_rows_position` PRIMARY KEY(`is_city_only`,`latitude_e_2`,`longitude_e_2`,`user_id`),
 	CONSTRAINT `search_rows_user` UNIQUE(`user_id`)
 );
 --> statement-breakpoint
@@ -389,5 +391,7 @@ CREATE INDEX `promotions_member` ON `promotions` (`user_id`,`kind`,`ends_at`);--
 CREATE INDEX `blocks_blocked` ON `blocks` (`blocked_id`,`blocker_id`);--> statement-breakpoint
 CREATE INDEX `blocks_recent` ON `blocks` (`blocker_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `favorites_recent` ON `favorites` (`user_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `search_rows_boost` ON `search_rows` (`boost_ends_at`);--> statement-breakpoint
+CREATE INDEX `search_rows_spotlight` ON `search_rows` (`spotlight_ends_at`);--> statement-breakpoint
 CREATE INDEX `profile_views_pair` ON `profile_views` (`viewer_id`,`viewed_id`,`viewed_at`);--> statement-breakpoint
 CREATE INDEX `profile_views_viewed_at` ON `profile_views` (`viewed_at`);

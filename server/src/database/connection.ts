@@ -12,6 +12,7 @@ export function connectDatabase(databaseUrl: string): Database {
     charset: 'utf8mb4_unicode_ci',
     timezone: 'Z',
     connectionLimit: 20,
+    connectTimeout: 2000,
   });
   return drizzle(pool, { casing: 'snake_case' });
 }

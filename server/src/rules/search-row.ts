@@ -1,24 +1,33 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { catalog } from '../catalog.js';
 import type { Transaction } from '../database/connection.js';
 import { users } from '../database/schema/accounts.js';
 import { locationSettings } from '../database/schema/locations.js';
+import { promotions } from '../database/schema/points.js';
 import { privacySettings, profiles } from '../database/schema/profiles.js';
 import { searchRows } from '../database/schema/search.js';
 import { lockMembers } from '../database/transaction.js';
-
-export function getLatitudeBand(latitudeE2: number): number {
-  return Math.floor(latitudeE2 / 10);
-}
 
 /** Sets one bit per value, at the value's index in `allValues`. */
 export function encodeMask<Value>(allValues: readonly Value[], values: readonly Value[]): bigint {
   return values.reduce((mask, value) => mask | (1n << BigInt(allValues.indexOf(value))), 0n);
 }
 
+async function getPromotionEnd(
+  transaction: Transaction,
+  memberId: string,
+  kind: typeof promotions.$inferSelect.kind,
+): Promise<Date | null | undefined> {
+  const [latest] = await transaction
+    .select({ endsAt: max(promotions.endsAt) })
+    .from(promotions)
+    .where(and(eq(promotions.userId, memberId), eq(promotions.kind, kind)));
+  return latest?.endsAt;
+}
+
 /**
  * Rebuilds the member's search row, or removes it when he is not listed by place. Call it in every
- * transaction that changes his status, profile, main photo, privacy settings or location.
+ * transaction that changes his status, profile, main photo, privacy settings, location or promotions.
  */
 export async function syncSearchRow(transaction: Transaction, memberId: string): Promise<void> {
   await lockMembers(transaction, memberId);
@@ -40,7 +49,7 @@ export async function syncSearchRow(transaction: Transaction, memberId: string):
   const { user, profile, location, privacy } = member;
   if (user.status !== 'active' || !user.setupCompletedAt || location.mode === 'off') return;
   await transaction.insert(searchRows).values({
-    latitudeBand: getLatitudeBand(location.latitudeE2),
+    latitudeBand: Math.floor(location.latitudeE2 / 10),
     longitudeE2: location.longitudeE2,
     latitudeE2: location.latitudeE2,
     userId: memberId,
@@ -57,5 +66,7 @@ export async function syncSearchRow(transaction: Transaction, memberId: string):
     relationship: profile.relationship,
     joinedAt: user.setupCompletedAt,
     lastActiveAt: profile.lastActiveAt,
+    boostEndsAt: await getPromotionEnd(transaction, memberId, 'boost'),
+    spotlightEndsAt: await getPromotionEnd(transaction, memberId, 'spotlight'),
   });
 }

@@ -2,6 +2,7 @@ import {
   bigint,
   boolean,
   date,
+  index,
   mysqlEnum,
   mysqlTable,
   primaryKey,
@@ -15,11 +16,11 @@ import { instantColumn, uuidColumn } from '../columns.js';
 export const searchRows = mysqlTable(
   'search_rows',
   {
-    latitudeBand: smallint().notNull(),
-    longitudeE2: smallint().notNull(),
-    latitudeE2: smallint().notNull(),
-    userId: uuidColumn().notNull().unique('search_rows_user'),
     isCityOnly: boolean().notNull(),
+    latitudeBand: smallint().notNull(),
+    latitudeE2: smallint().notNull(),
+    longitudeE2: smallint().notNull(),
+    userId: uuidColumn().notNull().unique('search_rows_user'),
     showInExplore: boolean().notNull(),
     hasPhoto: boolean().notNull(),
     birthDate: date({ mode: 'string' }).notNull(),
@@ -32,11 +33,16 @@ export const searchRows = mysqlTable(
     relationship: mysqlEnum(catalog.relationships),
     joinedAt: instantColumn().notNull(),
     lastActiveAt: instantColumn().notNull(),
+    /** The end of the member's latest promotion of each kind. */
+    boostEndsAt: instantColumn(),
+    spotlightEndsAt: instantColumn(),
   },
   (table) => [
     primaryKey({
       name: 'search_rows_position',
-      columns: [table.latitudeBand, table.longitudeE2, table.latitudeE2, table.userId],
+      columns: [table.isCityOnly, table.latitudeE2, table.longitudeE2, table.userId],
     }),
+    index('search_rows_boost').on(table.boostEndsAt),
+    index('search_rows_spotlight').on(table.spotlightEndsAt),
   ],
 );
