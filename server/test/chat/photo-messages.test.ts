@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { photos } from '../../src/database/schema/photos.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { connectMember, setStatus } from './support.js';
+
+const server = setUpTestServer();
+
+async function uploadPhoto(member, purpose = 'chat'): Promise<string> {
+  const file = await sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  const response = await member.api
+    .post('/photos')
+    .field('purpose', purpose)
+    .attach('file', file, 'photo.jpg');
+  return response.body.id;
+}
+
+async function sendPhoto() {
+  const sender = await connectMember(server);
+  const recipient = await server.createMember();
+  const photoId = await uploadPhoto(sender);
+  const answer = await sender.client.sendMessage({
+    recipientId: recipient.id,
+    kind: 'photo',
+    photoId,
+  });
+  return { sender, recipient, photoId, message: answer.message };
+}
+
+async function getLastPhoto(member) {
+  return (await member.api.get('/conversations')).body.items[0].lastMessage.photo;
+}
+
+test('the message holds the size of its photo', async () => {
+  const { message, photoId } = await sendPhoto();
+  expect(message.photo).toMatchObject({ id: photoId, width: 80, height: 60 });
+});
+
+test('the recipient can load the photo without approval', async () => {
+  const { recipient, photoId } = await sendPhoto();
+  expect((await recipient.api.get(`/photos/${photoId}?size=full`)).status).toBe(200);
+});
+
+test('a third member gets 404 for the photo', async () => {
+  const { photoId } = await sendPhoto();
+  const { api } = await server.createMember();
+  expect((await api.get(`/photos/${photoId}?size=full`)).status).toBe(404);
+});
+
+test("a member cannot send another member's photo", async () => {
+  const { client } = await connectMember(server);
+  const owner = await server.createMember();
+  const photoId = await uploadPhoto(owner);
+  const answer = await client.sendMessage({ recipientId: owner.id, kind: 'photo', photoId });
+  expect(answer.error.code).toBe('photo_invalid');
+});
+
+test('a pending profile photo cannot be sent', async () => {
+  const sender = await connectMember(server);
+  const recipientId = (await server.createMember()).id;
+  const photoId = await uploadPhoto(sender, 'profile');
+  const answer = await sender.client.sendMessage({ recipientId, kind: 'photo', photoId });
+  expect(answer.error.code).toBe('photo_invalid');
+});
+
+test('a sent photo cannot be sent to a second member', async () => {
+  const { sender, photoId } = await sendPhoto();
+  const recipientId = (await server.createMember()).id;
+  const answer = await sender.client.sendMessage({ recipientId, kind: 'photo', photoId });
+  expect(answer.error.code).toBe('photo_invalid');
+});
+
+test('a hidden photo leaves no ThumbHash in the history', async () => {
+  const { recipient, photoId } = await sendPhoto();
+  await server.context.database
+    .update(photos)
+    .set({ state: 'hidden' })
+    .where(eq(photos.id, photoId));
+  expect(await getLastPhoto(recipient)).toBeNull();
+});
+
+test("a deleted member's photo leaves the history before it is erased", async () => {
+  const { sender, recipient } = await sendPhoto();
+  await setStatus(server, sender, 'deleted');
+  expect(await getLastPhoto(recipient)).toBeNull();
+});
