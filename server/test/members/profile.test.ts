@@ -36,7 +36,7 @@ test('a profile holds its public fields and no coordinates, birth date or email'
     isOnline: false,
     inactiveMinutes: 120,
     distanceKm: 1,
-    cityName: 'Lisbon',
+    cityName: null,
     isFavorite: false,
   });
 });
@@ -47,6 +47,11 @@ test('the distance across the antimeridian is 3 km', async () => {
     { latitude: 0, longitude: -179.99 },
   );
   expect(profile.distanceKm).toBe(3);
+});
+
+test('a distant member shows his city beside the distance', async () => {
+  const profile = await getProfile({ latitude: 19.43, longitude: -99.13, cityName: 'Mexico City' });
+  expect(profile).toMatchObject({ distanceKm: expect.closeTo(8670, -2), cityName: 'Mexico City' });
 });
 
 test('mode city shows the city and no distance', async () => {

@@ -8,7 +8,10 @@ export const memberProfileSchema = z
     ...memberSummarySchema.shape,
     ...profileFieldsSchema.shape,
     photos: z.array(photoReferenceSchema).describe('The approved photos, in display order.'),
-    cityName: z.string().nullable().describe('Null in location mode `off`.'),
+    cityName: z
+      .string()
+      .nullable()
+      .describe('Set in location mode `city`, and in `approximate` beyond the default radius.'),
   })
   .meta({ id: 'MemberProfile' });
 

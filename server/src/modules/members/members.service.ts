@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { locationSettings } from '../../database/schema/locations.js';
 import { profiles } from '../../database/schema/profiles.js';
+import { limits } from '../../limits.js';
 import { getMemberSummaries, type Requester } from '../../rules/member-summary.js';
 import { createUnavailableError } from '../../rules/visibility.js';
 import { listProfilePhotos } from '../photos/photo-storage.js';
@@ -26,7 +27,6 @@ export async function getMemberProfile(
         position: profiles.position,
         relationship: profiles.relationship,
         languages: profiles.languages,
-        mode: locationSettings.mode,
         cityName: locationSettings.cityName,
       })
       .from(profiles)
@@ -36,11 +36,12 @@ export async function getMemberProfile(
   ]);
   if (!details) throw createUnavailableError();
 
-  const { mode, cityName, ...profileFields } = details;
+  const { cityName, ...profileFields } = details;
+  const isDistant = (summary.distanceKm ?? 0) > limits.defaultRadiusKm;
   return {
     ...summary,
     ...profileFields,
-    cityName: mode === 'off' ? null : cityName,
+    cityName: isDistant ? cityName : summary.cityName,
     photos: photos.filter(({ state }) => state === 'approved'),
   };
 }
