@@ -153,6 +153,8 @@ CREATE TABLE `location_settings` (
 	`city_id` int NOT NULL,
 	`city_name` varchar(200) NOT NULL,
 	`protected_country_code` varchar(2) character set ascii collate ascii_bin,
+	`change_count` tinyint NOT NULL DEFAULT 0,
+	`change_window_ends_at` datetime(3),
 	`updated_at` datetime(3) NOT NULL,
 	CONSTRAINT `location_settings_user_id` PRIMARY KEY(`user_id`)
 );

@@ -1,4 +1,4 @@
-import { int, mysqlEnum, mysqlTable, smallint, varchar } from 'drizzle-orm/mysql-core';
+import { int, mysqlEnum, mysqlTable, smallint, tinyint, varchar } from 'drizzle-orm/mysql-core';
 import { asciiColumn, instantColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
 
@@ -13,7 +13,10 @@ export const locationSettings = mysqlTable('location_settings', {
   longitudeE2: smallint().notNull(),
   cityId: int().notNull(),
   cityName: varchar({ length: 200 }).notNull(),
-  /** The criminalizing country for which the server set the mode to `off`. */
+  /** The criminalizing country that he is in. With a mode other than `off`, he has accepted it. */
   protectedCountryCode: asciiColumn({ length: 2 }),
+  /** Changes of cell or city in the hour that ends at `changeWindowEndsAt`. */
+  changeCount: tinyint().notNull().default(0),
+  changeWindowEndsAt: instantColumn(),
   updatedAt: instantColumn().notNull(),
 });

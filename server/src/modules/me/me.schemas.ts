@@ -55,7 +55,8 @@ const ownLocationSchema = z
     protectedCountryCode: z
       .string()
       .nullable()
-      .describe('The criminalizing country for which the server set the mode to `off`.'),
+      .describe('The criminalizing country that he is in. Arriving there sets the mode to `off`.'),
+    protectedCountryName: z.string().nullable(),
   })
   .meta({ id: 'OwnLocation' });
 

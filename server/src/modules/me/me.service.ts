@@ -1,5 +1,6 @@
 import { and, asc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import type { Transaction } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { subscriptions } from '../../database/schema/billing.js';
 import { locationSettings } from '../../database/schema/locations.js';
@@ -9,8 +10,10 @@ import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
 import { isPremiumAt } from '../../rules/entitlement.js';
 import { syncSearchRow } from '../../rules/search-row.js';
+import { syncViewVisibility } from '../../rules/view-visibility.js';
 import { requireAllowedText } from '../../rules/word-filter.js';
 import { calculateAge } from '../../utils/age.js';
+import { getCountryName } from '../cities/countries.js';
 import type { Me, NotificationSettings, PrivacySettings, ProfileUpdate } from './me.schemas.js';
 
 export async function getMe({ database, clock }: Context, memberId: string): Promise<Me> {
@@ -39,7 +42,7 @@ export async function getMe({ database, clock }: Context, memberId: string): Pro
   ]);
   if (!account?.user.authSubject) throw new ApiError('unauthorized', 'the account is deleted');
 
-  const { user, ...details } = account;
+  const { user, location, ...details } = account;
   return {
     ...details,
     id: user.id,
@@ -49,6 +52,11 @@ export async function getMe({ database, clock }: Context, memberId: string): Pro
     isSetupComplete: user.setupCompletedAt !== null,
     isPremium: isPremiumAt(details.premiumUntil, clock.now()),
     photos: ownPhotos,
+    location: location && {
+      ...location,
+      protectedCountryName:
+        location.protectedCountryCode && getCountryName(location.protectedCountryCode),
+    },
   };
 }
 
@@ -71,19 +79,28 @@ export async function updateProfile(
   });
 }
 
-export async function updatePrivacySettings(
+export async function applyPrivacySettings(
+  transaction: Transaction,
+  userId: string,
+  changes: Partial<PrivacySettings>,
+): Promise<void> {
+  await lockMembers(transaction, userId);
+  await transaction
+    .update(privacySettings)
+    .set({ ...changes, userId })
+    .where(eq(privacySettings.userId, userId));
+  await syncSearchRow(transaction, userId);
+  await syncViewVisibility(transaction, userId);
+}
+
+export function updatePrivacySettings(
   context: Context,
   userId: string,
   changes: Partial<PrivacySettings>,
 ): Promise<void> {
-  await runTransaction(context.database, async (transaction) => {
-    await lockMembers(transaction, userId);
-    await transaction
-      .update(privacySettings)
-      .set({ ...changes, userId })
-      .where(eq(privacySettings.userId, userId));
-    await syncSearchRow(transaction, userId);
-  });
+  return runTransaction(context.database, (transaction) =>
+    applyPrivacySettings(transaction, userId, changes),
+  );
 }
 
 export async function updateNotificationSettings(

@@ -1,0 +1,107 @@
+import type { locationSettings } from '../../database/schema/locations.js';
+import { ApiError, createParameterError } from '../../http/api-error.js';
+import { limits } from '../../limits.js';
+import { roundToCell, type Cell } from '../../rules/distance.js';
+import { addDuration, HOUR_MS } from '../../utils/time.js';
+import { findCityForCell, findNearestCity, requireCity } from '../cities/cities.service.js';
+import type { City } from '../cities/cities.service.js';
+import type { LocationUpdate } from './location.schemas.js';
+
+export type StoredLocation = typeof locationSettings.$inferSelect;
+type ChangeWindow = Pick<StoredLocation, 'changeCount' | 'changeWindowEndsAt'>;
+
+interface Place {
+  cell: Cell;
+  city: City;
+  /** Set when the place is in a criminalizing country. */
+  protectedCountryCode: string | null;
+}
+
+function findProtectedCountryCode(...cities: City[]): string | null {
+  return cities.find((city) => city.isCriminalizing)?.countryCode ?? null;
+}
+
+function resolveCellPlace({ position }: LocationUpdate, current?: StoredLocation): Place {
+  const storedCell = current?.mode === 'approximate' ? current : undefined;
+  const cell = position ? roundToCell(position.latitude, position.longitude) : storedCell;
+  if (!cell) throw new ApiError('position_required', 'mode approximate requires position');
+  const city = findCityForCell(cell);
+  return {
+    cell,
+    city,
+    protectedCountryCode: findProtectedCountryCode(findNearestCity(cell), city),
+  };
+}
+
+function resolveCityPlace(update: LocationUpdate, current?: StoredLocation): Place {
+  const cityId = update.cityId ?? current?.cityId;
+  if (cityId === undefined) throw createParameterError('cityId', 'required for the first location');
+  const city = requireCity(cityId);
+  // Near a border, his last cell can be in a criminalizing country although his city is not.
+  const retainedCountryCode = cityId === current?.cityId ? current.protectedCountryCode : null;
+  const protectedCountryCode = retainedCountryCode ?? findProtectedCountryCode(city);
+  return { cell: city.center, city, protectedCountryCode };
+}
+
+/**
+ * Leaving `off` takes an explicit acknowledgement. Without one, the retry of a request whose
+ * response was lost would look like his informed choice, and would list him.
+ */
+function isCountryAccepted(
+  countryCode: string,
+  update: LocationUpdate,
+  current?: StoredLocation,
+): boolean {
+  const wasAccepted = current?.protectedCountryCode === countryCode && current.mode !== 'off';
+  return wasAccepted || update.acknowledgedCountryCode === countryCode;
+}
+
+function hasMoved(place: Place, update: LocationUpdate, current: StoredLocation): boolean {
+  if (update.mode !== 'approximate') return place.city.id !== current.cityId;
+  const { latitudeE2, longitudeE2 } = place.cell;
+  return latitudeE2 !== current.latitudeE2 || longitudeE2 !== current.longitudeE2;
+}
+
+/** The limit slows down anyone who would locate a member by measuring from many positions. */
+function countChange({ changeCount, changeWindowEndsAt }: ChangeWindow, now: Date): ChangeWindow {
+  if (!changeWindowEndsAt || changeWindowEndsAt <= now) {
+    return { changeCount: 1, changeWindowEndsAt: addDuration(now, HOUR_MS) };
+  }
+  const limit = limits.locationChangesPerHour;
+  if (changeCount >= limit) {
+    throw new ApiError('rate_limited', `changes of cell or city are limited to ${limit} per hour`, {
+      limit,
+      retryAfterSeconds: Math.ceil((changeWindowEndsAt.getTime() - now.getTime()) / 1000),
+    });
+  }
+  return { changeCount: changeCount + 1, changeWindowEndsAt };
+}
+
+/** Computes the row that `update` leads to. Only mode `approximate` keeps a cell. */
+export function resolveLocation(
+  update: LocationUpdate,
+  current: StoredLocation | undefined,
+  now: Date,
+): Omit<typeof locationSettings.$inferInsert, 'userId'> {
+  const resolvePlace = update.mode === 'approximate' ? resolveCellPlace : resolveCityPlace;
+  const place = resolvePlace(update, current);
+  const { city, protectedCountryCode } = place;
+  const isForcedOff =
+    protectedCountryCode !== null && !isCountryAccepted(protectedCountryCode, update, current);
+  const mode = isForcedOff ? 'off' : update.mode;
+  const { latitudeE2, longitudeE2 } = mode === 'approximate' ? place.cell : city.center;
+
+  // The limit must never keep a member listed after he has arrived in a criminalizing country.
+  const isBeingUnlisted = isForcedOff && current?.mode !== 'off';
+  const isCounted = current && !isBeingUnlisted && hasMoved(place, update, current);
+  return {
+    mode,
+    latitudeE2,
+    longitudeE2,
+    cityId: city.id,
+    cityName: city.name,
+    protectedCountryCode,
+    updatedAt: now,
+    ...(isCounted ? countChange(current, now) : {}),
+  };
+}
