@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { LISBON } from '../../dev/create-member.js';
+import { requireCity } from '../../src/modules/cities/cities.service.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
   EXPLORE_LISBON,
@@ -60,7 +62,11 @@ test('a member with location Off can still browse', async () => {
 
 test("Explore measures from the city's center", async () => {
   const requester = await server.createMember({ latitude: 52.52, longitude: 13.41 });
-  await server.createMember(getPositionNorth(10));
+  const { center } = requireCity(LISBON.cityId);
+  await server.createMember({
+    latitude: (center.latitudeE2 + 10) / 100,
+    longitude: center.longitudeE2 / 100,
+  });
 
   expect(await listTiles(requester, EXPLORE_LISBON)).toMatchObject([{ distanceKm: 12 }]);
 });
