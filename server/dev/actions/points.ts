@@ -1,3 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { runTransaction } from '../../src/database/transaction.js';
+import { recordPointEntry } from '../../src/rules/ledger.js';
 import type { DevAction } from './action.js';
 
-export const pointsActions: DevAction[] = [];
+const ADDED_POINTS = 500;
+
+export const pointsActions: DevAction[] = [
+  {
+    name: 'add-points',
+    label: `Add ${ADDED_POINTS} points`,
+    async run(context, { memberId }) {
+      await runTransaction(context.database, (transaction) =>
+        recordPointEntry(transaction, {
+          userId: memberId,
+          delta: ADDED_POINTS,
+          reason: 'purchase',
+          refId: randomUUID(),
+          createdAt: context.clock.now(),
+        }),
+      );
+      context.eventBus.publish({
+        type: 'deliver',
+        memberIds: [memberId],
+        event: { type: 'account.changed' },
+      });
+    },
+  },
+];

@@ -2,18 +2,24 @@ import { TZDate } from '@date-fns/tz';
 import { addDays, format, startOfDay } from 'date-fns';
 import { z } from 'zod';
 
-function isKnownTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(new TZDate(0, timeZone).getTime());
+/** Also bounds the cache in which `TZDate` keeps a formatter for every spelling that it is given. */
+function canonicalizeTimeZone(timeZone: string, refinement: z.RefinementCtx): string {
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    refinement.addIssue('unknown time zone');
+    return z.NEVER;
+  }
 }
 
-export const timeZoneSchema = z
+const timeZoneSchema = z
   .string()
-  .max(64)
-  .regex(/^[A-Za-z][\w/+-]*$/, { error: 'must be an IANA time zone name', abort: true })
-  .refine(isKnownTimeZone, 'unknown time zone')
-  .describe("The device's IANA time zone, such as `Europe/Lisbon`.");
+  .regex(/^[A-Za-z][\w/+-]{0,63}$/, 'must be an IANA time zone name')
+  .default('UTC')
+  .describe("The device's IANA time zone, such as `Europe/Lisbon`.")
+  .transform(canonicalizeTimeZone);
 
-export const timeZoneInputSchema = z.object({ timeZone: timeZoneSchema.default('UTC') });
+export const timeZoneInputSchema = z.object({ timeZone: timeZoneSchema });
 
 export interface LocalDay {
   /** YYYY-MM-DD. */

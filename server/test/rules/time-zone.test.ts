@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { getLocalDay } from '../../src/utils/time-zone.js';
+
+test('the day on which the clocks go forward lasts 23 hours', () => {
+  expect(getLocalDay(new Date('2030-04-01T12:00:00Z'), 'Europe/Lisbon', -1)).toEqual({
+    date: '2030-03-31',
+    startsAt: new Date('2030-03-31T00:00:00Z'),
+    endsAt: new Date('2030-03-31T23:00:00Z'),
+  });
+});
+
+test('a day starts on the quarter hour in Kathmandu', () => {
+  expect(getLocalDay(new Date('2030-06-15T18:15:00Z'), 'Asia/Kathmandu')).toMatchObject({
+    date: '2030-06-16',
+    startsAt: new Date('2030-06-15T18:15:00Z'),
+  });
+});

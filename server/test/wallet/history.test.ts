@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { gifts, giftSends } from '../../src/database/schema/gifts.js';
+import { runTransaction } from '../../src/database/transaction.js';
+import { recordPointEntry } from '../../src/rules/ledger.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { insertBlock } from '../viewers/fixtures.js';
+
+const server = setUpTestServer();
+
+function recordEntry(member, entry) {
+  return runTransaction(server.context.database, (transaction) =>
+    recordPointEntry(transaction, { userId: member.id, createdAt: server.clock.now(), ...entry }),
+  );
+}
+
+async function createGiftEntry() {
+  const { database } = server.context;
+  const sender = await server.createMember({ points: 5000 });
+  const recipient = await server.createMember({ displayName: 'Kofi' });
+  const [gift] = await database.select().from(gifts);
+  const id = randomUUID();
+  const createdAt = server.clock.now();
+  await database
+    .insert(giftSends)
+    .values({ id, giftId: gift.id, fromId: sender.id, toId: recipient.id, createdAt });
+  await recordEntry(sender, { reason: 'gift', refId: id, delta: -gift.pointCost });
+  return { sender, recipient, gift };
+}
+
+async function getHistory(member, cursor?: string) {
+  return (await member.api.get('/wallet/history').query({ cursor }).expect(200)).body;
+}
+
+test('pages list each entry once, newest first', async () => {
+  const member = await server.createMember();
+  const deltas = Array.from({ length: 35 }, (_, index) => index + 1);
+  for (const delta of deltas) {
+    await recordEntry(member, { reason: 'purchase', refId: randomUUID(), delta });
+  }
+  const firstPage = await getHistory(member);
+  const lastPage = await getHistory(member, firstPage.nextCursor);
+  const entries = [...firstPage.entries, ...lastPage.entries];
+  expect(entries.map(({ delta }) => delta)).toEqual(deltas.toReversed());
+  expect(lastPage.nextCursor).toBeNull();
+});
+
+test("the history holds no other member's entries", async () => {
+  await server.createMember({ points: 100 });
+  expect((await getHistory(await server.createMember())).entries).toEqual([]);
+});
+
+test('a gift entry names the gift and its recipient', async () => {
+  const { sender, gift } = await createGiftEntry();
+  const [entry] = (await getHistory(sender)).entries;
+  expect(entry).toMatchObject({ giftName: gift.name, recipientName: 'Kofi' });
+});
+
+test('a gift entry stops naming a recipient who blocks the sender', async () => {
+  const { sender, recipient, gift } = await createGiftEntry();
+  await insertBlock(server, recipient.id, sender.id);
+  const [entry] = (await getHistory(sender)).entries;
+  expect(entry).toMatchObject({ giftName: gift.name, recipientName: null });
+});
