@@ -3,6 +3,7 @@ import { migrateDatabase } from '../src/database/migrate.js';
 import { users } from '../src/database/schema/accounts.js';
 import { getDatabaseErrorCode } from '../src/database/transaction.js';
 import { createDevContext } from './create-dev-context.js';
+import { refreshDemoActivity } from './seed/activity.js';
 import { seedDatabase } from './seed/seed.js';
 import { getDevSettings } from './settings.js';
 
@@ -32,5 +33,7 @@ const context = createDevContext(settings);
 if ((await context.database.$count(users)) === 0) {
   console.log('Seeding the demo members…');
   await seedDatabase(context);
+} else {
+  await refreshDemoActivity(context);
 }
 await closeContext(context);

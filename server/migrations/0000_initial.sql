@@ -377,8 +377,8 @@ CREATE INDEX `users_email_hash` ON `users` (`email_hash`);--> statement-breakpoi
 CREATE INDEX `purchases_member` ON `purchases` (`user_id`);--> statement-breakpoint
 CREATE INDEX `conversations_starter` ON `conversations` (`starter_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `participants_recent` ON `participants` (`user_id`,`last_message_at`);--> statement-breakpoint
-CREATE INDEX `feed_posts_author` ON `feed_posts` (`user_id`,`created_at`);--> statement-breakpoint
-CREATE INDEX `feed_posts_created_at` ON `feed_posts` (`created_at`,`user_id`);--> statement-breakpoint
+CREATE INDEX `feed_posts_author` ON `feed_posts` (`user_id`,`created_at`,`id`,`is_deleted`,`photo_id`);--> statement-breakpoint
+CREATE INDEX `feed_posts_created_at` ON `feed_posts` (`created_at`,`id`,`user_id`,`is_deleted`,`photo_id`);--> statement-breakpoint
 CREATE INDEX `accepted_invites_inviter` ON `accepted_invites` (`inviter_id`,`accepted_at`);--> statement-breakpoint
 CREATE INDEX `moderation_actions_member` ON `moderation_actions` (`member_id`,`kind`);--> statement-breakpoint
 CREATE INDEX `reports_queue` ON `reports` (`state`,`priority`,`created_at`,`id`);--> statement-breakpoint

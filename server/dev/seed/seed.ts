@@ -1,9 +1,31 @@
+import { requireCity } from '../../src/modules/cities/cities.service.js';
+import { roundToCell } from '../../src/rules/distance.js';
+import { LISBON } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';
-import { createMember } from '../create-member.js';
-import { testLogins } from '../test-logins.js';
+import { refreshDemoActivity } from './activity.js';
+import type { Cast } from './cast.js';
+import { addDemoMembers } from './demo-members.js';
+import { addLoginMembers } from './login-members.js';
+import { lisbonPopulation, remotePopulations } from './populations.js';
 
-export async function seedDatabase(context: DevContext): Promise<void> {
-  await createMember(context, { email: testLogins.free.email, points: 160 });
-  await createMember(context, { email: testLogins.premium.email, isPremium: true });
-  await createMember(context, { email: testLogins.moderator.email, role: 'moderator' });
+async function addRemoteMembers(context: DevContext): Promise<void> {
+  for (const population of Object.values(remotePopulations)) {
+    const { center } = requireCity(population.cityId);
+    await addDemoMembers(context, { ...population, center, meanDistanceKm: 3 });
+  }
+}
+
+/** Fills an empty database. Apart from ids and times, every run gives the same data. */
+export async function seedDatabase(context: DevContext): Promise<Cast> {
+  const loginMembers = await addLoginMembers(context);
+  const locals = await addDemoMembers(context, {
+    ...lisbonPopulation,
+    center: roundToCell(LISBON.latitude, LISBON.longitude),
+    meanDistanceKm: 7,
+  });
+  await addRemoteMembers(context);
+  await refreshDemoActivity(context);
+
+  const cast = { ...loginMembers, locals };
+  return cast;
 }

@@ -4,13 +4,15 @@ import { instantColumn, uuidColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
 import { photos } from './photos.js';
 
+export const postKinds = ['status', 'photo', 'joined'] as const;
+
 /** A post stores no position: it is wherever its author's search row is now. */
 export const feedPosts = mysqlTable(
   'feed_posts',
   {
     id: uuidColumn().primaryKey(),
     userId: memberIdColumn(),
-    kind: mysqlEnum(['status', 'photo', 'joined']).notNull(),
+    kind: mysqlEnum(postKinds).notNull(),
     text: varchar({ length: limits.statusMaxLength }),
     photoId: uuidColumn().references(() => photos.id, { onDelete: 'cascade' }),
     /**
@@ -20,8 +22,9 @@ export const feedPosts = mysqlTable(
     isDeleted: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [
-    index('feed_posts_author').on(table.userId, table.createdAt),
-    index('feed_posts_created_at').on(table.createdAt, table.userId),
+  // Both indexes cover the feed's search, which reads no table rows.
+  ({ id, userId, photoId, isDeleted, createdAt }) => [
+    index('feed_posts_author').on(userId, createdAt, id, isDeleted, photoId),
+    index('feed_posts_created_at').on(createdAt, id, userId, isDeleted, photoId),
   ],
 );

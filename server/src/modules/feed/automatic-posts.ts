@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/connection.js';
+import { users } from '../../database/schema/accounts.js';
 import { feedPosts } from '../../database/schema/feed.js';
 import { lockMembers } from '../../database/transaction.js';
 import { addDuration, HOUR_MS } from '../../utils/time.js';
 
 const PHOTO_BATCH_MS = HOUR_MS;
+
+interface UploadedPhoto {
+  id: string;
+  userId: string;
+  createdAt: Date;
+}
 
 /** Call `announcePost` after the transaction commits. */
 export async function createJoinedPost(
@@ -18,26 +25,33 @@ export async function createJoinedPost(
     .values({ id: randomUUID(), userId: memberId, kind: 'joined', createdAt });
 }
 
+async function canPostPhoto(transaction: Transaction, photo: UploadedPhoto): Promise<boolean> {
+  const [owner] = await transaction.select().from(users).where(eq(users.id, photo.userId));
+  if (!owner?.setupCompletedAt) return false;
+  const posts = await transaction
+    .select({ kind: feedPosts.kind, createdAt: feedPosts.createdAt })
+    .from(feedPosts)
+    .where(eq(feedPosts.userId, photo.userId));
+
+  // A photo from setup would announce a member who chose to join unannounced.
+  const isFromSetup = photo.createdAt <= owner.setupCompletedAt;
+  if (isFromSetup && !posts.some(({ kind }) => kind === 'joined')) return false;
+
+  const batchStart = addDuration(photo.createdAt, -PHOTO_BATCH_MS);
+  return !posts.some(({ kind, createdAt }) => kind === 'photo' && createdAt >= batchStart);
+}
+
 /**
  * Posts a newly approved profile photo. Photos that were uploaded together give one post, however
  * far apart their approvals are. When it returns true, call `announcePost` after the commit.
  */
 export async function createPhotoPost(
   transaction: Transaction,
-  photo: { id: string; userId: string; createdAt: Date },
+  photo: UploadedPhoto,
   createdAt: Date,
 ): Promise<boolean> {
   await lockMembers(transaction, photo.userId);
-  const batchPostCount = await transaction.$count(
-    feedPosts,
-    and(
-      eq(feedPosts.userId, photo.userId),
-      eq(feedPosts.kind, 'photo'),
-      gte(feedPosts.createdAt, addDuration(photo.createdAt, -PHOTO_BATCH_MS)),
-    ),
-  );
-  if (batchPostCount > 0) return false;
-
+  if (!(await canPostPhoto(transaction, photo))) return false;
   await transaction
     .insert(feedPosts)
     .values({

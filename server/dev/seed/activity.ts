@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { inArray } from 'drizzle-orm';
+import type { Context } from '../../src/context.js';
+import { promotions } from '../../src/database/schema/points.js';
+import type { Job } from '../../src/jobs/job.js';
+import { limits } from '../../src/limits.js';
+import { recordActivity } from '../../src/rules/activity.js';
+import { addDuration, MINUTE_MS } from '../../src/utils/time.js';
+import { getDemoInactiveMinutes, listDemoMemberIds } from './demo-members.js';
+import { seedPosts } from './feed.js';
+import { lisbonPopulation } from './populations.js';
+
+const BOOSTED_MEMBER_NUMBERS = [23, 40];
+const SPOTLIGHT_INTERVAL = 12;
+const LOCAL_AUTHOR_INTERVAL = 2;
+const LOCAL_AUTHOR_COUNT = 34;
+
+async function recordDemoActivity(context: Context): Promise<void> {
+  const now = context.clock.now();
+  for (const [memberNumber, memberId] of (await listDemoMemberIds(context)).entries()) {
+    const lastActiveAt = addDuration(now, -getDemoInactiveMinutes(memberNumber) * MINUTE_MS);
+    await recordActivity(context.database, memberId, lastActiveAt);
+  }
+}
+
+async function restartPromotions(context: Context, memberIds: string[]): Promise<void> {
+  const startsAt = context.clock.now();
+  const createPromotion = (userId: string, kind: 'boost' | 'spotlight', minutes: number) => ({
+    id: randomUUID(),
+    userId,
+    kind,
+    startsAt,
+    endsAt: addDuration(startsAt, minutes * MINUTE_MS),
+  });
+  const rows = memberIds.flatMap((userId, memberNumber) => {
+    if (BOOSTED_MEMBER_NUMBERS.includes(memberNumber)) {
+      return createPromotion(userId, 'boost', limits.boostMinutes);
+    }
+    const isRemote = memberNumber >= lisbonPopulation.memberCount;
+    return isRemote && memberNumber % SPOTLIGHT_INTERVAL === 5
+      ? createPromotion(userId, 'spotlight', limits.spotlightMinutes)
+      : [];
+  });
+  await context.database.delete(promotions).where(inArray(promotions.userId, memberIds));
+  await context.database.insert(promotions).values(rows);
+}
+
+/** Moves the demo members' last activity, promotions and posts up to the present. */
+export async function refreshDemoActivity(context: Context): Promise<void> {
+  const memberIds = await listDemoMemberIds(context);
+  if (memberIds.length < lisbonPopulation.memberCount) return;
+
+  await recordDemoActivity(context);
+  await restartPromotions(context, memberIds);
+  const authorIds = memberIds.filter((_, index) => index % LOCAL_AUTHOR_INTERVAL === 0);
+  await seedPosts(context, authorIds.slice(1, LOCAL_AUTHOR_COUNT + 1));
+}
+
+/** "Online" lasts five minutes, so the dev entry runs this job. */
+export const demoActivityJob: Job = {
+  name: 'record-demo-activity',
+  schedule: '*/3 * * * *',
+  run: recordDemoActivity,
+};

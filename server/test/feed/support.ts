@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { feedPosts } from '../../src/database/schema/feed.js';
+import type { TestMember, TestServer } from '../support/test-server.js';
+
+export function postStatus(member: TestMember, text: string, id = randomUUID()) {
+  return member.api.post('/feed/posts').send({ id, text });
+}
+
+export async function getPosts(reader: TestMember, query = {}) {
+  return (await reader.api.get('/feed').query(query).expect(200)).body.posts;
+}
+
+export async function getTexts(reader: TestMember, query = {}): Promise<string[]> {
+  return (await getPosts(reader, query)).map(({ text }) => text);
+}
+
+/** Inserts statuses directly, past the daily limit, and returns their ids. */
+export async function insertStatuses(server: TestServer, author: { id: string }, count: number) {
+  const posts = Array.from({ length: count }, () => ({
+    id: randomUUID(),
+    userId: author.id,
+    kind: 'status' as const,
+    text: 'Hello',
+    createdAt: server.clock.now(),
+  }));
+  await server.context.database.insert(feedPosts).values(posts);
+  return posts.map(({ id }) => id);
+}
