@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { cursorSchema } from '../../http/cursor.js';
+import { pageQuerySchema } from '../../http/recency-page.js';
 import { defineRoute } from '../../http/route.js';
 import { listRecentConversations } from './recent-conversations.js';
 import { recentConversationPageSchema, reportRequestSchema } from './reports.schemas.js';
@@ -19,7 +18,7 @@ export const reportsRoutes = [
     path: '/reports/conversations',
     summary: 'List conversations to report, hidden ones included, without naming anyone',
     access: 'member',
-    query: z.object({ cursor: cursorSchema.optional() }),
+    query: pageQuerySchema,
     response: recentConversationPageSchema,
     handle: ({ context, session, query }) =>
       listRecentConversations(context, session.memberId, query.cursor),

@@ -36,7 +36,7 @@ const recentConversationSchema = z
   .meta({ id: 'RecentConversation' });
 
 export const recentConversationPageSchema = z.object({
-  conversations: z.array(recentConversationSchema),
+  items: z.array(recentConversationSchema),
   nextCursor: z.string().nullable(),
 });
 

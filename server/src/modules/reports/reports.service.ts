@@ -43,8 +43,8 @@ async function getTargetId(
 async function copyPhotos(context: Context, reportId: string, sourcePhotoIds: string[]) {
   const links: (typeof reportPhotos.$inferInsert)[] = [];
   for (const sourcePhotoId of sourcePhotoIds) {
-    const copy = await copyPhotoAsEvidence(context, sourcePhotoId);
-    if (copy) links.push({ reportId, sortOrder: links.length, photoId: copy.id, sourcePhotoId });
+    const photoId = await copyPhotoAsEvidence(context, sourcePhotoId);
+    if (photoId) links.push({ reportId, sortOrder: links.length, photoId, sourcePhotoId });
   }
   return links;
 }

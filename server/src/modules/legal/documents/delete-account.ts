@@ -3,7 +3,7 @@ import type { LegalDocument } from '../legal.schemas.js';
 
 export const retainedDataItems = [
   'Text messages you sent, shown as from “Deleted user”.',
-  'Records of points, purchases and moderator decisions, without your name.',
+  'Records of points, purchases, moderator decisions and other members’ blocks, without your name.',
   'A scrambled form of your email address, so that suspensions and invite rewards can’t be reset.',
   `Evidence in a report, until ${limits.evidenceRetentionDays} days after the report is closed.`,
 ];

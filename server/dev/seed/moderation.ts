@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../src/context.js';
+import { sendMessage } from '../../src/modules/chat/send.service.js';
+import { decideReport } from '../../src/modules/moderation/decisions.js';
+import type { ReportRequest } from '../../src/modules/reports/reports.schemas.js';
+import { createReport } from '../../src/modules/reports/reports.service.js';
+import type { Cast } from './cast.js';
+
+export async function fileReport(
+  context: Context,
+  reporterId: string,
+  report: Omit<ReportRequest, 'id'>,
+): Promise<string> {
+  const id = randomUUID();
+  await createReport(context, reporterId, { id, ...report });
+  return id;
+}
+
+/** Sends `body` from the target to the reporter, and returns the message as a report's subject. */
+async function sendReportedMessage(
+  context: Context,
+  { targetId, reporterId, body }: Record<'targetId' | 'reporterId' | 'body', string>,
+): Promise<ReportRequest['subject']> {
+  const message = await sendMessage(
+    context,
+    { memberId: targetId, isPremium: true },
+    { clientId: randomUUID(), recipientId: reporterId, content: { kind: 'text', body } },
+  );
+  return { kind: 'message', conversationId: message.conversationId, messageId: message.id };
+}
+
+/** Three open reports, one of them about a member with an earlier warning. */
+export async function seedModeration(context: Context, cast: Cast): Promise<void> {
+  const [reporter, spammer, abuser, impostor] = cast.locals.slice(-4);
+  if (!reporter || !spammer || !abuser || !impostor) {
+    throw new Error(`cast.locals has ${cast.locals.length} members; expected at least 4`);
+  }
+  const reporterId = reporter.id;
+  const earlierReportId = await fileReport(context, reporterId, {
+    subject: { kind: 'member', memberId: spammer.id },
+    reason: 'spam',
+  });
+  await decideReport(context, cast.moderator.id, earlierReportId, { kind: 'warn', reason: 'spam' });
+
+  await fileReport(context, reporterId, {
+    subject: await sendReportedMessage(context, {
+      targetId: spammer.id,
+      reporterId,
+      body: 'Double your savings in a week, ask me how',
+    }),
+    reason: 'spam',
+    text: 'Keeps sending the same offer.',
+  });
+  await fileReport(context, reporterId, {
+    subject: await sendReportedMessage(context, {
+      targetId: abuser.id,
+      reporterId,
+      body: 'Answer me or I’ll tell everyone at your office',
+    }),
+    reason: 'abuse',
+  });
+  await fileReport(context, reporterId, {
+    subject: { kind: 'member', memberId: impostor.id },
+    reason: 'other',
+    text: 'These are my friend’s photos.',
+  });
+}
