@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { HOUR_MS } from '../../src/utils/time.js';
+import { connectSocket } from '../support/socket-client.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { postStatus } from './support.js';
+
+const server = setUpTestServer();
+
+function listNotifiedMemberIds(): string[] {
+  return server.busMessages.flatMap((message) =>
+    message.type === 'deliver' && message.event.type === 'feed.new' ? message.memberIds : [],
+  );
+}
+
+async function createOfflineReader(isFeedPushEnabled: boolean) {
+  const reader = await server.createMember();
+  await reader.api.post('/devices').send({ pushToken: 'token', platform: 'ios' });
+  await reader.api.patch('/me/notifications').send({ feed: isFeedPushEnabled });
+  server.clock.advance(HOUR_MS);
+}
+
+test('a nearby reader receives an event that names no one', async () => {
+  const socket = await connectSocket(server, await server.createMember());
+  await postStatus(await server.createMember(), 'Hello');
+  expect(await socket.waitForEvent('feed.new')).toEqual({ type: 'feed.new' });
+});
+
+test('a distant member receives no event', async () => {
+  await server.createMember({ latitude: 41.15, longitude: -8.61 });
+  await postStatus(await server.createMember(), 'Hello');
+  expect(listNotifiedMemberIds()).toEqual([]);
+});
+
+test('a blocked member receives no event', async () => {
+  const [author, reader] = [await server.createMember(), await server.createMember()];
+  await author.api.put(`/blocks/${reader.id}`);
+  await postStatus(author, 'Hello');
+  expect(listNotifiedMemberIds()).toEqual([]);
+});
+
+test('a post made with location off is not announced', async () => {
+  await server.createMember();
+  await postStatus(await server.createMember({ mode: 'off' }), 'Hello');
+  expect(listNotifiedMemberIds()).toEqual([]);
+});
+
+test('an offline reader who opted in gets one generic push for two posts', async () => {
+  await createOfflineReader(true);
+  const author = await server.createMember();
+  await postStatus(author, 'Hello');
+  await postStatus(author, 'Hello again');
+  expect(server.context.pushSender.log.map(({ notification }) => notification)).toEqual([
+    { title: 'Lapel', body: 'There is a new update.', data: { kind: 'feed' } },
+  ]);
+});
+
+test('an offline reader who did not opt in gets no push', async () => {
+  await createOfflineReader(false);
+  await postStatus(await server.createMember(), 'Hello');
+  expect(server.context.pushSender.log).toEqual([]);
+});

@@ -1,0 +1,80 @@
+import { describe, expect, test } from 'vitest';
+import { RECENT_POST_SCAN_COUNT } from '../../src/modules/feed/feed.queries.js';
+import { dumpDatabase } from '../support/database-dump.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { getPosts, getTexts, insertStatuses, postStatus } from './support.js';
+
+const server = setUpTestServer();
+const PORTO = { latitude: 41.15, longitude: -8.61 };
+const BERLIN = { latitude: 52.52, longitude: 13.41 };
+
+describe.each([
+  ['among the recent posts', 1],
+  ['through the authors in the area', RECENT_POST_SCAN_COUNT],
+])('searching %s', (_, distantPostCount) => {
+  async function createPostedAuthor(options = {}) {
+    const author = await server.createMember(options);
+    await postStatus(author, 'Hello');
+    server.clock.advance(1000);
+    await insertStatuses(server, await server.createMember(BERLIN), distantPostCount);
+    return author;
+  }
+
+  test("switching location off removes the author's posts from other feeds", async () => {
+    const author = await createPostedAuthor();
+    await author.api.put('/me/location').send({ mode: 'off' }).expect(200);
+    expect(await getPosts(await server.createMember())).toEqual([]);
+  });
+
+  test('a post moves with its author', async () => {
+    const author = await createPostedAuthor();
+    await author.api.put('/me/position').send(PORTO).expect(200);
+    expect({
+      lisbon: await getTexts(await server.createMember()),
+      porto: await getTexts(await server.createMember(PORTO)),
+    }).toEqual({ lisbon: [], porto: ['Hello'] });
+  });
+
+  test('after a switch to City only, a post shows the city and no distance', async () => {
+    const author = await createPostedAuthor();
+    await author.api.put('/me/location').send({ mode: 'city' }).expect(200);
+    const [post] = await getPosts(await server.createMember());
+    expect(post.author).toMatchObject({ cityName: 'Lisbon', distanceKm: null });
+  });
+
+  test('a City only post is outside a radius under 5 km', async () => {
+    await createPostedAuthor({ mode: 'city' });
+    expect(await getPosts(await server.createMember(), { radiusKm: 2 })).toEqual([]);
+  });
+
+  test("a reader does not see a blocked author's posts", async () => {
+    const [author, reader] = [await createPostedAuthor(), await server.createMember()];
+    await reader.api.put(`/blocks/${author.id}`).expect(204);
+    expect(await getPosts(reader)).toEqual([]);
+  });
+
+  test("a blocked reader does not see the author's posts", async () => {
+    const [author, reader] = [await createPostedAuthor(), await server.createMember()];
+    await author.api.put(`/blocks/${reader.id}`).expect(204);
+    expect(await getPosts(reader)).toEqual([]);
+  });
+});
+
+test('an author with location off still sees his own posts', async () => {
+  const author = await server.createMember({ mode: 'off' });
+  await postStatus(author, 'Hello');
+  expect(await getTexts(author)).toEqual(['Hello']);
+});
+
+test('no table keeps the cell from which an author posted', async () => {
+  const author = await server.createMember({ latitude: 38.77, longitude: -9.19 });
+  await postStatus(author, 'Hello');
+  await author.api.put('/me/position').send(PORTO).expect(200);
+  expect(await dumpDatabase(server.context.database)).not.toMatch(/:(3877|-919)[,}]/);
+});
+
+test('a page carries no coordinates', async () => {
+  await postStatus(await server.createMember(), 'Hello');
+  const response = await (await server.createMember()).api.get('/feed');
+  expect(response.text).not.toMatch(/latitude|longitude|cell/i);
+});
