@@ -57,10 +57,16 @@ const matcher = new RegExpMatcher({ ...slurs.build(), ...englishRecommendedTrans
 const INVISIBLE_OR_COMBINING = /[\p{Default_Ignorable_Code_Point}\p{Mark}]/gu;
 /** The library reads these as letters, which would hide the start or end of a word. */
 const EDGE_PUNCTUATION = /(?<![\p{L}\d])[(/|!]+|[(/|!]+(?![\p{L}\d])/gu;
+/** The library maps look-alike letters to Latin ones, which misreads whole words of other scripts. */
+const NON_LATIN_WORD = /(?<!\p{L})(?:(?!\p{Script=Latin})\p{L})+(?!\p{L})/gu;
 
 export function containsSlur(text: string): boolean {
-  const plainText = text.normalize('NFKD').replaceAll(INVISIBLE_OR_COMBINING, '');
-  return matcher.hasMatch(plainText.replaceAll(EDGE_PUNCTUATION, ' '));
+  const plainText = text
+    .normalize('NFKD')
+    .replaceAll(INVISIBLE_OR_COMBINING, '')
+    .replaceAll(EDGE_PUNCTUATION, ' ')
+    .replaceAll(NON_LATIN_WORD, ' ');
+  return matcher.hasMatch(plainText);
 }
 
 export function requireAllowedText(parameter: string, text: string): void {
