@@ -33,8 +33,12 @@ export async function startServer(context: Context, app: RequestListener): Promi
 }
 
 /** Runs the scheduled jobs beside `server` until SIGINT or SIGTERM, then shuts both down. */
-export function runUntilSignal(context: Context, server: RunningServer): void {
-  const scheduler = startScheduler(context, jobs);
+export function runUntilSignal(
+  context: Context,
+  server: RunningServer,
+  scheduledJobs = jobs,
+): void {
+  const scheduler = startScheduler(context, scheduledJobs);
   const shutDown = async () => {
     context.logger.info('server stopping');
     await Promise.all([scheduler.stop(), server.stop()]);

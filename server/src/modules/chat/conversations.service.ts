@@ -170,14 +170,10 @@ export async function clearConversation(
 ): Promise<void> {
   await runTransaction(context.database, async (transaction) => {
     await lockMembers(transaction, memberId);
-    const { otherMemberId } = await requireParticipant(transaction, memberId, conversationId);
-    const [conversation] = await transaction
-      .select({ lastSequence: conversations.lastSequence })
-      .from(conversations)
-      .where(eq(conversations.id, conversationId));
+    const participant = await requireParticipant(transaction, memberId, conversationId);
     await transaction
       .update(participants)
-      .set({ clearedSequence: conversation?.lastSequence, unreadCount: 0 })
-      .where(matchesPair(memberId, otherMemberId));
+      .set({ clearedSequence: participant.lastSequence, unreadCount: 0 })
+      .where(matchesPair(memberId, participant.otherMemberId));
   });
 }

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, asc, between, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { messages } from '../../database/schema/chat.js';
@@ -12,12 +12,7 @@ const PAGE_SIZE = 50;
 
 export type MessageKey = Pick<Message, 'conversationId' | 'sequence'>;
 
-async function selectMessages(
-  database: Queryable,
-  condition: SQL | undefined,
-  order: SQL,
-  limit: number,
-): Promise<Message[]> {
+async function selectMessages(database: Queryable, condition: SQL | undefined): Promise<Message[]> {
   const rows = await database
     .select({
       message: messages,
@@ -37,8 +32,7 @@ async function selectMessages(
     .leftJoin(giftSends, eq(giftSends.id, messages.giftSendId))
     .leftJoin(gifts, eq(gifts.id, giftSends.giftId))
     .where(condition)
-    .orderBy(order)
-    .limit(limit);
+    .orderBy(asc(messages.sequence));
 
   // Only text outlives its sender's account, also before the erasure job has run.
   return rows.map(({ message, isSenderDeleted, photo, gift, giftNote }) => {
@@ -58,7 +52,7 @@ export async function getMessages(database: Queryable, keys: MessageKey[]): Prom
   const conditions = keys.map(({ conversationId, sequence }) =>
     and(eq(messages.conversationId, conversationId), eq(messages.sequence, sequence)),
   );
-  return selectMessages(database, or(...conditions), asc(messages.conversationId), keys.length);
+  return selectMessages(database, or(...conditions));
 }
 
 async function getSequence(
@@ -82,20 +76,19 @@ export async function listMessages(
   conversationId: string,
   { after, before }: MessageQuery,
 ): Promise<MessagePage> {
-  const { clearedSequence } = await requireParticipant(database, memberId, conversationId);
+  const participant = await requireParticipant(database, memberId, conversationId);
   const afterSequence = after ? await getSequence(database, conversationId, 'after', after) : 0;
-  const beforeSequence = before && (await getSequence(database, conversationId, 'before', before));
+  const oldest = Math.max(participant.clearedSequence, afterSequence) + 1;
+  const newest = before
+    ? (await getSequence(database, conversationId, 'before', before)) - 1
+    : participant.lastSequence;
 
-  const rows = await selectMessages(
+  // Sequences have no gaps, so a page is a key range and costs the same under any join plan.
+  const first = after ? oldest : Math.max(oldest, newest - PAGE_SIZE + 1);
+  const last = Math.min(newest, first + PAGE_SIZE - 1);
+  const items = await selectMessages(
     database,
-    and(
-      eq(messages.conversationId, conversationId),
-      gt(messages.sequence, Math.max(clearedSequence, afterSequence)),
-      beforeSequence ? lt(messages.sequence, beforeSequence) : undefined,
-    ),
-    after ? asc(messages.sequence) : desc(messages.sequence),
-    PAGE_SIZE + 1,
+    and(eq(messages.conversationId, conversationId), between(messages.sequence, first, last)),
   );
-  const items = rows.slice(0, PAGE_SIZE);
-  return { items: after ? items : items.toReversed(), hasMore: rows.length > PAGE_SIZE };
+  return { items, hasMore: newest - oldest >= PAGE_SIZE };
 }

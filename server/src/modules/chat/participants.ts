@@ -1,10 +1,10 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
-import { participants } from '../../database/schema/chat.js';
+import { conversations, participants } from '../../database/schema/chat.js';
 import { createUnavailableError, isUnblocked } from '../../rules/visibility.js';
 
-export type Participant = typeof participants.$inferSelect;
+export type Participant = typeof participants.$inferSelect & { lastSequence: number };
 
 export function matchesPair(memberId: string, otherMemberId: string): SQL | undefined {
   return and(eq(participants.userId, memberId), eq(participants.otherMemberId, otherMemberId));
@@ -24,11 +24,12 @@ export async function findParticipant(
   conversationId: string,
 ): Promise<Participant | undefined> {
   const [row] = await database
-    .select({ participant: participants })
+    .select({ participant: participants, lastSequence: conversations.lastSequence })
     .from(participants)
+    .innerJoin(conversations, eq(conversations.id, participants.conversationId))
     .innerJoin(users, eq(users.id, participants.otherMemberId))
     .where(and(eq(participants.conversationId, conversationId), isReadableBy(memberId)));
-  return row?.participant;
+  return row && { ...row.participant, lastSequence: row.lastSequence };
 }
 
 /** An unknown conversation, a hidden one and one of other members get the same answer. */

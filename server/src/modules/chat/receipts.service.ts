@@ -45,11 +45,7 @@ export async function recordReceipt(
     await lockMembers(transaction, memberId);
     const participant = await findParticipant(transaction, memberId, conversationId);
     if (!participant || sequence <= participant[`${state}Sequence`]) return undefined;
-    const messageCount = await transaction.$count(
-      messages,
-      and(eq(messages.conversationId, conversationId), eq(messages.sequence, sequence)),
-    );
-    if (messageCount === 0) return undefined;
+    if (sequence > participant.lastSequence) return undefined;
 
     const readChanges = state === 'read' && {
       readSequence: sequence,
