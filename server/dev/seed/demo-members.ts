@@ -10,13 +10,14 @@ import { createMember, type MemberOptions } from '../create-member.js';
 import { createBio } from './bios.js';
 import type { CastMember } from './cast.js';
 import type { Identity } from './populations.js';
-import { getCyclicItem, getPortraitSet, type PortraitSet } from './portrait-pool.js';
+import { createScenes, getCyclicItem, getPortraitSet, type PortraitSet } from './portrait-pool.js';
 import { storePortraits } from './portraits.js';
 import { createRandom } from './random.js';
 
 const KM_PER_E2 = EARTH_RADIUS_KM * RADIANS_PER_E2;
 const CONCURRENT_MEMBER_COUNT = 8;
 const CITY_ONLY_INTERVAL = 14;
+const PENDING_PHOTO_INTERVAL = 37;
 
 // prettier-ignore
 const INACTIVE_MINUTES = [0, 20, 0, 75, 8, 190, 0, 35, 1500, 0, 130, 420, 50, 3000, 0, 700, 7500];
@@ -126,6 +127,10 @@ export async function addDemoMembers(context: Context, area: Area): Promise<Cast
       ...createLocationOptions(pickCell(random, area, index), isCityOnly),
     });
     await storePortraits(context, member.id, portraitSet);
+    if (memberNumber % PENDING_PHOTO_INTERVAL === 7) {
+      const scenes = createScenes(`pending-${memberNumber}`, 1);
+      await storePortraits(context, member.id, { ...portraitSet, scenes }, 'pending');
+    }
     return member;
   }
 

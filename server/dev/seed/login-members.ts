@@ -37,7 +37,6 @@ export async function addLoginMembers(context: Context): Promise<Omit<Cast, 'loc
       heightCm: 180,
       bodyType: 'athletic',
       relationship: 'single',
-      points: 160,
     },
   );
   const premium = await addMember(

@@ -6,7 +6,11 @@ import { refreshDemoActivity } from './activity.js';
 import type { Cast } from './cast.js';
 import { addDemoMembers } from './demo-members.js';
 import { addLoginMembers } from './login-members.js';
+import { seedModeration } from './moderation.js';
 import { lisbonPopulation, remotePopulations } from './populations.js';
+import { seedRelationships } from './relationships.js';
+import { seedViewers } from './viewers.js';
+import { seedWallet } from './wallet.js';
 
 async function addRemoteMembers(context: DevContext): Promise<void> {
   for (const population of Object.values(remotePopulations)) {
@@ -27,5 +31,10 @@ export async function seedDatabase(context: DevContext): Promise<Cast> {
   await refreshDemoActivity(context);
 
   const cast = { ...loginMembers, locals };
+  await seedWallet(context, cast);
+  await seedViewers(context, cast);
+  await seedModeration(context, cast);
+  // Last, since it blocks members that the other seeds need to reach.
+  await seedRelationships(context, cast);
   return cast;
 }
