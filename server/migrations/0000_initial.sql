@@ -322,7 +322,7 @@ CREATE TABLE `profile_views` (
 	`viewer_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`is_latest` boolean NOT NULL DEFAULT true,
 	`previous_viewed_at` datetime(3),
-	`is_hidden` boolean NOT NULL DEFAULT false,
+	`visibility` enum('listed','blocked','hidden') NOT NULL DEFAULT 'listed',
 	CONSTRAINT `profile_views_viewed_id_viewed_at_viewer_id_pk` PRIMARY KEY(`viewed_id`,`viewed_at`,`viewer_id`)
 );
 --> statement-breakpoint

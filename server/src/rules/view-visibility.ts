@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type Column } from 'drizzle-orm';
 import type { Transaction } from '../database/connection.js';
 import { users } from '../database/schema/accounts.js';
 import { privacySettings } from '../database/schema/profiles.js';
+import { blocks } from '../database/schema/relationships.js';
 import { profileViews } from '../database/schema/views.js';
 import { lockMembers } from '../database/transaction.js';
 
@@ -17,18 +18,43 @@ export async function isShownInViewers(
   return viewer?.status === 'active' && viewer.showInViewers;
 }
 
-/**
- * Hides or restores the views that the member made. Call it in every transaction that changes his
- * status or `showInViewers`.
- */
-export async function syncViewVisibility(
-  transaction: Transaction,
-  viewerId: string,
-): Promise<void> {
-  await lockMembers(transaction, viewerId);
-  const isHidden = !(await isShownInViewers(transaction, viewerId));
+function hasBlocked(blockerId: Column, blockedId: Column) {
+  return sql`exists (select 1 from ${blocks} where ${blocks.blockerId} = ${blockerId} and ${blocks.blockedId} = ${blockedId})`;
+}
+
+async function updateVisibility(transaction: Transaction, viewerId: string, viewedId?: string) {
+  const visibilityByBlocks = sql`case
+    when ${hasBlocked(profileViews.viewerId, profileViews.viewedId)} then 'hidden'
+    when ${hasBlocked(profileViews.viewedId, profileViews.viewerId)} then 'blocked'
+    else 'listed' end`;
+  const isShown = await isShownInViewers(transaction, viewerId);
   await transaction
     .update(profileViews)
-    .set({ isHidden })
-    .where(and(eq(profileViews.viewerId, viewerId), eq(profileViews.isHidden, !isHidden)));
+    .set({ visibility: isShown ? visibilityByBlocks : 'hidden' })
+    .where(
+      and(
+        eq(profileViews.viewerId, viewerId),
+        viewedId ? eq(profileViews.viewedId, viewedId) : undefined,
+      ),
+    );
+}
+
+/** Call it in every transaction that changes the member's status or `showInViewers`. */
+export async function syncViewVisibility(
+  transaction: Transaction,
+  memberId: string,
+): Promise<void> {
+  await lockMembers(transaction, memberId);
+  await updateVisibility(transaction, memberId);
+}
+
+/** Call it in every transaction that adds or removes a block between the two members. */
+export async function syncPairViewVisibility(
+  transaction: Transaction,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
+  await lockMembers(transaction, firstId, secondId);
+  await updateVisibility(transaction, firstId, secondId);
+  await updateVisibility(transaction, secondId, firstId);
 }

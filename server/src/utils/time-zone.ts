@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, format, startOfDay } from 'date-fns';
+import { addDays, lightFormat, startOfDay } from 'date-fns';
 import { z } from 'zod';
 
 /** Also bounds the cache in which `TZDate` keeps a formatter for every spelling that it is given. */
@@ -25,15 +25,10 @@ export interface LocalDay {
   /** YYYY-MM-DD. */
   date: string;
   startsAt: Date;
-  endsAt: Date;
 }
 
 /** The calendar day in `timeZone` that is `dayOffset` days after the one containing `instant`. */
 export function getLocalDay(instant: Date, timeZone: string, dayOffset = 0): LocalDay {
-  const localTime = addDays(new TZDate(instant, timeZone), dayOffset);
-  return {
-    date: format(localTime, 'yyyy-MM-dd'),
-    startsAt: new Date(startOfDay(localTime).getTime()),
-    endsAt: new Date(startOfDay(addDays(localTime, 1)).getTime()),
-  };
+  const dayStart = startOfDay(addDays(new TZDate(instant, timeZone), dayOffset));
+  return { date: lightFormat(dayStart, 'yyyy-MM-dd'), startsAt: new Date(dayStart.getTime()) };
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { createMember, type MemberOptions } from '../../dev/create-member.js';
-import { blocks } from '../../src/database/schema/relationships.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import type { TestMember, TestServer } from '../support/test-server.js';
 
@@ -21,11 +20,6 @@ export async function addViewers(server: TestServer, member: TestMember, viewerC
     viewers.unshift(await addViewer(server, member, { displayName: `Viewer ${rank}` }));
   }
   return viewers;
-}
-
-export async function insertBlock(server: TestServer, blockerId: string, blockedId: string) {
-  const createdAt = server.clock.now();
-  await server.context.database.insert(blocks).values({ blockerId, blockedId, createdAt });
 }
 
 export async function getOverview(server: TestServer, member: TestMember, timeZone?: string) {

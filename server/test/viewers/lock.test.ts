@@ -2,17 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { MemberOptions } from '../../dev/create-member.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
+import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { getBalance } from '../../src/rules/ledger.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import {
-  addViewers,
-  getFullList,
-  getNames,
-  getOverview,
-  insertBlock,
-  unlockList,
-} from './fixtures.js';
+import { addViewers, getFullList, getNames, getOverview, unlockList } from './fixtures.js';
 
 const server = setUpTestServer();
 
@@ -49,7 +44,7 @@ test.each(['all', 'online', 'favorites', 'repeat'])(
 );
 
 test('a cursor from an unlocked list is refused once the list has locked', async () => {
-  const { member } = await createViewedMember({ points: 50 }, 31);
+  const { member } = await createViewedMember({ points: 50 }, RECENCY_PAGE_SIZE + 1);
   await unlockList(member);
   const { nextCursor } = await getFullList(server, member);
   server.clock.advance(DAY_MS);
@@ -60,7 +55,7 @@ test('a cursor from an unlocked list is refused once the list has locked', async
 
 test('blocking the three free rows reveals no one', async () => {
   const { member, viewers } = await createViewedMember();
-  for (const viewer of viewers.slice(0, 3)) await insertBlock(server, member.id, viewer.id);
+  for (const viewer of viewers.slice(0, 3)) await blockMember(server.context, member.id, viewer.id);
   expect(await getOverview(server, member)).toMatchObject({ freeViewers: [], viewerCount: 2 });
 });
 
@@ -112,7 +107,7 @@ test('nobody is charged when every viewer is already shown', async () => {
 
 test('nobody is charged when the only locked viewer is blocked', async () => {
   const { member, viewers } = await createViewedMember({ points: 120 }, 4);
-  await insertBlock(server, member.id, viewers[3].id);
+  await blockMember(server.context, member.id, viewers[3].id);
   expect((await unlockList(member)).body.code).toBe('nothing_to_unlock');
 });
 

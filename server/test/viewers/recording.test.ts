@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { profileViews } from '../../src/database/schema/views.js';
+import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { addViewer, addViewers, getOverview, insertBlock } from './fixtures.js';
+import { addViewer, addViewers, getOverview } from './fixtures.js';
 
 const server = setUpTestServer();
 
@@ -72,7 +73,7 @@ test('prefetching a profile records nothing', async () => {
 
 test('a blocking member and an unknown one get the same refusal', async () => {
   const [viewer, member] = await createPair();
-  await insertBlock(server, member.id, viewer.id);
+  await blockMember(server.context, member.id, viewer.id);
   const blockedResponse = await postView(viewer, member).expect(404);
   const unknownResponse = await postView(viewer, { id: randomUUID() }).expect(404);
   expect(blockedResponse.body).toEqual(unknownResponse.body);

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { gifts, giftSends } from '../../src/database/schema/gifts.js';
 import { runTransaction } from '../../src/database/transaction.js';
+import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { recordPointEntry } from '../../src/rules/ledger.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { insertBlock } from '../viewers/fixtures.js';
 
 const server = setUpTestServer();
 
@@ -58,7 +58,7 @@ test('a gift entry names the gift and its recipient', async () => {
 
 test('a gift entry stops naming a recipient who blocks the sender', async () => {
   const { sender, recipient, gift } = await createGiftEntry();
-  await insertBlock(server, recipient.id, sender.id);
+  await blockMember(server.context, recipient.id, sender.id);
   const [entry] = (await getHistory(sender)).entries;
   expect(entry).toMatchObject({ giftName: gift.name, recipientName: null });
 });

@@ -1,4 +1,4 @@
-import { boolean, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { boolean, index, mysqlEnum, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { instantColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
 
@@ -13,8 +13,12 @@ export const profileViews = mysqlTable(
     isLatest: boolean().notNull().default(true),
     /** The pair's preceding view, if there was one. */
     previousViewedAt: instantColumn(),
-    /** Kept by `syncViewVisibility`, so that a count needs no join per viewer. */
-    isHidden: boolean().notNull().default(false),
+    /**
+     * Kept by `rules/view-visibility.ts`, so that a count needs no join per viewer.
+     * - `blocked`: the viewed member blocked the viewer.
+     * - `hidden`: the viewer is inactive, turned `showInViewers` off, or blocked the viewed member.
+     */
+    visibility: mysqlEnum(['listed', 'blocked', 'hidden']).notNull().default('listed'),
   },
   (table) => [
     primaryKey({ columns: [table.viewedId, table.viewedAt, table.viewerId] }),

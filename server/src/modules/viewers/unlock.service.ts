@@ -11,7 +11,7 @@ import { getListState, updateListState } from './viewer-list-state.js';
 import { countViewers, findFreeViews, type ViewScope } from './viewers.queries.js';
 
 async function countLockedViewers(transaction: Transaction, scope: ViewScope): Promise<number> {
-  const freeViewerIds = (await findFreeViews(transaction, scope)).map((view) => view.viewerId);
+  const freeViewerIds = (await findFreeViews(transaction, scope)).map((view) => view.id);
   return countViewers(transaction, scope, notInArray(profileViews.viewerId, freeViewerIds));
 }
 

@@ -1,14 +1,15 @@
-import { and, count, desc, eq, gt, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, gte, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection.js';
 import { profiles } from '../../database/schema/profiles.js';
-import { blocks, favorites } from '../../database/schema/relationships.js';
+import { favorites } from '../../database/schema/relationships.js';
 import { profileViews } from '../../database/schema/views.js';
+import { createPageClauses } from '../../http/recency-page.js';
+import type { Keys } from '../../keys.js';
 import { limits } from '../../limits.js';
 import { getOnlineThreshold } from '../../rules/activity.js';
-import { isUnblocked } from '../../rules/visibility.js';
 import type { LocalDay } from '../../utils/time-zone.js';
 import { addDuration, DAY_MS } from '../../utils/time.js';
-import type { ViewerFilter } from './viewers.schemas.js';
+import type { ViewerFilter, ViewerListQuery } from './viewers.schemas.js';
 
 /** Whose views are read, and when. */
 export interface ViewScope {
@@ -16,10 +17,13 @@ export interface ViewScope {
   now: Date;
 }
 
+/** A view as a position in a newest-first list: `id` is the viewer's. */
 export interface LatestView {
-  viewerId: string;
-  viewedAt: Date;
+  id: string;
+  createdAt: Date;
 }
+
+const latestViewColumns = { id: profileViews.viewerId, createdAt: profileViews.viewedAt };
 
 /** Views at or before this instant are ignored by every read, and purged. */
 export function getRetentionThreshold(now: Date): Date {
@@ -30,12 +34,11 @@ function isRetained({ memberId, now }: ViewScope): SQL | undefined {
   return and(
     eq(profileViews.viewedId, memberId),
     gt(profileViews.viewedAt, getRetentionThreshold(now)),
-    eq(profileViews.isHidden, false),
   );
 }
 
 function isListed(scope: ViewScope): SQL | undefined {
-  return and(isRetained(scope), isUnblocked(scope.memberId, profileViews.viewerId));
+  return and(isRetained(scope), eq(profileViews.visibility, 'listed'));
 }
 
 function matchesFilter({ memberId, now }: ViewScope, filter: ViewerFilter): SQL | undefined {
@@ -51,16 +54,9 @@ function matchesFilter({ memberId, now }: ViewScope, filter: ViewerFilter): SQL 
   }
 }
 
-function isOlderThan({ viewedAt, viewerId }: LatestView): SQL | undefined {
-  return or(
-    lt(profileViews.viewedAt, viewedAt),
-    and(eq(profileViews.viewedAt, viewedAt), lt(profileViews.viewerId, viewerId)),
-  );
-}
-
 function selectLatestViews(database: Queryable, condition: SQL | undefined, rowCount: number) {
   return database
-    .select({ viewerId: profileViews.viewerId, viewedAt: profileViews.viewedAt })
+    .select(latestViewColumns)
     .from(profileViews, { forceIndex: 'PRIMARY' })
     .where(and(eq(profileViews.isLatest, true), condition))
     .orderBy(desc(profileViews.viewedAt), desc(profileViews.viewerId))
@@ -69,24 +65,22 @@ function selectLatestViews(database: Queryable, condition: SQL | undefined, rowC
 
 export function findListedViews(
   database: Queryable,
+  keys: Keys,
   scope: ViewScope,
-  page: { filter: ViewerFilter; after?: LatestView; rowCount: number },
+  { filter, cursor }: ViewerListQuery,
 ): Promise<LatestView[]> {
-  const condition = and(
-    isListed(scope),
-    matchesFilter(scope, page.filter),
-    page.after && isOlderThan(page.after),
-  );
-  return selectLatestViews(database, condition, page.rowCount);
+  const page = createPageClauses(keys, latestViewColumns, cursor);
+  const condition = and(isListed(scope), matchesFilter(scope, filter), page.condition);
+  return selectLatestViews(database, condition, page.limit);
 }
 
 /**
  * A viewer whom the member blocked still occupies a free row, so that blocking reveals no further
  * viewer. One who blocked the member does not, so that he looks the same as a suspended viewer.
  */
-export async function findFreeViews(database: Queryable, scope: ViewScope): Promise<LatestView[]> {
-  const isNotBlocker = sql`not exists (select 1 from ${blocks} where ${blocks.blockedId} = ${scope.memberId} and ${blocks.blockerId} = ${profileViews.viewerId})`;
-  return selectLatestViews(database, and(isRetained(scope), isNotBlocker), limits.freeViewerCount);
+export function findFreeViews(database: Queryable, scope: ViewScope): Promise<LatestView[]> {
+  const condition = and(isRetained(scope), ne(profileViews.visibility, 'hidden'));
+  return selectLatestViews(database, condition, limits.freeViewerCount);
 }
 
 /** Counts the listed viewers, or those of them who match `condition` at their latest view. */
@@ -110,19 +104,20 @@ export async function countVisits(
   const rows = await database
     .select({ viewerId: profileViews.viewerId, visitCount: count() })
     .from(profileViews, { forceIndex: 'profile_views_pair' })
-    .where(and(inArray(profileViews.viewerId, viewerIds), isRetained(scope)))
+    .where(and(inArray(profileViews.viewerId, viewerIds), isListed(scope)))
     .groupBy(profileViews.viewerId);
   return new Map(rows.map(({ viewerId, visitCount }) => [viewerId, visitCount]));
 }
 
+/** `days` are consecutive, and end today. */
 export async function countViewsByDay(
   database: Queryable,
   scope: ViewScope,
   days: LocalDay[],
 ): Promise<{ date: string; viewCount: number }[]> {
-  const cases = days.map(
-    ({ date, endsAt }) => sql`when ${lt(profileViews.viewedAt, endsAt)} then ${date}`,
-  );
+  const cases = days
+    .toReversed()
+    .map(({ date, startsAt }) => sql`when ${gte(profileViews.viewedAt, startsAt)} then ${date}`);
   const localDate = sql<string>`case ${sql.join(cases, sql` `)} end`.as('local_date');
   const rows = await database
     .select({ localDate, viewCount: count() })

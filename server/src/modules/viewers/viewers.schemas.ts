@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cursorSchema } from '../../http/cursor.js';
+import { pageQuerySchema } from '../../http/recency-page.js';
 import { memberSummarySchema } from '../../rules/member-summary.js';
 
 const viewerSchema = z
@@ -27,9 +27,8 @@ export const viewerOverviewSchema = z
   })
   .meta({ id: 'ViewerOverview' });
 
-export const viewerListQuerySchema = z.object({
+export const viewerListQuerySchema = pageQuerySchema.extend({
   filter: z.enum(['all', 'online', 'favorites', 'repeat']).default('all'),
-  cursor: cursorSchema.optional(),
 });
 
 export const viewerPageSchema = z

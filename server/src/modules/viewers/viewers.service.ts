@@ -1,9 +1,8 @@
 import { gt, gte } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Context } from '../../context.js';
 import { profileViews } from '../../database/schema/views.js';
 import { ApiError } from '../../http/api-error.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createPage } from '../../http/recency-page.js';
 import { getMemberSummaries, type Requester } from '../../rules/member-summary.js';
 import { getLocalDay } from '../../utils/time-zone.js';
 import { getListState, updateListState } from './viewer-list-state.js';
@@ -17,10 +16,7 @@ import {
 } from './viewers.queries.js';
 import type { Viewer, ViewerListQuery, ViewerOverview, ViewerPage } from './viewers.schemas.js';
 
-const PAGE_SIZE = 30;
 const CHART_DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
-
-const positionSchema = z.object({ viewerId: z.uuid(), viewedAt: z.coerce.date() });
 
 /** Drops the views of members whom the requester may not see. */
 async function loadViewers(
@@ -29,12 +25,12 @@ async function loadViewers(
   now: Date,
   views: LatestView[],
 ): Promise<Viewer[]> {
-  const viewerIds = views.map((view) => view.viewerId);
+  const viewerIds = views.map((view) => view.id);
   const [summaries, visitCounts] = await Promise.all([
     getMemberSummaries(context, requester, viewerIds),
     countVisits(context.database, { memberId: requester.memberId, now }, viewerIds),
   ]);
-  return views.flatMap(({ viewerId, viewedAt }) => {
+  return views.flatMap(({ id: viewerId, createdAt: viewedAt }) => {
     const member = summaries.get(viewerId);
     const visitCount = visitCounts.get(viewerId);
     return member && visitCount ? [{ member, viewedAt, visitCount }] : [];
@@ -68,7 +64,7 @@ export async function getViewerOverview(
 export async function listViewers(
   context: Context,
   requester: Requester,
-  { filter, cursor }: ViewerListQuery,
+  query: ViewerListQuery,
 ): Promise<ViewerPage> {
   const scope = { memberId: requester.memberId, now: context.clock.now() };
   const { access } = await getListState(context.database, scope);
@@ -76,18 +72,9 @@ export async function listViewers(
     throw new ApiError('premium_required', 'the full list requires a subscription or an unlock');
   }
 
-  const after = cursor ? decodeCursor(context.keys, positionSchema, cursor) : undefined;
-  const views = await findListedViews(context.database, scope, {
-    filter,
-    after,
-    rowCount: PAGE_SIZE + 1,
-  });
-  const pageViews = views.slice(0, PAGE_SIZE);
-  const lastView = views.length > PAGE_SIZE ? pageViews.at(-1) : undefined;
-  return {
-    viewers: await loadViewers(context, requester, scope.now, pageViews),
-    nextCursor: lastView ? encodeCursor(context.keys, lastView) : null,
-  };
+  const views = await findListedViews(context.database, context.keys, scope, query);
+  const { pageRows, nextCursor } = createPage(context.keys, views);
+  return { viewers: await loadViewers(context, requester, scope.now, pageRows), nextCursor };
 }
 
 export function markViewersSeen({ database, clock }: Context, memberId: string): Promise<void> {

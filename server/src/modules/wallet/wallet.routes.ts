@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { cursorSchema } from '../../http/cursor.js';
+import { pageQuerySchema } from '../../http/recency-page.js';
 import { defineRoute } from '../../http/route.js';
 import { timeZoneInputSchema } from '../../utils/time-zone.js';
 import { claimBonuses } from './bonuses.service.js';
@@ -21,7 +20,7 @@ export const walletRoutes = [
     path: '/wallet/history',
     summary: 'List the point entries, newest first',
     access: 'member',
-    query: z.object({ cursor: cursorSchema.optional() }),
+    query: pageQuerySchema,
     response: pointHistorySchema,
     handle: ({ context, session, query }) =>
       getPointHistory(context, session.memberId, query.cursor),
