@@ -3,7 +3,7 @@ import { asc, like } from 'drizzle-orm';
 import { catalog } from '../../src/catalog.js';
 import type { Context } from '../../src/context.js';
 import { users } from '../../src/database/schema/accounts.js';
-import { findCityForCell } from '../../src/modules/cities/cities.service.js';
+import { findCityForCell, type City } from '../../src/modules/cities/cities.service.js';
 import { EARTH_RADIUS_KM, RADIANS_PER_E2, type Cell } from '../../src/rules/distance.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { createMember, type MemberOptions } from '../create-member.js';
@@ -67,8 +67,7 @@ function pickCell(random: Faker, area: Area, index: number): Cell {
   };
 }
 
-function createLocationOptions(cell: Cell, isCityOnly: boolean): MemberOptions {
-  const city = findCityForCell(cell);
+function createLocationOptions(city: City, cell: Cell, isCityOnly: boolean): MemberOptions {
   const position = isCityOnly ? city.center : cell;
   return {
     mode: isCityOnly ? 'city' : 'approximate',
@@ -110,6 +109,7 @@ function createPortraitSetPicker(firstIndex: number): (identity: Identity) => Po
 /** Adds members with photos around `area.center`, and returns them from the center outwards. */
 export async function addDemoMembers(context: Context, area: Area): Promise<CastMember[]> {
   const firstNumber = (await listDemoMemberIds(context)).length;
+  const city = findCityForCell(area.center);
   const pickPortraitSet = createPortraitSetPicker(firstNumber);
 
   async function addMember(index: number): Promise<CastMember> {
@@ -124,7 +124,7 @@ export async function addDemoMembers(context: Context, area: Area): Promise<Cast
       languages: identity.languages,
       inactiveMinutes: getDemoInactiveMinutes(memberNumber),
       ...createProfileOptions(random, portraitSet.isGray, context.clock.now()),
-      ...createLocationOptions(pickCell(random, area, index), isCityOnly),
+      ...createLocationOptions(city, pickCell(random, area, index), isCityOnly),
     });
     await storePortraits(context, member.id, portraitSet);
     if (memberNumber % PENDING_PHOTO_INTERVAL === 7) {
