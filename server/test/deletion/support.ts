@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { gifts } from '../../src/database/schema/gifts.js';
+import {
+  eraseDeletedAccountsJob,
+  ERASURE_REPEAT_MS,
+} from '../../src/modules/deletion/deletion.jobs.js';
+import { sendText } from '../chat/support.js';
+import { postStatus, sendPhoto } from '../reports/support.js';
+import { createPhoto } from '../support/photos.js';
+import type { TestServer } from '../support/test-server.js';
+
+/** Values of the member from `createEstablishedMember` that no other row holds. */
+export const personalValues = {
+  email: 'henrik@lapel.example',
+  displayName: 'Henrik Lindqvist',
+  bio: 'Sauna and sourdough',
+  birthDate: '1978-03-21',
+  cityName: 'Uppsala',
+  postText: 'Fika at three',
+  giftNote: 'For your first week',
+};
+
+/** A member who has used every feature, and the partner with whom he did. */
+export async function createEstablishedMember(server: TestServer) {
+  const { postText, giftNote, ...profile } = personalValues;
+  const position = { latitude: 59.86, longitude: 17.64 };
+  const member = await server.createMember({
+    ...profile,
+    ...position,
+    isPremium: true,
+    points: 900,
+  });
+  const partner = await server.createMember();
+  const blockedMember = await server.createMember();
+
+  const profilePhoto = await createPhoto(server.context, member.id);
+  const { conversationId } = await sendText(server, member, partner, 'See you on Friday');
+  const { photo: chatPhoto } = await sendPhoto(server, member, partner);
+  await sendText(server, partner, member, 'Looking forward to it');
+  await postStatus(member, postText);
+  const [gift] = await server.context.database.select().from(gifts);
+  await member.api
+    .post('/gifts/sends')
+    .send({
+      idempotencyKey: randomUUID(),
+      giftId: gift.id,
+      recipientId: partner.id,
+      note: giftNote,
+    })
+    .expect(200);
+  await member.api
+    .post('/promotions')
+    .send({ kind: 'boost', idempotencyKey: randomUUID() })
+    .expect(200);
+  await member.api.post('/devices').send({ pushToken: 'push-token', platform: 'ios' }).expect(204);
+  await member.api.get('/invites').expect(200);
+  await member.api.put(`/blocks/${blockedMember.id}`).expect(204);
+  for (const [actor, other] of [
+    [member, partner],
+    [partner, member],
+  ]) {
+    await actor.api.put(`/favorites/${other.id}`).expect(204);
+    await actor.api.post(`/members/${other.id}/views`).expect(204);
+  }
+  return { member, partner, conversationId, photoIds: [profilePhoto.id, chatPhoto.id] };
+}
+
+export async function runFinalErasure(server: TestServer) {
+  server.clock.advance(ERASURE_REPEAT_MS);
+  await eraseDeletedAccountsJob.run(server.context);
+}

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { blockMember, sendText } from '../chat/support.js';
+import { createEstablishedMember, personalValues } from '../deletion/support.js';
+import { createParties, decideReport, reportMember } from '../reports/support.js';
+import { createPhoto } from '../support/photos.js';
+import { setUpTestServer } from '../support/test-server.js';
+
+const server = setUpTestServer();
+
+const getExport = (member) => member.api.get('/me/export').expect(200);
+
+test('the export holds what he has given and written', async () => {
+  const { member } = await createEstablishedMember(server);
+  const { text } = await getExport(member);
+  for (const value of [...Object.values(personalValues), 'See you on Friday']) {
+    expect(text).toContain(value);
+  }
+});
+
+test('the export lists his profile and chat photos, and he can read each', async () => {
+  const { member, photoIds } = await createEstablishedMember(server);
+  const { photos } = (await getExport(member)).body;
+  expect(photos.map(({ id }) => id).sort()).toEqual(photoIds.sort());
+  for (const { id } of photos) await member.api.get(`/photos/${id}?size=full`).expect(200);
+});
+
+test('the export does not reveal who viewed, saved, wrote to, reported or blocked him', async () => {
+  const { reporter, target, moderator } = await createParties(server);
+  await reporter.api.post(`/members/${target.id}/views`).expect(204);
+  await reporter.api.put(`/favorites/${target.id}`).expect(204);
+  await sendText(server, reporter, target, 'Private words');
+  const reportId = await reportMember(reporter, target, { text: 'Reported words' });
+  await decideReport(moderator, reportId, { kind: 'warn', reason: 'spam' });
+  await blockMember(server, reporter, target);
+
+  const { text } = await getExport(target);
+  for (const value of [reporter.id, moderator.id, reportId, 'Private words', 'Reported words']) {
+    expect(text).not.toContain(value);
+  }
+});
+
+test('an open report about him does not change his export', async () => {
+  const { reporter, target } = await createParties(server);
+  await createPhoto(server.context, target.id);
+  const exportBeforeReport = await getExport(target);
+  await reportMember(reporter, target);
+  expect((await getExport(target)).body).toEqual(exportBeforeReport.body);
+});
+
+test('the export holds no credential or hash', async () => {
+  const { member } = await createEstablishedMember(server);
+  expect((await getExport(member)).text).not.toMatch(/push-token|[\da-f]{64}/);
+});
