@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { sendDemoText } from '../../dev/chat-messages.js';
 import type { MemberOptions } from '../../dev/create-member.js';
 import { users } from '../../src/database/schema/accounts.js';
 import { blocks, favorites } from '../../src/database/schema/relationships.js';
-import { sendMessage } from '../../src/modules/chat/send.service.js';
 import { connectSocket } from '../support/socket-client.js';
 import type { TestMember, TestServer } from '../support/test-server.js';
 
@@ -22,11 +21,7 @@ export async function createMembers(server: TestServer, memberCount: number) {
 
 /** Sends without a socket and without the daily limit. */
 export function sendText(server: TestServer, sender: Member, recipient: Member, body = 'Hello') {
-  return sendMessage(
-    server.context,
-    { memberId: sender.id, isPremium: true },
-    { clientId: randomUUID(), recipientId: recipient.id, content: { kind: 'text', body } },
-  );
+  return sendDemoText(server.context, sender.id, recipient.id, body);
 }
 
 export async function listBodies(member: TestMember, conversationId: string, query = {}) {
