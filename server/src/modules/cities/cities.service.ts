@@ -7,8 +7,6 @@ import { findAssignedCityIndex, findNearestCityIndex } from './spatial-index.js'
 
 export type { City };
 
-const MAX_QUERY_WORD_COUNT = 12;
-
 /** An editorial list, not a count of members, which would reveal where they live. */
 const POPULAR_CITY_IDS = Object.values({
   berlin: 2950159,
@@ -48,7 +46,6 @@ export function findNearestCity(cell: Cell): City {
 }
 
 export function searchCities(query: string): City[] {
-  const words = splitIntoWords(query).slice(0, MAX_QUERY_WORD_COUNT);
-  if (words.length === 0) return POPULAR_CITY_IDS.map(requireCity);
-  return searchCityIndexes(words).map(getCityAt);
+  if (splitIntoWords(query).length === 0) return POPULAR_CITY_IDS.map(requireCity);
+  return searchCityIndexes(query).map(getCityAt);
 }

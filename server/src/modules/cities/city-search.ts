@@ -3,9 +3,10 @@ import { matchArea, type AreaMatch } from './area-match.js';
 import { getCityTable, getRegionAt } from './city-table.js';
 import type { NameKind } from './data-files.js';
 import { visitNameMatches } from './name-index.js';
-import { createSearchKeys, transliterateKey } from './search-keys.js';
+import { createSearchKeys, splitIntoWords, transliterateText } from './search-keys.js';
 
 const RESULT_LIMIT = 20;
+const MAX_WORD_COUNT = 12;
 /** Before a region, a shorter name must be complete: "San Fran, CA" matches, "Sa, CA" does not. */
 const MIN_PREFIX_LENGTH_BEFORE_AREA = 6;
 
@@ -65,8 +66,9 @@ function createQueries(words: string[], allowsPrefixes: boolean): Query[] {
  * Returns city indexes, best first. When nothing matches, it tries the Latin transliteration, and
  * then drops trailing words, which may be a postal code or a region in another language.
  */
-export function searchCityIndexes(words: string[]): number[] {
-  const latinWords = words.map(transliterateKey).filter((word) => word !== '');
+export function searchCityIndexes(text: string): number[] {
+  const words = splitIntoWords(text).slice(0, MAX_WORD_COUNT);
+  const latinWords = splitIntoWords(transliterateText(text));
   const spellings = latinWords.join() === words.join() ? [words] : [words, latinWords];
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     for (const spelling of spellings) {

@@ -43,6 +43,7 @@ export function createSearchKeys(words: string[]): string[] {
   return [...new Set([words.join(''), fullWords.join('')])];
 }
 
-export function transliterateKey(key: string): string {
-  return splitIntoWords(anyAscii(key.normalize('NFC'))).join('');
+/** Writes every script in Latin letters. Symbols stay, since `anyAscii` would spell out emoji. */
+export function transliterateText(text: string): string {
+  return text.normalize('NFC').replaceAll(/[\p{Letter}\p{Mark}]+/gu, (word) => anyAscii(word));
 }

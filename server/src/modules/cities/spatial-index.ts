@@ -63,13 +63,11 @@ export function findNearestCityIndex(
  */
 export function findAssignedCityIndex(cell: Cell): number {
   const { tree, maxCityRadiusKm } = getSpatialIndex();
-  const [mostPopulous] = around(
-    tree,
-    cell.longitudeE2 / 100,
-    cell.latitudeE2 / 100,
-    Infinity,
-    maxCityRadiusKm,
-    (cityIndex) => isAssignable(cityIndex) && containsCell(cityIndex, cell),
-  ).sort((left, right) => getPopulation(right) - getPopulation(left));
+  const [longitude, latitude] = [cell.longitudeE2 / 100, cell.latitudeE2 / 100];
+  // `around` stops at the first accepted point beyond the radius, so its predicate must accept
+  // distant points. With `containsCell` in it, it would visit the whole tree.
+  const [mostPopulous] = around(tree, longitude, latitude, Infinity, maxCityRadiusKm, isAssignable)
+    .filter((cityIndex) => containsCell(cityIndex, cell))
+    .sort((left, right) => getPopulation(right) - getPopulation(left));
   return mostPopulous ?? findNearestCityIndex(cell, isAssignable);
 }

@@ -3,8 +3,13 @@ import { ApiError, createParameterError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
 import { roundToCell, type Cell } from '../../rules/distance.js';
 import { addDuration, HOUR_MS } from '../../utils/time.js';
-import { findCityForCell, findNearestCity, requireCity } from '../cities/cities.service.js';
-import type { City } from '../cities/cities.service.js';
+import {
+  findCityForCell,
+  findNearestCity,
+  getCity,
+  requireCity,
+  type City,
+} from '../cities/cities.service.js';
 import type { LocationUpdate } from './location.schemas.js';
 
 export type StoredLocation = typeof locationSettings.$inferSelect;
@@ -33,12 +38,17 @@ function resolveCellPlace({ position }: LocationUpdate, current?: StoredLocation
   };
 }
 
+function resolveCity({ cityId }: LocationUpdate, current?: StoredLocation): City {
+  if (cityId !== undefined) return requireCity(cityId);
+  if (!current) throw createParameterError('cityId', 'required for the first location');
+  // A newer city list can lack the stored city, and that must not stop him from hiding.
+  return getCity(current.cityId) ?? findCityForCell(current);
+}
+
 function resolveCityPlace(update: LocationUpdate, current?: StoredLocation): Place {
-  const cityId = update.cityId ?? current?.cityId;
-  if (cityId === undefined) throw createParameterError('cityId', 'required for the first location');
-  const city = requireCity(cityId);
+  const city = resolveCity(update, current);
   // Near a border, his last cell can be in a criminalizing country although his city is not.
-  const retainedCountryCode = cityId === current?.cityId ? current.protectedCountryCode : null;
+  const retainedCountryCode = city.id === current?.cityId ? current.protectedCountryCode : null;
   const protectedCountryCode = retainedCountryCode ?? findProtectedCountryCode(city);
   return { cell: city.center, city, protectedCountryCode };
 }
