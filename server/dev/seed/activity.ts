@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../src/context.js';
 import { promotions } from '../../src/database/schema/points.js';
+import { runTransaction } from '../../src/database/transaction.js';
 import type { Job } from '../../src/jobs/job.js';
 import { limits } from '../../src/limits.js';
 import { recordActivity } from '../../src/rules/activity.js';
+import { syncSearchRow } from '../../src/rules/search-row.js';
 import { addDuration, MINUTE_MS } from '../../src/utils/time.js';
 import { getDemoInactiveMinutes, listDemoMemberIds } from './demo-members.js';
 import { seedPosts } from './feed.js';
@@ -23,26 +25,26 @@ async function recordDemoActivity(context: Context): Promise<void> {
   }
 }
 
+function getPromotionKind(memberNumber: number): 'boost' | 'spotlight' | undefined {
+  if (BOOSTED_MEMBER_NUMBERS.includes(memberNumber)) return 'boost';
+  const isRemote = memberNumber >= lisbonPopulation.memberCount;
+  return isRemote && memberNumber % SPOTLIGHT_INTERVAL === 5 ? 'spotlight' : undefined;
+}
+
 async function restartPromotions(context: Context, memberIds: string[]): Promise<void> {
   const startsAt = context.clock.now();
-  const createPromotion = (userId: string, kind: 'boost' | 'spotlight', minutes: number) => ({
-    id: randomUUID(),
-    userId,
-    kind,
-    startsAt,
-    endsAt: addDuration(startsAt, minutes * MINUTE_MS),
-  });
-  const rows = memberIds.flatMap((userId, memberNumber) => {
-    if (BOOSTED_MEMBER_NUMBERS.includes(memberNumber)) {
-      return createPromotion(userId, 'boost', limits.boostMinutes);
-    }
-    const isRemote = memberNumber >= lisbonPopulation.memberCount;
-    return isRemote && memberNumber % SPOTLIGHT_INTERVAL === 5
-      ? createPromotion(userId, 'spotlight', limits.spotlightMinutes)
-      : [];
-  });
-  await context.database.delete(promotions).where(inArray(promotions.userId, memberIds));
-  await context.database.insert(promotions).values(rows);
+  for (const [memberNumber, userId] of memberIds.entries()) {
+    const kind = getPromotionKind(memberNumber);
+    if (!kind) continue;
+    const endsAt = addDuration(startsAt, limits[`${kind}Minutes`] * MINUTE_MS);
+    await runTransaction(context.database, async (transaction) => {
+      await transaction.delete(promotions).where(eq(promotions.userId, userId));
+      await transaction
+        .insert(promotions)
+        .values({ id: randomUUID(), userId, kind, startsAt, endsAt });
+      await syncSearchRow(transaction, userId);
+    });
+  }
 }
 
 /** Moves the demo members' last activity, promotions and posts up to the present. */

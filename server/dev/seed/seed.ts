@@ -4,6 +4,7 @@ import { LISBON } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';
 import { refreshDemoActivity } from './activity.js';
 import type { Cast } from './cast.js';
+import { seedChat } from './chat.js';
 import { addDemoMembers } from './demo-members.js';
 import { addLoginMembers } from './login-members.js';
 import { seedModeration } from './moderation.js';
@@ -33,6 +34,7 @@ export async function seedDatabase(context: DevContext): Promise<Cast> {
   const cast = { ...loginMembers, locals };
   await seedWallet(context, cast);
   await seedViewers(context, cast);
+  await seedChat(context, cast);
   await seedModeration(context, cast);
   // Last, since it blocks members that the other seeds need to reach.
   await seedRelationships(context, cast);
