@@ -10,19 +10,21 @@ export interface MediaStore {
   remove(key: string): Promise<void>;
 }
 
+function throwOutageError(cause: unknown): never {
+  throw new OutageError('the media directory', cause);
+}
+
+async function writeDurably(path: string, content: Buffer): Promise<void> {
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, content, { flush: true });
+}
+
 export function createFileMediaStore(mediaDirectory: string): MediaStore {
   // Two-character subdirectories keep each directory listing small.
   const getPath = (key: string) => join(mediaDirectory, key.slice(0, 2), key);
   return {
-    async write(key, content) {
-      try {
-        await mkdir(dirname(getPath(key)), { recursive: true });
-        await writeFile(getPath(key), content, { flush: true });
-      } catch (error) {
-        throw new OutageError('the media directory', error);
-      }
-    },
-    read: (key) => readFile(getPath(key)),
-    remove: (key) => rm(getPath(key), { force: true }),
+    write: (key, content) => writeDurably(getPath(key), content).catch(throwOutageError),
+    read: (key) => readFile(getPath(key)).catch(throwOutageError),
+    remove: (key) => rm(getPath(key), { force: true }).catch(throwOutageError),
   };
 }

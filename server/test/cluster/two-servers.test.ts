@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { limits } from '../../src/limits.js';
+import { listGifts } from '../../src/modules/gifts/gifts.service.js';
+import { uploadPhoto } from '../support/photos.js';
+import { startCluster } from './cluster.js';
+
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+test('messages reach a member on the other server once and in order', async () => {
+  const { first, second } = await startCluster();
+  const bodies = Array.from({ length: 20 }, (_, index) => `Olá ${index} 👋`);
+  await Promise.all(bodies.map((body) => first.client.sendText(second.member.id, body)));
+  await second.client.waitUntil(({ message }) => message?.body === bodies.at(-1));
+  expect(second.client.listEvents('message.new').map(({ message }) => message.body)).toEqual(
+    bodies,
+  );
+});
+
+test('delivered and read receipts reach the sender on the other server', async () => {
+  const { first, second } = await startCluster();
+  await first.client.sendText(second.member.id);
+  const { conversationId, sequence } = (await second.client.waitForEvent('message.new')).message;
+  second.client.send({ type: 'message.delivered', conversationId, sequence });
+  second.client.send({ type: 'message.read', conversationId, sequence });
+  await first.client.waitUntil(({ state }) => state === 'read');
+  expect(first.client.listEvents('message.state').map(({ state }) => state)).toEqual([
+    'sent',
+    'delivered',
+    'read',
+  ]);
+});
+
+test('a gift is announced on the other server', async () => {
+  const { deployment, first, second } = await startCluster();
+  const [gift] = await listGifts(deployment.context.database);
+  const order = { idempotencyKey: randomUUID(), giftId: gift.id, recipientId: second.member.id };
+  const { message } = (await first.api.post('/gifts/sends').send(order)).body;
+  expect((await second.client.waitForEvent('gift.received')).conversationId).toBe(
+    message.conversationId,
+  );
+});
+
+test('a block acts at once on the other server', async () => {
+  const { first, second } = await startCluster();
+  await second.client.sendText(first.member.id);
+  await first.api.put(`/blocks/${second.member.id}`).expect(204);
+  expect((await second.client.waitForEvent('member.unavailable')).memberId).toBe(first.member.id);
+  expect((await second.client.sendText(first.member.id)).error.code).toBe('member_unavailable');
+});
+
+test('a suspension closes the socket on the other server', async () => {
+  const { deployment, first, second } = await startCluster();
+  const moderatorApi = first.server.createClient(
+    await deployment.createMember({ role: 'moderator' }),
+  );
+  const report = {
+    id: randomUUID(),
+    subject: { kind: 'member', memberId: second.member.id },
+    reason: 'abuse',
+  };
+  await first.api.post('/reports').send(report).expect(204);
+  await moderatorApi
+    .post(`/moderation/reports/${report.id}/decision`)
+    .send({ kind: 'suspend', reason: 'abuse' })
+    .expect(204);
+  expect(await second.client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
+  await second.api.get('/me').expect(401);
+});
+
+test('a photo uploaded to one server is served by the other', async () => {
+  const { first, second } = await startCluster();
+  const { body } = await uploadPhoto(first);
+  const response = await second.server
+    .createClient(first.member)
+    .get(`/photos/${body.id}`)
+    .query({ size: 'tile' });
+  expect([response.status, response.type]).toEqual([200, 'image/webp']);
+});
+
+test('both servers count toward one request limit', async () => {
+  const { first, second } = await startCluster();
+  const requestCode = ({ server }) =>
+    server.api.post('/auth/code').send({ email: first.member.email });
+  for (let index = 0; index < limits.signInCodesPerAddressPerHour; index += 1) {
+    expect((await requestCode(first)).status).not.toBe(429);
+  }
+  expect((await requestCode(second)).body.code).toBe('rate_limited');
+});
