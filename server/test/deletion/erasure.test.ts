@@ -1,8 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
+import { feedPosts } from '../../src/database/schema/feed.js';
 import { pendingErasures } from '../../src/database/schema/moderation.js';
 import { eraseDeletedAccountsJob } from '../../src/modules/deletion/deletion.jobs.js';
-import { createStatusPost } from '../../src/modules/feed/posts.service.js';
-import { randomUUID } from 'node:crypto';
 import { blockMember, sendText } from '../chat/support.js';
 import {
   createParties,
@@ -92,7 +92,15 @@ test('a write that was in progress during the first run is erased by the final o
   const member = await server.createMember();
   await member.api.delete('/me');
   await eraseDeletedAccountsJob.run(server.context);
-  await createStatusPost(server.context, member.id, { id: randomUUID(), text: 'Late post' });
+  await server.context.database
+    .insert(feedPosts)
+    .values({
+      id: randomUUID(),
+      userId: member.id,
+      kind: 'status',
+      text: 'Late post',
+      createdAt: server.clock.now(),
+    });
   await runFinalErasure(server);
   expect(await dumpDatabase(server.context.database)).not.toContain('Late post');
 });
