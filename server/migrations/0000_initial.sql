@@ -294,7 +294,6 @@ CREATE TABLE `favorites` (
 --> statement-breakpoint
 CREATE TABLE `search_rows` (
 	`is_city_only` boolean NOT NULL,
-	`latitude_band` smallint NOT NULL,
 	`latitude_e_2` smallint NOT NULL,
 	`longitude_e_2` smallint NOT NULL,
 	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,

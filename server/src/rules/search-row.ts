@@ -13,6 +13,34 @@ export function encodeMask<Value>(allValues: readonly Value[], values: readonly 
   return values.reduce((mask, value) => mask | (1n << BigInt(allValues.indexOf(value))), 0n);
 }
 
+/** The search row of a listed member, without his promotions. */
+export function createSearchRow(member: {
+  profile: typeof profiles.$inferSelect;
+  location: Pick<typeof locationSettings.$inferSelect, 'mode' | 'latitudeE2' | 'longitudeE2'>;
+  privacy: { showInExplore: boolean };
+  joinedAt: Date;
+}): typeof searchRows.$inferInsert {
+  const { profile, location, privacy, joinedAt } = member;
+  return {
+    longitudeE2: location.longitudeE2,
+    latitudeE2: location.latitudeE2,
+    userId: profile.userId,
+    isCityOnly: location.mode === 'city',
+    showInExplore: privacy.showInExplore,
+    hasPhoto: profile.mainPhotoId !== null,
+    birthDate: profile.birthDate,
+    lookingForMask: Number(encodeMask(catalog.lookingFor, profile.lookingFor)),
+    tagMask: encodeMask(catalog.tags, profile.tags),
+    languageMask: encodeMask(catalog.languages, profile.languages),
+    heightCm: profile.heightCm,
+    bodyType: profile.bodyType,
+    position: profile.position,
+    relationship: profile.relationship,
+    joinedAt,
+    lastActiveAt: profile.lastActiveAt,
+  };
+}
+
 async function getPromotionEnd(
   transaction: Transaction,
   memberId: string,
@@ -49,23 +77,7 @@ export async function syncSearchRow(transaction: Transaction, memberId: string):
   const { user, profile, location, privacy } = member;
   if (user.status !== 'active' || !user.setupCompletedAt || location.mode === 'off') return;
   await transaction.insert(searchRows).values({
-    latitudeBand: Math.floor(location.latitudeE2 / 10),
-    longitudeE2: location.longitudeE2,
-    latitudeE2: location.latitudeE2,
-    userId: memberId,
-    isCityOnly: location.mode === 'city',
-    showInExplore: privacy.showInExplore,
-    hasPhoto: profile.mainPhotoId !== null,
-    birthDate: profile.birthDate,
-    lookingForMask: Number(encodeMask(catalog.lookingFor, profile.lookingFor)),
-    tagMask: encodeMask(catalog.tags, profile.tags),
-    languageMask: encodeMask(catalog.languages, profile.languages),
-    heightCm: profile.heightCm,
-    bodyType: profile.bodyType,
-    position: profile.position,
-    relationship: profile.relationship,
-    joinedAt: user.setupCompletedAt,
-    lastActiveAt: profile.lastActiveAt,
+    ...createSearchRow({ profile, location, privacy, joinedAt: user.setupCompletedAt }),
     boostEndsAt: await getPromotionEnd(transaction, memberId, 'boost'),
     spotlightEndsAt: await getPromotionEnd(transaction, memberId, 'spotlight'),
   });

@@ -3,6 +3,7 @@ import { LISBON } from '../../dev/create-member.js';
 import { requireCity } from '../../src/modules/cities/cities.service.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
+  createCrowd,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -122,4 +123,31 @@ test('the count is that of the matching members', async () => {
   );
 
   expect(response.body).toEqual({ count: 1, isCapped: false });
+});
+
+test('the count stops at 500', async () => {
+  const requester = await server.createMember();
+  await createCrowd(server, 501);
+
+  const response = await postSearch(requester, {}, '/discover/count');
+
+  expect(response.body).toEqual({ count: 500, isCapped: true });
+});
+
+test('a full last page has no cursor', async () => {
+  const requester = await server.createMember();
+  await createCrowd(server, 60);
+
+  const page = await getPage(requester);
+
+  expect([page.members.length, page.nextCursor]).toEqual([60, null]);
+});
+
+test('on 29 February, a member born on 1 March is still the younger age', async () => {
+  server.clock.advance(Date.parse('2032-02-29T12:00:00Z') - server.clock.now().getTime());
+  const requester = await server.createMember();
+  const aged30 = await server.createMember({ birthDate: '2002-02-28' });
+  await server.createMember({ birthDate: '2002-03-01' });
+
+  expect(await listIds(requester, { filters: { minAge: 30, maxAge: 30 } })).toEqual([aged30.id]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { LISBON } from '../../dev/create-member.js';
+import { createMember, LISBON, type MemberOptions } from '../../dev/create-member.js';
 import { promotions } from '../../src/database/schema/points.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { limits } from '../../src/limits.js';
@@ -63,4 +63,8 @@ export async function promoteMember(
       .values({ id: randomUUID(), userId, kind, startsAt, endsAt });
     await syncSearchRow(transaction, userId);
   });
+}
+
+export function createCrowd(server: TestServer, length: number, options?: MemberOptions) {
+  return Promise.all(Array.from({ length }, () => createMember(server.context, options)));
 }

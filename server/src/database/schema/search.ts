@@ -17,7 +17,6 @@ export const searchRows = mysqlTable(
   'search_rows',
   {
     isCityOnly: boolean().notNull(),
-    latitudeBand: smallint().notNull(),
     latitudeE2: smallint().notNull(),
     longitudeE2: smallint().notNull(),
     userId: uuidColumn().notNull().unique('search_rows_user'),

@@ -38,11 +38,17 @@ function isPromoted({ mode, searchTime }: Search): SQL {
   return sql`(${gt(endsAt, searchTime)} and ${lte(endsAt, latestEnd)})`;
 }
 
-function matchesSearch(search: Search, radiusKm: number): SQL | undefined {
+export function matchesCriteria(search: Search): SQL | undefined {
   return and(
     matchesFilters(search.filters, search.searchTime),
     gt(searchRows.lastActiveAt, addDuration(search.searchTime, -limits.inactiveDays * DAY_MS)),
     search.mode === 'explore' ? eq(searchRows.showInExplore, true) : undefined,
+  );
+}
+
+function matchesSearch(search: Search, radiusKm: number): SQL | undefined {
+  return and(
+    matchesCriteria(search),
     isWithinRadius(search.origin, radiusKm),
     ne(searchRows.userId, search.requesterId),
     isUnblocked(search.requesterId, searchRows.userId),
