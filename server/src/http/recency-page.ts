@@ -16,6 +16,7 @@ export function createPageClauses(
   keys: Keys,
   columns: Record<keyof Position, Column>,
   cursor: string | undefined,
+  pageSize = RECENCY_PAGE_SIZE,
 ) {
   const position = cursor === undefined ? undefined : decodeCursor(keys, positionSchema, cursor);
   return {
@@ -26,14 +27,18 @@ export function createPageClauses(
         and(eq(columns.createdAt, position.createdAt), lt(columns.id, position.id)),
       ),
     order: [desc(columns.createdAt), desc(columns.id)],
-    limit: RECENCY_PAGE_SIZE + 1,
+    limit: pageSize + 1,
   };
 }
 
 /** Splits the result of a `createPageClauses` query into its page and the next page's cursor. */
-export function createPage<Row extends Position>(keys: Keys, rows: Row[]) {
-  const pageRows = rows.slice(0, RECENCY_PAGE_SIZE);
-  const lastRow = rows.length > RECENCY_PAGE_SIZE ? pageRows.at(-1) : undefined;
+export function createPage<Row extends Position>(
+  keys: Keys,
+  rows: Row[],
+  pageSize = RECENCY_PAGE_SIZE,
+) {
+  const pageRows = rows.slice(0, pageSize);
+  const lastRow = rows.length > pageSize ? pageRows.at(-1) : undefined;
   const nextCursor = lastRow ? encodeCursor(keys, positionSchema.parse(lastRow)) : null;
   return { pageRows, nextCursor };
 }

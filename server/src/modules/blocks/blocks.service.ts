@@ -7,6 +7,7 @@ import { blocks } from '../../database/schema/relationships.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { createParameterError } from '../../http/api-error.js';
 import { createPage, createPageClauses } from '../../http/recency-page.js';
+import { syncPairViewVisibility } from '../../rules/view-visibility.js';
 import { isVisibleTo } from '../../rules/visibility.js';
 
 function publishUnavailable(context: Context, receiverId: string, memberId: string): void {
@@ -33,6 +34,7 @@ export async function blockMember(
       .insert(blocks)
       .values({ blockerId, blockedId, createdAt: context.clock.now() })
       .onDuplicateKeyUpdate({ set: { blockerId } });
+    await syncPairViewVisibility(transaction, blockerId, blockedId);
     return visibleCount > 0;
   });
   // An event about a member who was already unavailable could only mean a block.
@@ -46,9 +48,13 @@ export async function unblockMember(
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  await context.database
-    .delete(blocks)
-    .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+  await runTransaction(context.database, async (transaction) => {
+    await lockMembers(transaction, blockerId, blockedId);
+    await transaction
+      .delete(blocks)
+      .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+    await syncPairViewVisibility(transaction, blockerId, blockedId);
+  });
 }
 
 /** A member who is suspended, deleted or blocking in return stays listed, without his name. */

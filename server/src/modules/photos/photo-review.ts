@@ -1,23 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/connection.js';
-import { users } from '../../database/schema/accounts.js';
 import { photos } from '../../database/schema/photos.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
 import { syncMainPhoto } from '../../rules/main-photo.js';
 import { createPhotoPost } from '../feed/automatic-posts.js';
 import { announcePost } from '../feed/post-announcement.js';
-import type { Photo } from './photo-storage.js';
-
-/** A post about a photo from setup would announce a member who chose to join unannounced. */
-async function isUploadedAfterSetup(transaction: Transaction, photo: Photo): Promise<boolean> {
-  const [owner] = await transaction
-    .select({ setupCompletedAt: users.setupCompletedAt })
-    .from(users)
-    .where(eq(users.id, photo.userId));
-  return owner?.setupCompletedAt != null && owner.setupCompletedAt < photo.createdAt;
-}
 
 export interface PhotoApproval {
   ownerId: string;
@@ -47,9 +36,7 @@ export async function applyPhotoApproval(
   if (result.affectedRows === 0) throw new ApiError('already_resolved', 'the photo is not pending');
 
   await syncMainPhoto(transaction, photo.userId);
-  const isPosted =
-    (await isUploadedAfterSetup(transaction, photo)) &&
-    (await createPhotoPost(transaction, photo, now));
+  const isPosted = await createPhotoPost(transaction, photo, now);
   return { ownerId: photo.userId, isPosted };
 }
 
