@@ -6,6 +6,7 @@ import { refreshDemoActivity } from './activity.js';
 import type { Cast } from './cast.js';
 import { seedChat } from './chat.js';
 import { addDemoMembers } from './demo-members.js';
+import { seedGifts } from './gifts.js';
 import { addLoginMembers } from './login-members.js';
 import { seedModeration } from './moderation.js';
 import { lisbonPopulation, remotePopulations } from './populations.js';
@@ -35,6 +36,7 @@ export async function seedDatabase(context: DevContext): Promise<Cast> {
   await seedWallet(context, cast);
   await seedViewers(context, cast);
   await seedChat(context, cast);
+  await seedGifts(context, cast);
   await seedModeration(context, cast);
   // Last, since it blocks members that the other seeds need to reach.
   await seedRelationships(context, cast);

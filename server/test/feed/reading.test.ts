@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
 import { feedPosts } from '../../src/database/schema/feed.js';
 import { purgeExpiredPostsJob } from '../../src/modules/feed/feed.jobs.js';
-import { RECENT_POST_SCAN_COUNT } from '../../src/modules/feed/feed.queries.js';
+import {
+  CROWDED_AREA_MEMBER_COUNT,
+  RECENT_POST_SCAN_COUNT,
+} from '../../src/modules/feed/feed.queries.js';
 import { DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
-import { getPosts, getTexts, insertStatuses, postStatus } from './support.js';
+import { getPosts, getTexts, insertNeighbors, insertStatuses, postStatus } from './support.js';
 
 const server = setUpTestServer();
 const TWELVE_KM_NORTH = { latitude: 38.83 };
@@ -61,12 +64,17 @@ test('paging lists each post once when all share one creation time', async () =>
   expect(await listAllPostIds(reader)).toEqual(ids.toSorted().toReversed());
 });
 
-test('nearby posts are found behind more distant posts than one scan reads', async () => {
-  const ids = await insertStatuses(server, await server.createMember(), 25);
-  server.clock.advance(1000);
-  await insertStatuses(server, await server.createMember(BERLIN), RECENT_POST_SCAN_COUNT);
-  expect(await listAllPostIds(await server.createMember())).toEqual(ids.toSorted().toReversed());
-});
+test.each([1, CROWDED_AREA_MEMBER_COUNT])(
+  'with %i neighbors, posts are found behind a full scan of distant ones',
+  async (neighborCount) => {
+    const author = await server.createMember();
+    await insertNeighbors(server, author, neighborCount);
+    const ids = await insertStatuses(server, author, 25);
+    server.clock.advance(1000);
+    await insertStatuses(server, await server.createMember(BERLIN), RECENT_POST_SCAN_COUNT);
+    expect(await listAllPostIds(await server.createMember())).toEqual(ids.toSorted().toReversed());
+  },
+);
 
 test('a post leaves the feed after 7 days', async () => {
   await postStatus(await server.createMember(), 'Hello');

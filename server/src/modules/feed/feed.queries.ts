@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lt, lte, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, count, desc, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection.js';
 import { feedPosts } from '../../database/schema/feed.js';
 import { photos } from '../../database/schema/photos.js';
@@ -7,8 +7,10 @@ import type { Cell } from '../../rules/distance.js';
 import { isWithinRadius } from '../../rules/search-area.js';
 import { isUnblocked } from '../../rules/visibility.js';
 
-/** How many of the newest posts worldwide are tried before the search starts from the area. */
+/** The newest posts worldwide that are tried first. They fill a page in a large metro. */
 export const RECENT_POST_SCAN_COUNT = 1000;
+/** At a million members, both join orders read about as many rows in an area of this population. */
+export const CROWDED_AREA_MEMBER_COUNT = 4000;
 
 /** A post's position in the feed's order: newest first, then by descending id. */
 export interface PostKey {
@@ -16,102 +18,101 @@ export interface PostKey {
   createdAt: Date;
 }
 
-export interface PostRange {
+interface PostRange {
   createdAfter: Date;
-  /** The last post of the previous page. */
-  previousKey?: PostKey;
+  /** Excludes the previous pages. */
+  pageCondition?: SQL;
   limit: number;
 }
 
-export interface PostSearch extends PostRange {
+interface PostSearch extends PostRange {
   readerId: string;
   origin: Cell;
   radiusKm: number;
 }
 
-const keyColumns = { id: feedPosts.id, createdAt: feedPosts.createdAt };
-const newestFirst = [desc(feedPosts.createdAt), desc(feedPosts.id)];
+/** Each pair of index hints leaves the optimizer one join order. */
+const joinOrders = {
+  postsFirst: { postIndex: 'feed_posts_created_at', authorIndex: 'search_rows_user' },
+  authorsFirst: { postIndex: 'feed_posts_author', authorIndex: 'PRIMARY' },
+};
 
-function isInRange({ createdAfter, previousKey }: PostRange): SQL | undefined {
+export const postKeyColumns = { id: feedPosts.id, createdAt: feedPosts.createdAt };
+export const newestPostFirst = [desc(feedPosts.createdAt), desc(feedPosts.id)];
+
+function isListedPost({ createdAfter, pageCondition }: PostRange): SQL | undefined {
+  // A moderator can hide a photo after its post was made.
+  const hasNoHiddenPhoto = sql`(${feedPosts.photoId} is null or exists (select 1 from ${photos}
+    where ${photos.id} = ${feedPosts.photoId} and ${photos.state} = 'approved'))`;
   return and(
     eq(feedPosts.isDeleted, false),
     gt(feedPosts.createdAt, createdAfter),
-    previousKey &&
-      and(
-        lte(feedPosts.createdAt, previousKey.createdAt),
-        or(lt(feedPosts.createdAt, previousKey.createdAt), lt(feedPosts.id, previousKey.id)),
-      ),
+    pageCondition,
+    hasNoHiddenPhoto,
   );
 }
 
-/** A moderator can hide a photo after its post was made. */
-function hasNoHiddenPhoto(photoId: SQLWrapper): SQL {
-  return sql`(${photoId} is null or exists (select 1 from ${photos} where ${photos.id} = ${photoId} and ${photos.state} = 'approved'))`;
-}
-
-/** SQL condition on `searchRows`, which has no row for a suspended member or in mode `off`. */
-function isNearbyAuthor({ readerId, origin, radiusKm }: PostSearch): SQL | undefined {
-  return and(
-    isWithinRadius(origin, radiusKm),
-    ne(searchRows.userId, readerId),
-    isUnblocked(readerId, searchRows.userId),
-  );
-}
-
-function selectRecentPosts(database: Database, range: PostRange) {
-  return database
-    .select({ ...keyColumns, userId: feedPosts.userId, photoId: feedPosts.photoId })
-    .from(feedPosts)
-    .where(isInRange(range))
-    .orderBy(...newestFirst)
-    .limit(RECENT_POST_SCAN_COUNT)
-    .as('recent_posts');
-}
-
-function findAmongRecentPosts(database: Database, search: PostSearch): Promise<PostKey[]> {
-  const recentPosts = selectRecentPosts(database, search);
-  return database
-    .select({ id: recentPosts.id, createdAt: recentPosts.createdAt })
-    .from(recentPosts)
-    .innerJoin(searchRows, eq(searchRows.userId, recentPosts.userId), {
-      forceIndex: 'search_rows_user',
-    })
-    .where(and(isNearbyAuthor(search), hasNoHiddenPhoto(recentPosts.photoId)))
-    .orderBy(desc(recentPosts.createdAt), desc(recentPosts.id))
-    .limit(search.limit);
-}
-
-async function countRecentPosts(database: Database, range: PostRange): Promise<number> {
-  const [row] = await database
-    .select({ postCount: sql`count(*)`.mapWith(Number) })
-    .from(selectRecentPosts(database, range));
-  return row?.postCount ?? 0;
-}
-
-function findThroughAuthors(database: Database, search: PostSearch): Promise<PostKey[]> {
-  return database
-    .select(keyColumns)
+async function isCrowdedArea(database: Database, { origin, radiusKm }: PostSearch) {
+  const areaRows = database
+    .select({ isCityOnly: searchRows.isCityOnly })
     .from(searchRows, { forceIndex: 'PRIMARY' })
-    .innerJoin(feedPosts, eq(feedPosts.userId, searchRows.userId), {
-      forceIndex: 'feed_posts_author',
-    })
-    .where(and(isNearbyAuthor(search), isInRange(search), hasNoHiddenPhoto(feedPosts.photoId)))
-    .orderBy(...newestFirst)
+    .where(isWithinRadius(origin, radiusKm))
+    .limit(CROWDED_AREA_MEMBER_COUNT)
+    .as('area_rows');
+  const [area] = await database.select({ memberCount: count() }).from(areaRows);
+  return area?.memberCount === CROWDED_AREA_MEMBER_COUNT;
+}
+
+/** The creation time at which the scan of recent posts ends, unless the range ends sooner. */
+async function findRecentPostBoundary(
+  database: Database,
+  { createdAfter, pageCondition }: PostRange,
+): Promise<Date | undefined> {
+  const [post] = await database
+    .select({ createdAt: feedPosts.createdAt })
+    .from(feedPosts, { forceIndex: joinOrders.postsFirst.postIndex })
+    .where(and(gt(feedPosts.createdAt, createdAfter), pageCondition))
+    .orderBy(desc(feedPosts.createdAt))
+    .limit(1)
+    .offset(RECENT_POST_SCAN_COUNT - 1);
+  return post?.createdAt;
+}
+
+/** `searchRows` has no row for a member who is suspended, deleted or in location mode `off`. */
+function selectNearbyPostKeys(
+  database: Database,
+  search: PostSearch,
+  joinOrder: keyof typeof joinOrders,
+): Promise<PostKey[]> {
+  const { postIndex, authorIndex } = joinOrders[joinOrder];
+  return database
+    .select(postKeyColumns)
+    .from(feedPosts, { forceIndex: postIndex })
+    .innerJoin(searchRows, eq(searchRows.userId, feedPosts.userId), { forceIndex: authorIndex })
+    .where(
+      and(
+        isListedPost(search),
+        isWithinRadius(search.origin, search.radiusKm),
+        ne(searchRows.userId, search.readerId),
+        isUnblocked(search.readerId, searchRows.userId),
+      ),
+    )
+    .orderBy(...newestPostFirst)
     .limit(search.limit);
 }
 
-/**
- * Finds other members' posts within the radius. A crowded area fills the page from the newest
- * posts worldwide. An area that does not has few members, so reading all their posts is cheap.
- */
+/** Finds other members' posts within the radius. Every path gives the same result. */
 export async function findNearbyPostKeys(
   database: Database,
   search: PostSearch,
 ): Promise<PostKey[]> {
-  const keys = await findAmongRecentPosts(database, search);
-  if (keys.length === search.limit) return keys;
-  const hasScannedRange = (await countRecentPosts(database, search)) < RECENT_POST_SCAN_COUNT;
-  return hasScannedRange ? keys : findThroughAuthors(database, search);
+  const boundary = await findRecentPostBoundary(database, search);
+  const recentSearch = { ...search, createdAfter: boundary ?? search.createdAfter };
+  const recentKeys = await selectNearbyPostKeys(database, recentSearch, 'postsFirst');
+  if (!boundary || recentKeys.length === search.limit) return recentKeys;
+
+  const isCrowded = await isCrowdedArea(database, search);
+  return selectNearbyPostKeys(database, search, isCrowded ? 'postsFirst' : 'authorsFirst');
 }
 
 export function findOwnPostKeys(
@@ -120,11 +121,9 @@ export function findOwnPostKeys(
   range: PostRange,
 ): Promise<PostKey[]> {
   return database
-    .select(keyColumns)
-    .from(feedPosts)
-    .where(
-      and(eq(feedPosts.userId, memberId), isInRange(range), hasNoHiddenPhoto(feedPosts.photoId)),
-    )
-    .orderBy(...newestFirst)
+    .select(postKeyColumns)
+    .from(feedPosts, { forceIndex: 'feed_posts_author' })
+    .where(and(eq(feedPosts.userId, memberId), isListedPost(range)))
+    .orderBy(...newestPostFirst)
     .limit(range.limit);
 }

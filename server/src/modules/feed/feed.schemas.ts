@@ -49,8 +49,6 @@ export const feedPageSchema = z
   .object({ posts: z.array(feedPostSchema), nextCursor: z.string().nullable(), loadedAt: z.date() })
   .meta({ id: 'FeedPage' });
 
-export const feedCursorSchema = z.object({ createdAt: z.coerce.date(), id: z.uuid() });
-
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type FeedUpdatesQuery = z.infer<typeof feedUpdatesQuerySchema>;
 export type NewStatus = z.infer<typeof newStatusSchema>;

@@ -1,23 +1,28 @@
 import { max } from 'date-fns';
-import { desc, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { feedPosts } from '../../database/schema/feed.js';
 import { photos } from '../../database/schema/photos.js';
 import { ApiError } from '../../http/api-error.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createPage, createPageClauses } from '../../http/recency-page.js';
 import { limits } from '../../limits.js';
 import { getMemberSummaries, type Requester } from '../../rules/member-summary.js';
 import { addDuration, DAY_MS } from '../../utils/time.js';
-import { findNearbyPostKeys, findOwnPostKeys, type PostKey } from './feed.queries.js';
 import {
-  feedCursorSchema,
+  findNearbyPostKeys,
+  findOwnPostKeys,
+  newestPostFirst,
+  postKeyColumns,
+  type PostKey,
+} from './feed.queries.js';
+import {
   type FeedPage,
   type FeedPost,
   type FeedQuery,
   type FeedUpdatesQuery,
 } from './feed.schemas.js';
 
-export const FEED_PAGE_SIZE = 20;
+const FEED_PAGE_SIZE = 20;
 
 /** A post created at or before this instant has expired. */
 export function getRetentionThreshold(now: Date): Date {
@@ -33,14 +38,19 @@ function compareNewestFirst(left: PostKey, right: PostKey): number {
   return right.createdAt.getTime() - left.createdAt.getTime() || (left.id < right.id ? 1 : -1);
 }
 
-async function loadPosts(context: Context, reader: Requester, ids: string[]): Promise<FeedPost[]> {
-  if (ids.length === 0) return [];
+async function loadPosts(
+  context: Context,
+  reader: Requester,
+  keys: PostKey[],
+): Promise<FeedPost[]> {
+  if (keys.length === 0) return [];
+  const ids = keys.map(({ id }) => id);
   const rows = await context.database
     .select({ post: feedPosts, photo: { id: photos.id, thumbhash: photos.thumbhash } })
     .from(feedPosts)
     .leftJoin(photos, eq(photos.id, feedPosts.photoId))
     .where(inArray(feedPosts.id, ids))
-    .orderBy(desc(feedPosts.createdAt), desc(feedPosts.id));
+    .orderBy(...newestPostFirst);
   const authorIds = rows.map(({ post }) => post.userId);
   const authors = await getMemberSummaries(context, reader, authorIds);
   return rows.flatMap(({ post, photo }) => {
@@ -56,24 +66,25 @@ export async function getFeedPage(
   { radiusKm, cursor }: FeedQuery,
 ): Promise<FeedPage> {
   const loadedAt = context.clock.now();
+  const { condition, limit } = createPageClauses(
+    context.keys,
+    postKeyColumns,
+    cursor,
+    FEED_PAGE_SIZE,
+  );
   const search = {
     ...createSearchArea(reader, radiusKm),
     createdAfter: getRetentionThreshold(loadedAt),
-    previousKey: cursor ? decodeCursor(context.keys, feedCursorSchema, cursor) : undefined,
-    limit: FEED_PAGE_SIZE + 1,
+    pageCondition: condition,
+    limit,
   };
   const [nearbyKeys, ownKeys] = await Promise.all([
     findNearbyPostKeys(context.database, search),
     findOwnPostKeys(context.database, reader.memberId, search),
   ]);
   const keys = [...nearbyKeys, ...ownKeys].sort(compareNewestFirst);
-  const pageIds = keys.slice(0, FEED_PAGE_SIZE).map(({ id }) => id);
-  const lastKey = keys.length > FEED_PAGE_SIZE ? keys[FEED_PAGE_SIZE - 1] : undefined;
-  return {
-    posts: await loadPosts(context, reader, pageIds),
-    nextCursor: lastKey ? encodeCursor(context.keys, lastKey) : null,
-    loadedAt,
-  };
+  const { pageRows, nextCursor } = createPage(context.keys, keys, FEED_PAGE_SIZE);
+  return { posts: await loadPosts(context, reader, pageRows), nextCursor, loadedAt };
 }
 
 /** Whether reloading the feed would show a post that another member made after `since`. */
