@@ -1,0 +1,3 @@
+import type { DeviceAuthentication } from '@/adapters/device-authentication';
+
+export const browserDeviceAuthentication: DeviceAuthentication = {};

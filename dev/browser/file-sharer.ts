@@ -1,0 +1,3 @@
+import type { FileSharer } from '@/adapters/file-sharer';
+
+export const browserFileSharer: FileSharer = {};

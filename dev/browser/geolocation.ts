@@ -1,0 +1,3 @@
+import type { Geolocation } from '@/adapters/geolocation';
+
+export const browserGeolocation: Geolocation = {};

@@ -1,0 +1,3 @@
+import type { LocalNotifications } from '@/adapters/local-notifications';
+
+export const browserLocalNotifications: LocalNotifications = {};

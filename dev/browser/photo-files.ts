@@ -1,0 +1,3 @@
+import type { PhotoFiles } from '@/adapters/photo-files';
+
+export const browserPhotoFiles: PhotoFiles = {};

@@ -1,0 +1,7 @@
+import type { Billing } from '@/adapters/billing';
+
+export type FakeBilling = Billing;
+
+export function createFakeBilling(_apiUrl: string): FakeBilling {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type FileSharer = object;
+
+export const deviceFileSharer: FileSharer = {};

@@ -1,0 +1,3 @@
+export type Geolocation = object;
+
+export const deviceGeolocation: Geolocation = {};

@@ -1,0 +1,3 @@
+export function NoticeDialog() {
+  return null;
+}

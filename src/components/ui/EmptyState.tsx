@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import type { IllustrationName } from '@/constants/illustrations';
+import { mergeClasses } from '@/utils/class-names';
+import { Illustration } from './Illustration';
+import { Text } from './Text';
+
+interface EmptyStateProps extends PropsWithChildren {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  className?: string;
+}
+
+/** Children are the next steps, usually buttons. */
+export function EmptyState({ illustration, title, message, className, children }: EmptyStateProps) {
+  return (
+    <View className={mergeClasses('grow items-center justify-center px-6 py-10', className)}>
+      <View className="size-36 items-center justify-center rounded-full bg-primary-tint">
+        <Illustration name={illustration} size={88} />
+      </View>
+      <Text role="heading" variant="heading" className="mt-5 text-center">
+        {title}
+      </Text>
+      <Text className="mt-2 text-center text-muted-foreground">{message}</Text>
+      <View className="mt-5 max-w-full items-center gap-1">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { formatError } from '@/utils/format-error';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps extends PropsWithChildren {
+  error: unknown;
+  onRetry(): void;
+}
+
+/** Shows the offline state in place of the error while there is no network. */
+export function ErrorState({ error, onRetry, children }: ErrorStateProps) {
+  const { t } = useTranslation();
+  if (!useIsOnline()) {
+    return (
+      <EmptyState
+        illustration="satellite"
+        title={t('common.offline.title')}
+        message={t('common.offline.message')}
+      >
+        {children}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState illustration="cloud" title={t('common.loadFailed')} message={formatError(t, error)}>
+      <Button label={t('common.retry')} onPress={onRetry} />
+      {children}
+    </EmptyState>
+  );
+}

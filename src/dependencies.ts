@@ -1,0 +1,50 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { persistStore } from 'redux-persist';
+import type { Adapters } from '@/adapters/adapters';
+import { createI18n } from '@/locales/i18n';
+import { createApiClient } from '@/services/api-client';
+import { createQueryClient, createQueryPersistence } from '@/services/query-client';
+import { createSocketClient } from '@/services/socket-client';
+import { createTokenStore } from '@/services/token-store';
+import { createOutbox, type Outbox } from '@/store/outbox/outbox';
+import { createSessionManager, type SessionManager } from '@/store/session-manager';
+import { createAppStore } from '@/store/store';
+
+export type Dependencies = ReturnType<typeof createDependencies>;
+
+/** Builds the app's long-lived objects. Each entry point and each test calls it once. */
+export function createDependencies(adapters: Adapters) {
+  const { apiUrl, photoFiles } = adapters;
+  const store = createAppStore();
+  const tokenStore = createTokenStore(adapters.secureStorage);
+  const apiClient = createApiClient(apiUrl, tokenStore, () => void sessionManager.expire());
+  const socketClient = createSocketClient({ apiUrl, apiClient, tokenStore });
+  const queryClient = createQueryClient(() => outbox.flushUrgentEntries());
+  const queryPersistence = createQueryPersistence();
+  const outbox: Outbox = createOutbox(store, { apiClient, socketClient, queryClient, photoFiles });
+  const sessionManager: SessionManager = createSessionManager({
+    store,
+    tokenStore,
+    apiClient,
+    queryClient,
+    queryPersistence,
+    outbox,
+  });
+  const rehydration = new Promise<void>((resolve) => persistStore(store, null, resolve));
+
+  return {
+    ...adapters,
+    store,
+    tokenStore,
+    apiClient,
+    socketClient,
+    queryClient,
+    queryPersistence,
+    outbox,
+    sessionManager,
+    i18n: createI18n(),
+    navigationRef: createNavigationContainerRef(),
+    /** Resolves when the stored state and tokens are loaded. */
+    restoration: rehydration.then(sessionManager.restore),
+  };
+}

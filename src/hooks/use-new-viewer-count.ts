@@ -1,0 +1,3 @@
+export function useNewViewerCount(): number {
+  return 0;
+}

@@ -1,0 +1,22 @@
+import '@formatjs/intl-pluralrules/polyfill';
+import '@formatjs/intl-pluralrules/locale-data/en';
+import { createInstance, type i18n } from 'i18next';
+import { en } from './en/translation';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    // React Native renders strings as text, so they need no HTML escaping.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

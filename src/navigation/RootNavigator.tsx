@@ -1,0 +1,44 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { PortalHost } from '@rn-primitives/portal';
+import { MemberEffects } from '@/components/session/MemberEffects';
+import { ConfirmProvider } from '@/context/confirm';
+import { useDependencies } from '@/context/dependencies';
+import { useTheme } from '@/context/theme';
+import { TOAST_PORTAL_HOST, ToastProvider } from '@/context/toast';
+import { useIsMember } from '@/hooks/use-account-stage';
+import { useOutboxDrain } from '@/hooks/use-outbox-drain';
+import { RootStack } from './root-stack';
+
+const RootStackNavigator = RootStack.getComponent();
+
+function Screens() {
+  useOutboxDrain();
+  const isMember = useIsMember();
+  return (
+    <>
+      <RootStackNavigator />
+      {isMember && <MemberEffects />}
+    </>
+  );
+}
+
+export function RootNavigator() {
+  const { navigationRef, i18n } = useDependencies();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ formatter: () => i18n.t('common.appName') }}
+    >
+      <ToastProvider>
+        <ConfirmProvider>
+          <Screens />
+          <PortalHost />
+          <PortalHost name={TOAST_PORTAL_HOST} />
+        </ConfirmProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}

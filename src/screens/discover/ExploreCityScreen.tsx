@@ -1,0 +1,3 @@
+export function ExploreCityScreen() {
+  return null;
+}

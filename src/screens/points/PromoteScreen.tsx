@@ -1,0 +1,3 @@
+export function PromoteScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecentConversationsScreen() {
+  return null;
+}

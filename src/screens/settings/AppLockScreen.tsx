@@ -1,0 +1,3 @@
+export function AppLockScreen() {
+  return null;
+}

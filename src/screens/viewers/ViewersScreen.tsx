@@ -1,0 +1,3 @@
+export function ViewersScreen() {
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { ApiClient } from './api-client';
+import type { NotificationSettings, PrivacySettings, ProfileUpdate } from './generated/api';
+
+export const meQueryKey = ['me'];
+
+export function getMe(apiClient: ApiClient, signal?: AbortSignal) {
+  return apiClient.request('get', '/me', { signal });
+}
+
+export function updateProfile(apiClient: ApiClient, body: ProfileUpdate) {
+  return apiClient.request('patch', '/me/profile', { body });
+}
+
+export function updatePrivacySettings(apiClient: ApiClient, body: Partial<PrivacySettings>) {
+  return apiClient.request('patch', '/me/privacy', { body });
+}
+
+export function updateNotificationSettings(
+  apiClient: ApiClient,
+  body: Partial<NotificationSettings>,
+) {
+  return apiClient.request('patch', '/me/notifications', { body });
+}

@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { isRetryable } from './request-error';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `isPersisted` keeps the query's data, or its first page, on the device for offline use. */
+    queryMeta: { isPersisted?: boolean };
+  }
+}
+
+/** Increase it when a persisted response changes shape. The server holds the original data. */
+const CACHE_VERSION = '1';
+const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+
+export function createQueryClient(beforeMutation: () => Promise<void>): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({ onMutate: beforeMutation }),
+    defaultOptions: {
+      queries: {
+        staleTime: 30_000,
+        gcTime: 24 * 60 * 60 * 1000,
+        retry: (failureCount, error) => failureCount < 1 && isRetryable(error),
+      },
+      // The outbox is the only queue: an offline mutation fails at once.
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+}
+
+export function keepFirstPage<Data>(data: Data): Data {
+  if (!isInfiniteData(data)) return data;
+  return { ...data, pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
+export type QueryPersistence = Omit<PersistQueryClientOptions, 'queryClient'>;
+
+export function createQueryPersistence(): QueryPersistence {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'lapel.queries' }),
+    buster: CACHE_VERSION,
+    maxAge: CACHE_MAX_AGE_MS,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.meta?.isPersisted === true && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
+    },
+  };
+}

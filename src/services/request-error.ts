@@ -1,0 +1,32 @@
+import type { ApiError, ErrorCode } from './generated/api';
+
+const MAX_AUTOMATIC_RETRY_SECONDS = 60;
+
+/** The server's codes, plus the two failures in which it gave no answer. */
+export type RequestErrorCode = ErrorCode | 'network_error' | 'timeout';
+
+export class RequestError extends Error {
+  constructor(
+    readonly code: RequestErrorCode,
+    message: string,
+    readonly details: NonNullable<ApiError['details']> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): error is RequestError {
+  return error instanceof RequestError && codes.includes(error.code);
+}
+
+export function isUnreachable(error: unknown): boolean {
+  return hasErrorCode(error, 'network_error', 'timeout');
+}
+
+/** True when the same request may succeed soon; false for a definite refusal. */
+export function isRetryable(error: unknown): boolean {
+  if (hasErrorCode(error, 'rate_limited')) {
+    return (error.details.retryAfterSeconds ?? 0) <= MAX_AUTOMATIC_RETRY_SECONDS;
+  }
+  return isUnreachable(error) || hasErrorCode(error, 'internal_error', 'service_unavailable');
+}

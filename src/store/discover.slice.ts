@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const discoverSlice = createSlice({ name: 'discover', initialState: {}, reducers: {} });

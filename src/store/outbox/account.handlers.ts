@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type {
+  Me,
+  NotificationSettings,
+  PrivacySettings,
+  ProfileUpdate,
+} from '@/services/generated/api';
+import {
+  meQueryKey,
+  updateNotificationSettings,
+  updatePrivacySettings,
+  updateProfile,
+} from '@/services/me.service';
+import type { OutboxHandler } from './outbox-handler';
+
+/** Stores a write's response. A read that began earlier would overwrite it, so it is canceled. */
+export async function cacheMe(queryClient: QueryClient, me: Me): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: meQueryKey });
+  queryClient.setQueryData(meQueryKey, me);
+}
+
+const profile: OutboxHandler<ProfileUpdate> = {
+  applyToMe: (me, changes) => ({ ...me, profile: { ...me.profile, ...changes } }),
+  send: async ({ apiClient, queryClient }, changes) =>
+    cacheMe(queryClient, await updateProfile(apiClient, changes)),
+};
+
+const privacy: OutboxHandler<Partial<PrivacySettings>> = {
+  isUrgent: true,
+  applyToMe: (me, changes) => ({ ...me, privacy: { ...me.privacy, ...changes } }),
+  send: async ({ apiClient, queryClient }, changes) =>
+    cacheMe(queryClient, await updatePrivacySettings(apiClient, changes)),
+};
+
+const notifications: OutboxHandler<Partial<NotificationSettings>> = {
+  applyToMe: (me, changes) => ({ ...me, notifications: { ...me.notifications, ...changes } }),
+  send: async ({ apiClient, queryClient }, changes) =>
+    cacheMe(queryClient, await updateNotificationSettings(apiClient, changes)),
+};
+
+export const accountHandlers = { profile, privacy, notifications };

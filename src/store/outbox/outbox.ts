@@ -1,0 +1,132 @@
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { hasErrorCode, isRetryable, RequestError } from '@/services/request-error';
+import { getBackoffMs } from '@/utils/backoff';
+import type { AppStore } from '../store';
+import { getOutboxHandler, type OutboxKind, type OutboxPayload } from './handlers';
+import type { OutboxServices } from './outbox-handler';
+import {
+  entryQueued,
+  entryRefusalSet,
+  entryRemoved,
+  type OutboxEntry,
+  type Refusal,
+} from './outbox.slice';
+
+export type Outbox = ReturnType<typeof createOutbox>;
+
+const isUrgent = (entry: OutboxEntry) => getOutboxHandler(entry.kind).isUrgent === true;
+
+/** The one queue of writes that survive going offline and restarting. It sends one at a time. */
+export function createOutbox(store: AppStore, services: OutboxServices) {
+  const refusalListeners = new Set<(refusal: Refusal) => void>();
+  let activeDrain: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  const getEntries = () => store.getState().outbox.entries;
+  const getPendingEntries = () => getEntries().filter((entry) => !entry.refusal);
+
+  function getNextEntry(): OutboxEntry | undefined {
+    if (!store.getState().session.isSignedIn || !onlineManager.isOnline()) return undefined;
+    const pendingEntries = getPendingEntries();
+    return pendingEntries.find(isUrgent) ?? pendingEntries[0];
+  }
+
+  function discard(clientId: string): void {
+    const entry = getEntries().find((candidate) => candidate.clientId === clientId);
+    if (!entry) return;
+    store.dispatch(entryRemoved(clientId));
+    getOutboxHandler(entry.kind).dispose?.(services, entry.payload);
+  }
+
+  function refuseEntry({ clientId, kind, payload }: OutboxEntry, error: unknown): void {
+    const { code, details } =
+      error instanceof RequestError ? error : new RequestError('internal_error', String(error));
+    const handler = getOutboxHandler(kind);
+    handler.revertCache?.(services, payload);
+    if (handler.isKeptWhenRefused) {
+      store.dispatch(entryRefusalSet({ clientId, refusal: { code, details } }));
+      return;
+    }
+    discard(clientId);
+    for (const listener of refusalListeners) listener({ code, details });
+  }
+
+  async function sendEntries(): Promise<void> {
+    for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
+      try {
+        await getOutboxHandler(entry.kind).send(services, entry.payload, entry.clientId);
+        discard(entry.clientId);
+        failureCount = 0;
+      } catch (error) {
+        if (isRetryable(error) || hasErrorCode(error, 'unauthorized')) {
+          retryTimer = setTimeout(drain, getBackoffMs(failureCount++));
+          return;
+        }
+        refuseEntry(entry, error);
+      }
+    }
+  }
+
+  /** Sends what is pending now, without waiting for the backoff. Never rejects. */
+  function drain(): Promise<void> {
+    if (activeDrain) return activeDrain;
+    clearTimeout(retryTimer);
+    if (!getNextEntry()) return Promise.resolve();
+    activeDrain = sendEntries().finally(() => (activeDrain = null));
+    return activeDrain;
+  }
+
+  return {
+    drain,
+    discard,
+
+    /** Shows the write at once and queues it. Returns its `clientId`. */
+    enqueue<Kind extends OutboxKind>(kind: Kind, payload: OutboxPayload<Kind>): string {
+      const clientId = randomUUID();
+      store.dispatch(
+        entryQueued({
+          clientId,
+          kind,
+          payload,
+          createdAt: new Date().toISOString(),
+        } as OutboxEntry),
+      );
+      getOutboxHandler(kind).applyToCache?.(services, payload);
+      void drain();
+      return clientId;
+    },
+
+    retry(clientId: string): void {
+      store.dispatch(entryRefusalSet({ clientId, refusal: undefined }));
+      void drain();
+    },
+
+    discardAll(): void {
+      clearTimeout(retryTimer);
+      for (const { clientId } of getEntries()) discard(clientId);
+    },
+
+    /** Shows the pending writes in a query cache that was restored from storage. */
+    applyPendingEntries(): void {
+      for (const { kind, payload } of getPendingEntries()) {
+        getOutboxHandler(kind).applyToCache?.(services, payload);
+      }
+    },
+
+    /** Rejects while a privacy change or block is unsent, so that no other write overtakes it. */
+    async flushUrgentEntries(): Promise<void> {
+      const hasUrgentEntry = () =>
+        store.getState().session.isSignedIn && getPendingEntries().some(isUrgent);
+      if (hasUrgentEntry()) await drain();
+      if (hasUrgentEntry())
+        throw new RequestError('network_error', 'an urgent outbox entry is unsent');
+    },
+
+    subscribeToRefusals(listener: (refusal: Refusal) => void): () => void {
+      refusalListeners.add(listener);
+      return () => refusalListeners.delete(listener);
+    },
+  };
+}

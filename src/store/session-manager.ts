@@ -1,0 +1,77 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import type { ApiClient } from '@/services/api-client';
+import { revokeSession } from '@/services/auth.service';
+import type { Tokens } from '@/services/generated/api';
+import type { QueryPersistence } from '@/services/query-client';
+import type { TokenStore } from '@/services/token-store';
+import type { Outbox } from './outbox/outbox';
+import { accountCleared, sessionExpired, signedIn } from './session.slice';
+import type { AppStore } from './store';
+
+interface SessionParts {
+  store: AppStore;
+  tokenStore: TokenStore;
+  apiClient: ApiClient;
+  queryClient: QueryClient;
+  queryPersistence: QueryPersistence;
+  outbox: Outbox;
+}
+
+export type SessionManager = ReturnType<typeof createSessionManager>;
+
+export function createSessionManager({
+  store,
+  tokenStore,
+  apiClient,
+  queryClient,
+  queryPersistence,
+  outbox,
+}: SessionParts) {
+  async function clearTokensAndCaches(): Promise<void> {
+    queryClient.clear();
+    await Promise.all([
+      tokenStore.clear(),
+      queryPersistence.persister.removeClient(),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+  }
+
+  function clearAccountState(): void {
+    outbox.discardAll();
+    store.dispatch(accountCleared());
+  }
+
+  /** Keeps the outbox, which is sent if the same account signs in again. */
+  async function expire(): Promise<void> {
+    store.dispatch(sessionExpired());
+    await clearTokensAndCaches();
+  }
+
+  return {
+    expire,
+
+    /** Runs once at start-up, after the store is rehydrated. */
+    async restore(): Promise<void> {
+      // The iOS keychain survives a reinstall and the store does not, so the store decides.
+      if (!store.getState().session.isSignedIn) await tokenStore.clear();
+      else if (!(await tokenStore.load())) await expire();
+    },
+
+    async signIn(tokens: Tokens): Promise<void> {
+      if (store.getState().session.memberId !== tokens.memberId) clearAccountState();
+      queryClient.clear();
+      await tokenStore.save(tokens);
+      store.dispatch(signedIn(tokens.memberId));
+    },
+
+    /** Works offline too: a session that the server is not told about expires by itself. */
+    async signOut(): Promise<void> {
+      const refreshToken = tokenStore.get()?.refreshToken;
+      if (refreshToken) revokeSession(apiClient, refreshToken).catch(() => undefined);
+      clearAccountState();
+      await clearTokensAndCaches();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const setupSlice = createSlice({ name: 'setup', initialState: {}, reducers: {} });
