@@ -2,12 +2,18 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { LISBON } from '../../dev/create-member.js';
+import { limits } from '../../src/limits.js';
 import { listGifts } from '../../src/modules/gifts/gifts.service.js';
 import { sendText } from '../chat/support.js';
 import { createImage, createPhoto } from '../support/photos.js';
 import { connectSocket, openSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createArbitrary, illFormedValue, openApiDocument } from './input-arbitraries.js';
+import {
+  addIllFormedValue,
+  createArbitrary,
+  illFormedValue,
+  openApiDocument,
+} from './input-arbitraries.js';
 
 const server = setUpTestServer();
 
@@ -38,7 +44,10 @@ async function createScenario() {
   const [reportId, postId] = [randomUUID(), randomUUID()];
   const subject = { kind: 'member', memberId: other.id };
   await reporter.api.post('/reports').send({ id: reportId, subject, reason: 'spam' }).expect(204);
-  await other.api.post('/feed/posts').send({ id: postId, text: 'Hello' });
+  await other.api.post('/feed/posts').send({ id: postId, text: 'Hello' }).expect(204);
+
+  const applicantEmail = 'applicant@example.com';
+  await server.api.post('/auth/code').send({ email: applicantEmail }).expect(204);
 
   const memberIds = [member.id, other.id, other.id.toUpperCase()];
   const photoIds = photos.map(({ id }) => id);
@@ -48,6 +57,7 @@ async function createScenario() {
     memberId: memberIds,
     recipientId: memberIds,
     photoId: photoIds,
+    photoIds: [[photoIds[0]], photoIds],
     sourcePhotoId: photoIds,
     conversationId: [message.conversationId],
     messageId: [message.id],
@@ -57,8 +67,12 @@ async function createScenario() {
     postId: [postId],
     giftId: (await listGifts(context.database)).map(({ id }) => id),
     cityId: [LISBON.cityId],
-    email: [other.email],
-    code: ['123456'],
+    radiusKm: limits.radiusStepsKm,
+    minAge: [limits.minimumAge],
+    minHeightCm: [limits.heightMinCm],
+    email: [applicantEmail, other.email],
+    code: [context.mailer.getLastCode(applicantEmail)],
+    termsAccepted: [true],
     timeZone: ['UTC', 'Pacific/Kiritimati', '+05:30'],
     file: [
       await createImage().png().toBuffer(),
@@ -68,23 +82,22 @@ async function createScenario() {
   return { member, knownValues };
 }
 
-function createRequestArbitrary(operation, knownValues) {
-  const createParameters = (location) => {
-    const parameters = (operation.parameters ?? []).filter(
-      (parameter) => parameter.in === location,
-    );
-    const entries = parameters.map(({ name, schema }) => [
-      name,
-      createArbitrary(schema, knownValues, name),
-    ]);
-    const requiredKeys = parameters.filter(({ required }) => required).map(({ name }) => name);
-    return fc.record(Object.fromEntries(entries), { requiredKeys });
+function createParametersSchema(operation, location) {
+  const parameters = (operation.parameters ?? []).filter((parameter) => parameter.in === location);
+  return {
+    type: 'object',
+    properties: Object.fromEntries(parameters.map(({ name, schema }) => [name, schema])),
+    required: parameters.filter(({ required }) => required).map(({ name }) => name),
   };
+}
+
+function createRequestArbitrary(operation, knownValues) {
+  const createInput = (schema) => addIllFormedValue(createArbitrary(schema, knownValues));
   const [content] = Object.values(operation.requestBody?.content ?? {});
   return fc.record({
-    pathValues: createParameters('path'),
-    queryValues: createParameters('query'),
-    body: content ? createArbitrary(content.schema, knownValues) : fc.constant(undefined),
+    pathValues: createInput(createParametersSchema(operation, 'path')),
+    queryValues: createInput(createParametersSchema(operation, 'query')),
+    body: createInput(content?.schema ?? {}),
     isTruncated: fc.constantFrom(...Array(19).fill(false), true),
   });
 }
@@ -94,7 +107,7 @@ const toText = (value) =>
 
 /** An array becomes a repeated field. */
 function listFields(values) {
-  return Object.entries(values ?? {}).flatMap(([name, value]) =>
+  return Object.entries(typeof values === 'object' ? (values ?? {}) : {}).flatMap(([name, value]) =>
     [value].flat().map((item) => [name, item]),
   );
 }
@@ -119,7 +132,7 @@ async function sendRequest(
   { pathValues, queryValues, body, isTruncated },
 ) {
   const pathname = path.replaceAll(/\{(\w+)\}/g, (_, name) =>
-    encodeURIComponent(toText(pathValues[name])),
+    encodeURIComponent(toText(pathValues?.[name] ?? null)),
   );
   const [mediaType] = Object.keys(operation.requestBody?.content ?? {});
   const content = mediaType && (await new Response(encodeBody(mediaType, body)).blob());
@@ -157,7 +170,9 @@ test.each([
   'the socket takes any frame %s authentication without a server error',
   async (_, createClient) => {
     const { member, knownValues } = await createScenario();
-    const event = createArbitrary(openApiDocument.components.schemas.ClientEvent, knownValues);
+    const event = addIllFormedValue(
+      createArbitrary(openApiDocument.components.schemas.ClientEvent, knownValues),
+    );
     const frames = fc.oneof(
       { weight: 8, arbitrary: event.map((value) => JSON.stringify(value)) },
       { weight: 1, arbitrary: illFormedValue.map(toText) },

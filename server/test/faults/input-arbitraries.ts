@@ -32,31 +32,24 @@ function createStringArbitrary({ format, minLength = 0, maxLength = 40 }) {
   return fc.oneof(createText('binary'), createText('grapheme-ascii'), longestText);
 }
 
-function createValidArbitrary(schema, knownValues) {
-  const createChild = (child, name?) => createArbitrary(child, knownValues, name);
-  const alternatives = schema.oneOf ?? schema.anyOf;
-  if (alternatives)
-    return fc.oneof(...alternatives.map((child) => createValidArbitrary(child, knownValues)));
-  if (schema.$ref) {
-    return createValidArbitrary(
-      openApiDocument.components.schemas[schema.$ref.split('/').at(-1)],
-      knownValues,
-    );
-  }
-  if (schema.enum) return fc.constantFrom(...schema.enum);
-  if ('const' in schema) return fc.constant(schema.const);
+function createObjectArbitrary({ properties = {}, required = [] }, knownValues) {
+  const absent = { weight: 3, arbitrary: fc.constant(undefined) };
+  const entries = Object.entries(properties).map(([name, schema]) => {
+    const present = createArbitrary(schema, knownValues, name);
+    return [name, required.includes(name) ? present : fc.oneof(absent, present)];
+  });
+  const omitAbsent = (record) =>
+    Object.fromEntries(Object.entries(record).filter(([, value]) => value !== undefined));
+  return fc.record(Object.fromEntries(entries)).map(omitAbsent);
+}
 
+function createTypeArbitrary(schema, knownValues) {
   const { minimum: min = Number.MIN_SAFE_INTEGER, maximum: max = Number.MAX_SAFE_INTEGER } = schema;
   switch ([schema.type].flat()[0]) {
-    case 'object': {
-      const entries = Object.entries(schema.properties ?? {}).map(([name, child]) => [
-        name,
-        createChild(child, name),
-      ]);
-      return fc.record(Object.fromEntries(entries), { requiredKeys: schema.required ?? [] });
-    }
+    case 'object':
+      return createObjectArbitrary(schema, knownValues);
     case 'array':
-      return fc.array(createChild(schema.items), { maxLength: 3 });
+      return fc.array(createArbitrary(schema.items, knownValues), { maxLength: 3 });
     case 'string':
       return createStringArbitrary(schema);
     case 'integer':
@@ -70,17 +63,48 @@ function createValidArbitrary(schema, knownValues) {
   }
 }
 
-/**
- * Values that mostly fit the JSON `schema`, so that they pass validation and reach the services,
- * with an ill-formed value at any depth. `knownValues` holds real values by parameter name.
- */
+/** Values that fit the JSON `schema`. Most come from `knownValues[name]`, where it has real ones. */
 export function createArbitrary(schema, knownValues, name?: string) {
-  const known = knownValues[name]
-    ? [{ weight: 12, arbitrary: fc.constantFrom(...knownValues[name]) }]
-    : [];
+  if (knownValues[name]) {
+    return fc.oneof(
+      { weight: 5, arbitrary: fc.constantFrom(...knownValues[name]) },
+      createArbitrary(schema, knownValues),
+    );
+  }
+  if (schema.$ref) {
+    return createArbitrary(
+      openApiDocument.components.schemas[schema.$ref.split('/').at(-1)],
+      knownValues,
+    );
+  }
+  const alternatives = schema.oneOf ?? schema.anyOf;
+  if (alternatives)
+    return fc.oneof(...alternatives.map((child) => createArbitrary(child, knownValues)));
+  if (schema.enum) return fc.constantFrom(...schema.enum);
+  if ('const' in schema) return fc.constant(schema.const);
+  return createTypeArbitrary(schema, knownValues);
+}
+
+/** Follows `indexes` down the keys of `value`, as far as both go, and replaces what is there. */
+function replaceNestedValue(value, [index, ...indexes]: number[], replacement) {
+  const keys =
+    typeof value === 'object' && value && !Buffer.isBuffer(value) ? Object.keys(value) : [];
+  if (index === undefined || keys.length === 0) return replacement;
+  const key = keys[index % keys.length];
+  const copy = Array.isArray(value) ? [...value] : { ...value };
+  return Object.assign(copy, { [key]: replaceNestedValue(value[key], indexes, replacement) });
+}
+
+/**
+ * Makes one nested value ill-formed in half of the cases. The rest of the input stays valid, so
+ * that validation of another field does not keep the value from reaching the services.
+ */
+export function addIllFormedValue(validInput: fc.Arbitrary<unknown>) {
+  const indexes = fc.array(fc.nat(), { maxLength: 4 });
   return fc.oneof(
-    { weight: 5, arbitrary: createValidArbitrary(schema, knownValues) },
-    { weight: 1, arbitrary: illFormedValue },
-    ...known,
+    validInput,
+    fc
+      .tuple(validInput, indexes, illFormedValue)
+      .map((parameters) => replaceNestedValue(...parameters)),
   );
 }
