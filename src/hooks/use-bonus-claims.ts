@@ -1,1 +1,46 @@
-export function useBonusClaims(): void {}
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '@/context/dependencies';
+import { useToast } from '@/context/toast';
+import { claimBonuses, walletQueryKey } from '@/services/wallet.service';
+import { useMeQuery } from './use-me';
+import { useOnForeground } from './use-on-foreground';
+import { useServerEvent } from './use-server-event';
+
+/** Asks the server for the bonuses that are due, and announces each one. */
+export function useClaimBonuses() {
+  const { t } = useTranslation();
+  const { apiClient } = useDependencies();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: () => claimBonuses(apiClient),
+    onSuccess({ awards }) {
+      for (const { reason, points } of awards) {
+        showToast({ message: t(`wallet.awards.${reason}`, { points }), illustration: 'coin' });
+      }
+      void queryClient.invalidateQueries({ queryKey: walletQueryKey });
+    },
+  });
+}
+
+/** Claims on foreground and after each saved change to the profile, and keeps the wallet current. */
+export function useBonusClaims(): void {
+  const queryClient = useQueryClient();
+  const { mutate: claimDueBonuses } = useClaimBonuses();
+  useOnForeground(() => claimDueBonuses());
+  useServerEvent('account.changed', () =>
+    queryClient.invalidateQueries({ queryKey: walletQueryKey }),
+  );
+
+  // The server's copy of the account: an edit that is still in the outbox earns nothing yet.
+  const savedMe = useMeQuery().query.data;
+  const profileVersion = JSON.stringify([savedMe?.profile, savedMe?.photos]);
+  const claimedVersion = useRef(profileVersion);
+  useEffect(() => {
+    if (claimedVersion.current === profileVersion) return;
+    claimedVersion.current = profileVersion;
+    claimDueBonuses();
+  }, [profileVersion, claimDueBonuses]);
+}
