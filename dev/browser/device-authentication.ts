@@ -1,3 +1,11 @@
 import type { DeviceAuthentication } from '@/adapters/device-authentication';
+import { getDevSetting } from '../dev-settings';
 
-export const browserDeviceAuthentication: DeviceAuthentication = {};
+function getOutcome() {
+  return getDevSetting<'success' | 'failure' | 'unavailable'>('deviceAuthentication', 'success');
+}
+
+export const browserDeviceAuthentication: DeviceAuthentication = {
+  isAvailable: async () => (await getOutcome()) !== 'unavailable',
+  authenticate: async () => (await getOutcome()) === 'success',
+};

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, type AppStateStatus } from 'react-native';
+import { useDependencies } from '@/context/dependencies';
+import { MINUTE_MS } from '@/utils/format-time';
+import { useAppSelector } from './use-store';
+
+/** A negative duration means that the phone's clock was set back, which must not avoid the lock. */
+function hasExceededDelay(backgroundDurationMs: number, delayMinutes: number): boolean {
+  return backgroundDurationMs < 0 || backgroundDurationMs >= delayMinutes * MINUTE_MS;
+}
+
+/**
+ * With app lock on, the app is locked at start-up and after the chosen time in the background, and
+ * is covered whenever it is not active. Signing out does not lift the lock.
+ */
+export function useAppLock() {
+  const { t } = useTranslation();
+  const { deviceAuthentication } = useDependencies();
+  const isEnabled = useAppSelector((state) => state.preferences.isAppLockEnabled);
+  const delayMinutes = useAppSelector((state) => state.preferences.appLockDelayMinutes);
+  const [isLocked, setIsLocked] = useState(isEnabled);
+  if (isLocked && !isEnabled) setIsLocked(false);
+  const [isActive, setIsActive] = useState(true);
+  const backgroundStartMs = useRef<number>(undefined);
+  const isAuthenticating = useRef(false);
+
+  async function unlockApp(): Promise<void> {
+    if (isAuthenticating.current) return;
+    isAuthenticating.current = true;
+    try {
+      // Removing the phone's passcode requires it, and must not shut him out for good.
+      const isAllowed =
+        !(await deviceAuthentication.isAvailable()) ||
+        (await deviceAuthentication.authenticate(t('settings.appLock.unlockPrompt')));
+      if (isAllowed) setIsLocked(false);
+    } finally {
+      isAuthenticating.current = false;
+    }
+  }
+
+  const handleStateChange = useEffectEvent((state: AppStateStatus) => {
+    setIsActive(state === 'active');
+    // Android's passcode prompt sends the app to the background, which must not lock it again.
+    if (state === 'background' && isEnabled && !isAuthenticating.current) {
+      backgroundStartMs.current = Date.now();
+    }
+    if (state !== 'active' || backgroundStartMs.current === undefined) return;
+
+    const durationMs = Date.now() - backgroundStartMs.current;
+    backgroundStartMs.current = undefined;
+    if (isEnabled && (isLocked || hasExceededDelay(durationMs, delayMinutes))) {
+      setIsLocked(true);
+      void unlockApp();
+    }
+  });
+
+  const promptAtStartUp = useEffectEvent(() => {
+    if (isLocked) void unlockApp();
+  });
+
+  useEffect(() => {
+    promptAtStartUp();
+    const subscription = AppState.addEventListener('change', (state) => handleStateChange(state));
+    return () => subscription.remove();
+  }, []);
+
+  return { isLocked, isCovered: isLocked || (isEnabled && !isActive), unlockApp };
+}
