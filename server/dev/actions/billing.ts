@@ -15,21 +15,6 @@ async function deliverStoreEvent(context: DevContext, event: StoreEvent): Promis
   await processStoreNotifications(context);
 }
 
-/** The stored period as the store would describe it. A fake subscription's id is its first transaction's. */
-async function getCurrentPeriod(context: DevContext, buyerId: string) {
-  const row = await findSubscriptionRow(context.database, buyerId);
-  if (!row) throw new ApiError('not_found', 'the member has no subscription');
-  const { providerId, term: productId, currentPeriodEnd: periodEnd } = row;
-  return {
-    kind: 'subscription' as const,
-    transactionId: providerId,
-    buyerId,
-    productId,
-    providerId,
-    periodEnd,
-  };
-}
-
 export const billingActions: DevAction[] = [
   {
     name: 'grant-premium',
@@ -45,19 +30,23 @@ export const billingActions: DevAction[] = [
     },
   },
   {
-    name: 'cancel-premium',
-    label: 'Cancel Premium renewal',
+    name: 'toggle-premium-renewal',
+    label: 'Cancel or resume Premium renewal',
     async run(context, { memberId }) {
-      const purchase = await getCurrentPeriod(context, memberId);
-      await deliverStoreEvent(context, { type: 'canceled', purchase });
-    },
-  },
-  {
-    name: 'resume-premium',
-    label: 'Resume Premium renewal',
-    async run(context, { memberId }) {
-      const purchase = await getCurrentPeriod(context, memberId);
-      await deliverStoreEvent(context, { type: 'resumed', purchase });
+      const row = await findSubscriptionRow(context.database, memberId);
+      if (!row) throw new ApiError('not_found', 'the member has no subscription');
+      await deliverStoreEvent(context, {
+        type: row.willRenew ? 'canceled' : 'resumed',
+        purchase: {
+          kind: 'subscription',
+          // A fake subscription has the id of its first transaction.
+          transactionId: row.providerId,
+          providerId: row.providerId,
+          buyerId: memberId,
+          productId: row.term,
+          periodEnd: row.currentPeriodEnd,
+        },
+      });
     },
   },
   {
