@@ -25,7 +25,7 @@ function getApiUrl(): string {
 }
 
 const apiUrl = getApiUrl();
-const fakes = { billing: createFakeBilling(apiUrl), push: createFakePush(apiUrl) };
+const fakes = { billing: createFakeBilling(apiUrl), push: createFakePush() };
 const dependencies = createDependencies({
   ...deviceAdapters,
   ...fakes,

@@ -1,1 +1,4 @@
-export const chat = {} as const;
+export const chat = {
+  chatWith: 'Chat with {{name}}',
+  notifications: { channelName: 'Updates' },
+} as const;
