@@ -25,7 +25,7 @@ export function usePurchaseVerification() {
       message: isPack
         ? t('premium.purchase.pointsAdded', { points: creditedPoints })
         : t('premium.purchase.subscribed'),
-      tone: 'success',
+      illustration: isPack ? 'coin' : 'crown',
     });
   }
 

@@ -34,11 +34,17 @@ export const premium = {
   plan: {
     active: { badge: 'Active', date: 'Renews on {{date}}' },
     expiring: { badge: 'Ending', date: 'Yours until {{date}}. It won’t renew.' },
+    expired: { badge: 'Ended', date: 'Ended on {{date}}' },
     manage: 'Manage subscription',
     manageHint: 'Change or cancel it in your app store.',
   },
   subscribe: 'Subscribe',
-  links: { restore: 'Restore purchases', terms: 'Terms', privacy: 'Privacy' },
+  links: {
+    restore: 'Restore purchases',
+    restoring: 'Restoring…',
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
   packs: {
     points: '{{points, number}}',
     bonus: '+{{bonus, number}} bonus',
