@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { City } from '@/services/generated/api';
+
+/** Warns about a city in a criminalizing country. For any other it says nothing, never "safe". */
+export function CountryNotice({ city, className }: { city: City | undefined; className?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!city?.isCriminalizing) return null;
+  return (
+    <Notice
+      illustration="warning"
+      title={t('location.country.title', { country: city.country })}
+      message={t('location.country.message')}
+      className={className}
+    >
+      <Button
+        variant="premium"
+        size="small"
+        label={t('location.country.safetyTips')}
+        className="-mb-2 px-0"
+        onPress={() => navigation.navigate('Safety')}
+      />
+    </Notice>
+  );
+}
