@@ -1,0 +1,166 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { chatKeys } from './chat-keys';
+import type {
+  Conversation,
+  ConversationDetail,
+  ConversationFilter,
+  ConversationPage,
+  Message,
+  ServerEvent,
+} from './generated/api';
+import { findLastContiguous, getCachedHistory, mergeMessages } from './message-history';
+
+/** Null when the member is unavailable. */
+export type CachedDetail = ConversationDetail | null;
+export type Receipt = Extract<ServerEvent, { sequence: number }>;
+type CachedList = InfiniteData<ConversationPage>;
+
+const filterPredicates: Record<ConversationFilter, (conversation: Conversation) => boolean> = {
+  all: () => true,
+  unread: ({ unreadCount }) => unreadCount > 0,
+  favorites: ({ member }) => member?.isFavorite === true,
+};
+
+export const conversationFilters = Object.keys(filterPredicates) as ConversationFilter[];
+
+export function matchesFilter(filter: ConversationFilter, conversation: Conversation): boolean {
+  return conversation.lastMessage !== null && filterPredicates[filter](conversation);
+}
+
+const getLastSequence = (conversation: Conversation) => conversation.lastMessage?.sequence ?? 0;
+
+function getCachedDetail(queryClient: QueryClient, memberId: string) {
+  return queryClient.getQueryData<CachedDetail>(chatKeys.detail(memberId));
+}
+
+/** Of the cached copies, the one with the latest message. */
+export function findCachedConversation(
+  queryClient: QueryClient,
+  memberId: string,
+): Conversation | undefined {
+  const listedCopies = queryClient
+    .getQueriesData<CachedList>({ queryKey: chatKeys.lists })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? []);
+  return [getCachedDetail(queryClient, memberId)?.conversation, ...listedCopies]
+    .filter((copy): copy is Conversation => copy?.memberId === memberId)
+    .sort((first, second) => getLastSequence(second) - getLastSequence(first))[0];
+}
+
+function updateLists(
+  queryClient: QueryClient,
+  update: (items: Conversation[], pageIndex: number, filter: ConversationFilter) => Conversation[],
+): void {
+  for (const filter of conversationFilters) {
+    queryClient.setQueryData<CachedList>(chatKeys.list(filter), (list) => {
+      const pages = list?.pages.map((page, index) => ({
+        ...page,
+        items: update(page.items, index, filter),
+      }));
+      return list && pages && { ...list, pages };
+    });
+  }
+}
+
+/** Changes every cached copy of a conversation. */
+export function updateCachedConversation(
+  queryClient: QueryClient,
+  memberId: string,
+  getChanges: (conversation: Conversation) => Partial<Conversation>,
+): void {
+  const update = (copy: Conversation) => ({ ...copy, ...getChanges(copy) });
+  updateLists(queryClient, (items) =>
+    items.map((item) => (item.memberId === memberId ? update(item) : item)),
+  );
+  queryClient.setQueryData<CachedDetail>(chatKeys.detail(memberId), (detail) =>
+    detail?.conversation ? { ...detail, conversation: update(detail.conversation) } : undefined,
+  );
+}
+
+function moveToTop(queryClient: QueryClient, conversation: Conversation): void {
+  updateLists(queryClient, (items, pageIndex, filter) => {
+    const otherItems = items.filter(({ id }) => id !== conversation.id);
+    const isListedFirst = pageIndex === 0 && matchesFilter(filter, conversation);
+    return isListedFirst ? [conversation, ...otherItems] : otherItems;
+  });
+  queryClient.setQueryData<CachedDetail>(chatKeys.detail(conversation.memberId), (detail) =>
+    detail ? { ...detail, conversation, remainingStartCount: null } : undefined,
+  );
+}
+
+/** The conversation that a first message starts, if its screen has been opened. */
+function buildConversation(queryClient: QueryClient, id: string, memberId: string) {
+  const member = getCachedDetail(queryClient, memberId)?.member;
+  const state = { unreadCount: 0, hasReplied: false, deliveredSequence: 0, readSequence: 0 };
+  return member ? { id, memberId, member, lastMessage: null, ...state } : undefined;
+}
+
+function addToHistory(queryClient: QueryClient, memberId: string, message: Message): void {
+  const queryKey = chatKeys.history(memberId);
+  if (!queryClient.getQueryState(queryKey)) return;
+  const history = mergeMessages(getCachedHistory(queryClient, memberId), [message]);
+  queryClient.setQueryData(queryKey, history);
+  const hasGap = findLastContiguous(history) !== history.at(-1);
+  if (hasGap) void queryClient.invalidateQueries({ queryKey });
+}
+
+/** A response that was read before an event would undo it, so running requests start again. */
+function reloadConversation(queryClient: QueryClient, memberId: string, isOnlyRunning: boolean) {
+  const fetchStatus = isOnlyRunning ? 'fetching' : undefined;
+  for (const queryKey of [chatKeys.lists, chatKeys.detail(memberId)]) {
+    void queryClient.invalidateQueries({ queryKey, fetchStatus });
+  }
+}
+
+/** Shows a stored message everywhere. `memberId` is the other member. Applying it twice is harmless. */
+export function cacheMessage(queryClient: QueryClient, memberId: string, message: Message): void {
+  addToHistory(queryClient, memberId, message);
+  const isReceived = message.senderId === memberId;
+  const cachedConversation = findCachedConversation(queryClient, memberId);
+  const conversation =
+    cachedConversation ?? buildConversation(queryClient, message.conversationId, memberId);
+  if (conversation && getLastSequence(conversation) >= message.sequence) return;
+
+  if (conversation) {
+    moveToTop(queryClient, {
+      ...conversation,
+      lastMessage: message,
+      unreadCount: conversation.unreadCount + (isReceived ? 1 : 0),
+      hasReplied: conversation.hasReplied || !isReceived,
+    });
+  }
+  const isUpToDate = cachedConversation?.lastMessage?.sequence === message.sequence - 1;
+  reloadConversation(queryClient, memberId, isUpToDate);
+}
+
+export function cacheReceipt(queryClient: QueryClient, ownId: string, receipt: Receipt): void {
+  const { senderId, recipientId, state, sequence } = receipt;
+  if (senderId === ownId) {
+    const field = state === 'read' ? 'readSequence' : 'deliveredSequence';
+    updateCachedConversation(queryClient, recipientId, (conversation) => ({
+      [field]: Math.max(conversation[field], sequence),
+    }));
+    reloadConversation(queryClient, recipientId, true);
+    return;
+  }
+  const conversation = findCachedConversation(queryClient, senderId);
+  const isAllRead = conversation !== undefined && getLastSequence(conversation) <= sequence;
+  if (isAllRead) updateCachedConversation(queryClient, senderId, () => ({ unreadCount: 0 }));
+  reloadConversation(queryClient, senderId, isAllRead);
+}
+
+export function clearCachedMessages(queryClient: QueryClient, memberId: string): void {
+  updateCachedConversation(queryClient, memberId, () => ({ lastMessage: null, unreadCount: 0 }));
+  queryClient.setQueryData<Message[]>(chatKeys.history(memberId), (history) => history && []);
+}
+
+/** Leaves nothing of an unavailable member's conversation on the device. */
+export function removeCachedConversation(queryClient: QueryClient, memberId: string): void {
+  const unreadCount = findCachedConversation(queryClient, memberId)?.unreadCount ?? 0;
+  queryClient.setQueryData<{ unreadCount: number }>(
+    chatKeys.unreadCount,
+    (total) => total && { unreadCount: Math.max(0, total.unreadCount - unreadCount) },
+  );
+  clearCachedMessages(queryClient, memberId);
+  updateLists(queryClient, (items) => items.filter((item) => item.memberId !== memberId));
+  queryClient.setQueryData<CachedDetail>(chatKeys.detail(memberId), (detail) => detail && null);
+}
