@@ -1,0 +1,72 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/context/confirm';
+import { useDependencies } from '@/context/dependencies';
+import { useToast } from '@/context/toast';
+import type { BlockedMember, MemberSummary } from '@/services/generated/api';
+import { blocksQueryKey, listBlockedMembers } from '@/services/members.service';
+import { useIsOnline } from './use-is-online';
+
+type BlockTarget = Pick<MemberSummary, 'id' | 'displayName'>;
+
+export function useBlockedMembers() {
+  const { apiClient } = useDependencies();
+  const query = useInfiniteQuery({
+    queryKey: blocksQueryKey,
+    queryFn: ({ pageParam, signal }) =>
+      listBlockedMembers(apiClient, pageParam ?? undefined, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { isPersisted: true },
+  });
+  return { query, blockedMembers: query.data?.pages.flatMap((page) => page.items) };
+}
+
+/** Blocks without asking, for a screen that has asked already. Works offline. */
+export function useQueueBlock(): (member: BlockTarget) => void {
+  const { outbox } = useDependencies();
+  return ({ id, displayName }) => {
+    const member = { id, displayName, blockedAt: new Date().toISOString() };
+    outbox.enqueue('block', { member, isBlocked: true });
+  };
+}
+
+/** Asks first. Resolves to whether the member was blocked. */
+export function useBlockMember(): (member: BlockTarget) => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const queueBlock = useQueueBlock();
+  const isOnline = useIsOnline();
+
+  return async (member) => {
+    const isConfirmed = await confirm({
+      illustration: 'shield',
+      title: t('profile.block.title', { name: member.displayName }),
+      message: t('profile.block.message'),
+      confirmLabel: t('profile.block.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    queueBlock(member);
+    showToast({ message: t(isOnline ? 'profile.block.done' : 'profile.block.queued') });
+    return true;
+  };
+}
+
+/** Asks first. Works offline. */
+export function useUnblockMember(): (member: BlockedMember) => Promise<void> {
+  const { t } = useTranslation();
+  const { outbox } = useDependencies();
+  const confirm = useConfirm();
+
+  return async (member) => {
+    const name = member.displayName ?? t('profile.blocked.thisMember');
+    const isConfirmed = await confirm({
+      title: t('profile.blocked.confirmTitle', { name }),
+      message: t('profile.blocked.confirmMessage'),
+      confirmLabel: t('profile.blocked.unblock'),
+    });
+    if (isConfirmed) outbox.enqueue('block', { member, isBlocked: false });
+  };
+}

@@ -1,0 +1,58 @@
+import { useMutation, type QueryClient } from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import type { Me, OwnPhoto } from '@/services/generated/api';
+import { meQueryKey } from '@/services/me.service';
+import { deletePhoto, reorderPhotos } from '@/services/photos.service';
+import { cacheMe } from '@/store/outbox/account.handlers';
+import { useErrorToast } from './use-error-toast';
+
+/** Changes to the profile photos run one at a time, in the order in which they were made. */
+export const OWN_PHOTOS_SCOPE = { id: 'own-photos' };
+
+/** Returns the photos as they were before the update. */
+export async function updateCachedPhotos(
+  queryClient: QueryClient,
+  update: (photos: OwnPhoto[]) => OwnPhoto[],
+): Promise<OwnPhoto[]> {
+  const me = queryClient.getQueryData<Me>(meQueryKey);
+  if (me) await cacheMe(queryClient, { ...me, photos: update(me.photos) });
+  return me?.photos ?? [];
+}
+
+function useOptimisticPhotoChange<Input>(
+  mutationFn: (input: Input) => Promise<void>,
+  update: (photos: OwnPhoto[], input: Input) => OwnPhoto[],
+): (input: Input) => void {
+  const { queryClient } = useDependencies();
+  const showError = useErrorToast();
+  return useMutation({
+    scope: OWN_PHOTOS_SCOPE,
+    mutationFn,
+    onMutate: (input) => updateCachedPhotos(queryClient, (photos) => update(photos, input)),
+    async onError(error, _input, previousPhotos) {
+      showError(error);
+      if (previousPhotos) await updateCachedPhotos(queryClient, () => previousPhotos);
+      void queryClient.invalidateQueries({ queryKey: meQueryKey });
+    },
+  }).mutate;
+}
+
+export function useRemovePhoto() {
+  const { apiClient } = useDependencies();
+  return useOptimisticPhotoChange(
+    (photoId: string) => deletePhoto(apiClient, photoId),
+    (photos, photoId) => photos.filter(({ id }) => id !== photoId),
+  );
+}
+
+export function useReorderPhotos() {
+  const { apiClient } = useDependencies();
+  return useOptimisticPhotoChange(
+    (ordered: OwnPhoto[]) =>
+      reorderPhotos(
+        apiClient,
+        ordered.map(({ id }) => id),
+      ),
+    (_photos, ordered) => ordered,
+  );
+}

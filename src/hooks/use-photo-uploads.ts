@@ -1,0 +1,89 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { LocalPhoto } from '@/adapters/photo-files';
+import { useDependencies } from '@/context/dependencies';
+import { limits } from '@/services/generated/constants';
+import { uploadPhoto } from '@/services/photos.service';
+import { isRetryable, RequestError } from '@/services/request-error';
+import { useErrorToast } from './use-error-toast';
+import { useMe } from './use-me';
+import { OWN_PHOTOS_SCOPE, updateCachedPhotos } from './use-own-photos';
+
+const UPLOAD_MUTATION_KEY = ['profile-photo-upload'];
+
+export interface PhotoUpload {
+  photo: LocalPhoto;
+  /** From 0 to 1. */
+  progress: number;
+  hasFailed: boolean;
+}
+
+export function useIsUploadingPhotos(): boolean {
+  return useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+}
+
+/** Picks and uploads profile photos. One whose upload may succeed later is kept for a retry. */
+export function usePhotoUploads() {
+  const dependencies = useDependencies();
+  const { photoFiles, queryClient } = dependencies;
+  const showError = useErrorToast();
+  const [uploads, setUploads] = useState<PhotoUpload[]>([]);
+  const freeCount = limits.photoMaxCount - useMe().photos.length - uploads.length;
+
+  function updateUpload(photo: LocalPhoto, changes: Partial<PhotoUpload>) {
+    setUploads((current) =>
+      current.map((upload) => (upload.photo === photo ? { ...upload, ...changes } : upload)),
+    );
+  }
+
+  function discardUpload(photo: LocalPhoto) {
+    setUploads((current) => current.filter((upload) => upload.photo !== photo));
+    photoFiles.remove(photo.uri);
+  }
+
+  const { mutate: startUpload } = useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
+    scope: OWN_PHOTOS_SCOPE,
+    async mutationFn(photo: LocalPhoto) {
+      const { uri } = await photoFiles.compress(photo);
+      const onProgress = (progress: number) => updateUpload(photo, { progress });
+      return uploadPhoto(dependencies, { uri, purpose: 'profile', onProgress }).finally(() =>
+        photoFiles.remove(uri),
+      );
+    },
+    async onSuccess({ id, thumbhash, state }, photo) {
+      await updateCachedPhotos(queryClient, (photos) => [
+        ...photos.filter((cached) => cached.id !== id),
+        { id, thumbhash, state },
+      ]);
+      discardUpload(photo);
+    },
+    onError(error, photo) {
+      showError(error);
+      if (isRetryable(error)) updateUpload(photo, { hasFailed: true });
+      else discardUpload(photo);
+    },
+  });
+
+  async function addPhotos() {
+    const pickedPhotos = await photoFiles.pick(freeCount);
+    // Some Android pickers ignore the selection limit.
+    if (pickedPhotos.length > freeCount) {
+      showError(new RequestError('photo_limit_reached', `only ${freeCount} more photos fit`));
+    }
+    for (const photo of pickedPhotos.slice(0, freeCount)) {
+      setUploads((current) => [...current, { photo, progress: 0, hasFailed: false }]);
+      startUpload(photo);
+    }
+  }
+
+  return {
+    uploads,
+    discardUpload,
+    addPhotos: () => addPhotos().catch(showError),
+    retryUpload(photo: LocalPhoto) {
+      updateUpload(photo, { progress: 0, hasFailed: false });
+      startUpload(photo);
+    },
+  };
+}

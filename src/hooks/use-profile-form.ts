@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '@/context/dependencies';
+import type { ProfileFields } from '@/services/generated/api';
+import { limits } from '@/services/generated/constants';
+import { updateProfile } from '@/services/me.service';
+import { isRetryable, RequestError } from '@/services/request-error';
+import { cacheMe } from '@/store/outbox/account.handlers';
+import { formatError } from '@/utils/format-error';
+import { findProfileProblems, getChangedFields, type ProfileTextField } from '@/utils/profile-form';
+import { useErrorToast } from './use-error-toast';
+import { useIsOnline } from './use-is-online';
+import { useMe } from './use-me';
+import { useOutboxEntries } from './use-outbox';
+
+export type ProfileForm = ReturnType<typeof useProfileForm>;
+
+function getRefusedField(error: unknown): ProfileTextField | undefined {
+  const parameter = error instanceof RequestError ? error.details.parameter : undefined;
+  return parameter === 'displayName' || parameter === 'bio' ? parameter : undefined;
+}
+
+/** A draft of the member's profile. Pass it to the components of ProfileFields.tsx. */
+export function useProfileForm() {
+  const { t } = useTranslation();
+  const { apiClient, queryClient, outbox } = useDependencies();
+  const { profile } = useMe();
+  const isOnline = useIsOnline();
+  const showError = useErrorToast();
+  const hasUnsentEdit = useOutboxEntries('profile').length > 0;
+  const [draft, setDraft] = useState<Partial<ProfileFields>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const mutation = useMutation({
+    mutationFn: async (changes: Partial<ProfileFields>) =>
+      cacheMe(queryClient, await updateProfile(apiClient, changes)),
+  });
+
+  const values = { ...profile, ...draft };
+  const changes = getChangedFields(profile, draft);
+  const hasChanges = Object.keys(changes).length > 0;
+  const problems = findProfileProblems(values);
+
+  function getFieldError(field: ProfileTextField): string | undefined {
+    const problem = problems[field];
+    if (isSubmitted && problem) return t(`profile.form.problems.${problem}`, limits);
+    return getRefusedField(mutation.error) === field ? formatError(t, mutation.error) : undefined;
+  }
+
+  /** Sends directly when it can, so that refused text is still in the form. Else it queues. */
+  async function sendChanges(): Promise<void> {
+    if (isOnline && !hasUnsentEdit) {
+      try {
+        return await mutation.mutateAsync(changes);
+      } catch (error) {
+        if (!isRetryable(error)) throw error;
+      }
+    }
+    outbox.enqueue('profile', changes);
+  }
+
+  return {
+    values,
+    hasChanges,
+    isSaving: mutation.isPending,
+    errors: { displayName: getFieldError('displayName'), bio: getFieldError('bio') },
+
+    update(fields: Partial<ProfileFields>): void {
+      if (mutation.isError) mutation.reset();
+      setDraft((current) => ({ ...current, ...fields }));
+    },
+
+    /** Resolves to false when a field is invalid or refused; the draft is then kept. */
+    async save(): Promise<boolean> {
+      setIsSubmitted(true);
+      if (Object.keys(problems).length > 0) return false;
+      try {
+        if (hasChanges) await sendChanges();
+      } catch (error) {
+        if (!getRefusedField(error)) showError(error);
+        return false;
+      }
+      setDraft({});
+      return true;
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { PhotoFiles } from '@/adapters/photo-files';
+import type { ApiClient } from './api-client';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+interface PhotoUpload {
+  /** A file from `photoFiles.compress`. */
+  uri: string;
+  purpose: 'profile' | 'chat';
+  /** Receives the sent fraction, from 0 to 1. */
+  onProgress?(progress: number): void;
+}
+
+export async function uploadPhoto(
+  { apiClient, photoFiles }: { apiClient: ApiClient; photoFiles: PhotoFiles },
+  { uri, purpose, onProgress }: PhotoUpload,
+) {
+  const body = new FormData();
+  body.append('purpose', purpose);
+  await photoFiles.appendToForm(body, uri);
+  return apiClient.request('post', '/photos', {
+    body,
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
+  });
+}
+
+export function deletePhoto(apiClient: ApiClient, photoId: string) {
+  return apiClient.request('delete', '/photos/{photoId}', { params: { photoId } });
+}
+
+export function reorderPhotos(apiClient: ApiClient, photoIds: string[]) {
+  return apiClient.request('put', '/photos/order', { body: { photoIds } });
+}
