@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { isRetryable } from './request-error';
 
 declare module '@tanstack/react-query' {
@@ -13,6 +16,7 @@ declare module '@tanstack/react-query' {
 
 /** Increase it when a persisted response changes shape. The server holds the original data. */
 const CACHE_VERSION = '1';
+const MAX_QUERIES_PER_PREFIX = 20;
 const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(beforeMutation: () => Promise<void>): QueryClient {
@@ -39,11 +43,28 @@ export function keepFirstPage<Data>(data: Data): Data {
   return { ...data, pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
+/** Android limits a storage entry to about 2 MB, so each key prefix keeps only its newest queries. */
+export function serializeRecentQueries(client: PersistedClient): string {
+  const countByPrefix = new Map<unknown, number>();
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter(({ queryKey: [prefix] }) => {
+      const count = (countByPrefix.get(prefix) ?? 0) + 1;
+      countByPrefix.set(prefix, count);
+      return count <= MAX_QUERIES_PER_PREFIX;
+    });
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
+
 export type QueryPersistence = Omit<PersistQueryClientOptions, 'queryClient'>;
 
 export function createQueryPersistence(): QueryPersistence {
   return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'lapel.queries' }),
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'lapel.queries',
+      serialize: serializeRecentQueries,
+    }),
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isToday } from 'date-fns/isToday';
 import type { TFunction } from 'i18next';
 
 type Instant = Date | string | number;
@@ -55,4 +56,12 @@ export function formatDay(t: TFunction, instant: Instant, now: number): string {
   if (dayCount < 7) return date.toLocaleDateString(undefined, { weekday: 'short' });
   const year = date.getFullYear() === new Date(now).getFullYear() ? undefined : 'numeric';
   return date.toLocaleDateString(undefined, { day: 'numeric', month: 'short', year });
+}
+
+/** "6:04 pm" for today, else "3 Jan". */
+export function formatRecentTime(instant: Instant): string {
+  const date = new Date(instant);
+  return isToday(date)
+    ? formatClockTime(date)
+    : date.toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
 }

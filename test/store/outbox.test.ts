@@ -1,0 +1,86 @@
+import { MutationObserver, onlineManager } from '@tanstack/react-query';
+import { buildMe, testTokens } from '../support/factories';
+import { Refusal } from '../support/fake-api';
+import { createTestDependencies } from '../support/test-dependencies';
+
+const accepted = {
+  'PATCH /me/profile': buildMe(),
+  'PATCH /me/privacy': buildMe(),
+  'PATCH /me/notifications': buildMe(),
+  'POST /auth/sign-out': undefined,
+};
+
+const createOffline = (responses = {}) =>
+  createTestDependencies({ isOnline: false, responses: { ...accepted, ...responses } });
+const getEntryKinds = (store) => store.getState().outbox.entries.map(({ kind }) => kind);
+
+function reconnect(outbox) {
+  onlineManager.setOnline(true);
+  return outbox.drain();
+}
+
+test('a privacy change is sent before writes that were queued earlier', async () => {
+  const { outbox, requests } = await createOffline();
+  outbox.enqueue('profile', { bio: 'Hello' });
+  outbox.enqueue('notifications', { feed: true });
+  outbox.enqueue('privacy', { showInExplore: false });
+  await reconnect(outbox);
+  expect(requests.map(({ name }) => name)).toEqual([
+    'PATCH /me/privacy',
+    'PATCH /me/profile',
+    'PATCH /me/notifications',
+  ]);
+});
+
+test('a refused entry releases those behind it', async () => {
+  const { outbox, store } = await createOffline({
+    'PATCH /me/profile': new Refusal(400, 'text_not_allowed'),
+  });
+  outbox.enqueue('profile', { bio: 'Hello' });
+  outbox.enqueue('notifications', { feed: true });
+  await reconnect(outbox);
+  expect(getEntryKinds(store)).toEqual([]);
+});
+
+test('an entry that meets a 503 stays first in the queue', async () => {
+  const { outbox, store } = await createOffline({
+    'PATCH /me/profile': new Refusal(503, 'service_unavailable'),
+  });
+  outbox.enqueue('profile', { bio: 'Hello' });
+  outbox.enqueue('notifications', { feed: true });
+  await reconnect(outbox);
+  expect(getEntryKinds(store)).toEqual(['profile', 'notifications']);
+});
+
+test('no mutation runs while a privacy change is unsent', async () => {
+  const { outbox, queryClient } = await createTestDependencies({
+    responses: { 'PATCH /me/privacy': new Refusal(503, 'service_unavailable') },
+  });
+  outbox.enqueue('privacy', { showInViewers: false });
+  const mutationFn = jest.fn();
+  await expect(new MutationObserver(queryClient, { mutationFn }).mutate()).rejects.toThrow();
+  expect(mutationFn).not.toHaveBeenCalled();
+});
+
+test('an expired session keeps the outbox for the same account', async () => {
+  const { outbox, sessionManager, store } = await createOffline();
+  outbox.enqueue('profile', { bio: 'Hello' });
+  await sessionManager.expire();
+  await sessionManager.signIn(testTokens);
+  expect(getEntryKinds(store)).toEqual(['profile']);
+});
+
+test('another account does not inherit the outbox of an expired session', async () => {
+  const { outbox, sessionManager, store } = await createOffline();
+  outbox.enqueue('profile', { bio: 'Hello' });
+  await sessionManager.expire();
+  await sessionManager.signIn({ ...testTokens, memberId: 'another-member' });
+  expect(getEntryKinds(store)).toEqual([]);
+});
+
+test('sign-out clears the outbox', async () => {
+  const { outbox, sessionManager, store } = await createOffline();
+  outbox.enqueue('profile', { bio: 'Hello' });
+  await sessionManager.signOut();
+  expect(getEntryKinds(store)).toEqual([]);
+});
