@@ -1,3 +1,4 @@
+import './browser.css';
 import type { DeviceAdapters } from '@/adapters/adapters';
 import { browserConnectivity } from './connectivity';
 import { browserDeviceAuthentication } from './device-authentication';

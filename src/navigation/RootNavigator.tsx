@@ -6,6 +6,7 @@ import { useDependencies } from '@/context/dependencies';
 import { useTheme } from '@/context/theme';
 import { TOAST_PORTAL_HOST, ToastProvider } from '@/context/toast';
 import { useIsMember } from '@/hooks/use-account-stage';
+import { useCrashReportingPreference } from '@/hooks/use-crash-reporting-preference';
 import { useOutboxDrain } from '@/hooks/use-outbox-drain';
 import { RootStack } from './root-stack';
 
@@ -13,6 +14,7 @@ const RootStackNavigator = RootStack.getComponent();
 
 function Screens() {
   useOutboxDrain();
+  useCrashReportingPreference();
   const isMember = useIsMember();
   return (
     <>

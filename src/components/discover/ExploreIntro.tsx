@@ -18,7 +18,7 @@ export function ExploreIntro() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const popularCities = useCitySearch('').data?.cities.slice(0, SUGGESTED_CITY_COUNT);
+  const popularCities = useCitySearch('').data?.slice(0, SUGGESTED_CITY_COUNT);
   return (
     <View className="flex-1" style={{ paddingTop: HEADER_HEIGHT }}>
       <ScrollBody className="px-0">
