@@ -12,7 +12,7 @@ export interface TermOffer {
   formattedPrice: string;
   /** Null for the monthly term. */
   formattedMonthlyPrice: string | null;
-  /** Against paying monthly. Rounded down, so that it never overstates. */
+  /** Against paying month by month. */
   savingPercent: number;
 }
 
@@ -34,7 +34,7 @@ export function listTermOffers(products: Product[]): TermOffer[] {
       formattedPrice: product.formattedPrice,
       formattedMonthlyPrice: monthCount > 1 ? formatter.format(monthlyPrice) : null,
       savingPercent: basePrice
-        ? Math.max(0, Math.floor(100 - (100 * monthlyPrice) / basePrice))
+        ? Math.max(0, Math.round(100 - (100 * monthlyPrice) / basePrice))
         : 0,
     };
   });
