@@ -8,4 +8,5 @@ function getOutcome() {
 export const browserDeviceAuthentication: DeviceAuthentication = {
   isAvailable: async () => (await getOutcome()) !== 'unavailable',
   authenticate: async () => (await getOutcome()) === 'success',
+  setAppSwitcherProtected: () => Promise.resolve(),
 };

@@ -65,5 +65,10 @@ export function useAppLock() {
     return () => subscription.remove();
   }, []);
 
+  useEffect(
+    () => void deviceAuthentication.setAppSwitcherProtected(isEnabled),
+    [deviceAuthentication, isEnabled],
+  );
+
   return { isLocked, isCovered: isLocked || (isEnabled && !isActive), unlockApp };
 }

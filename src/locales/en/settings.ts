@@ -32,6 +32,21 @@ export const settings = {
     previewMessage: 'A notification never shows a name, a photo or what he wrote.',
     previewBody: 'You have a new message.',
     previewTime: 'now',
+    permission: {
+      undetermined: {
+        message: 'Allow notifications to hear from Lapel while it’s closed.',
+        action: 'Allow notifications',
+      },
+      denied: {
+        message:
+          'Notifications are off in your phone’s settings, so you only get updates inside Lapel.',
+        action: 'Open phone settings',
+      },
+      unavailable: {
+        message:
+          'This version of Lapel can’t notify you while it’s closed. You still get updates inside the app.',
+      },
+    },
     kinds: {
       messages: { label: 'Messages', description: 'When someone writes to you.' },
       gifts: { label: 'Gifts', description: 'When someone sends you a gift.' },
@@ -43,7 +58,7 @@ export const settings = {
     title: 'App lock',
     introTitle: 'For your eyes only',
     introMessage:
-      'Lapel stays closed to anyone who borrows your phone, and is hidden in the app switcher.',
+      'Lapel stays closed to anyone who borrows your phone, and is hidden in the app switcher. On Android it also blocks screenshots.',
     switch: 'Lock Lapel',
     switchDescription: 'Open it with your face, fingerprint or passcode.',
     unavailable: 'Your phone has no passcode. Set one in its settings to use app lock.',

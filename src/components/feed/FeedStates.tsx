@@ -1,0 +1,75 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { floatingShadow } from '@/constants/palette';
+import { limits } from '@/services/generated/constants';
+
+interface RadiusProps {
+  radiusKm: number;
+  onChangeRadius(radiusKm: number): void;
+}
+
+function getNextRadiusKm(radiusKm: number): number | undefined {
+  return limits.radiusStepsKm.find((stepKm) => stepKm > radiusKm);
+}
+
+function WidenRadiusButton({ radiusKm, onChangeRadius }: RadiusProps) {
+  const { t } = useTranslation();
+  const nextRadiusKm = getNextRadiusKm(radiusKm);
+  if (!nextRadiusKm) return null;
+  return (
+    <Button
+      variant="ghost"
+      label={t('feed.radius.widen', { radiusKm: nextRadiusKm })}
+      onPress={() => onChangeRadius(nextRadiusKm)}
+    />
+  );
+}
+
+export function EmptyFeed({ onCompose, ...props }: RadiusProps & { onCompose(): void }) {
+  const { t } = useTranslation();
+  const { radiusKm } = props;
+  return (
+    <EmptyState
+      illustration="megaphone"
+      title={t('feed.empty.title', { radiusKm })}
+      message={t(getNextRadiusKm(radiusKm) ? 'feed.empty.message' : 'feed.empty.widestMessage')}
+    >
+      <Button label={t('feed.empty.compose')} onPress={onCompose} />
+      <WidenRadiusButton {...props} />
+    </EmptyState>
+  );
+}
+
+export function FeedEnd(props: RadiusProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="items-center pt-3">
+      <Text variant="caption" className="text-center text-muted-foreground">
+        {t('feed.end', { days: limits.postRetentionDays })}
+      </Text>
+      <WidenRadiusButton {...props} />
+    </View>
+  );
+}
+
+/** Floats over the list, so that the list does not move when it appears. */
+export function NewPostsPill({ isLoading, onPress }: { isLoading: boolean; onPress(): void }) {
+  const { t } = useTranslation();
+  return (
+    <View className="absolute inset-x-0 top-12 items-center" pointerEvents="box-none">
+      <View className="rounded-full" style={{ boxShadow: floatingShadow }}>
+        <Button
+          size="small"
+          icon={ArrowUp}
+          label={t('feed.newPosts')}
+          isLoading={isLoading}
+          onPress={onPress}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,96 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useDependencies } from '@/context/dependencies';
+import {
+  deletePost,
+  feedPagesQueryKey,
+  getFeedPage,
+  getFeedUpdates,
+  updateCachedPosts,
+} from '@/services/feed.service';
+import { keepFirstPage } from '@/services/query-client';
+import { createFeedItems } from '@/utils/feed-items';
+import { MINUTE_MS } from '@/utils/format-time';
+import { createOwnStatus } from '@/utils/own-post';
+import { useErrorToast } from './use-error-toast';
+import { useMe } from './use-me';
+import { useOutboxEntries } from './use-outbox';
+import { useServerEvent } from './use-server-event';
+
+const FEED_STALE_TIME_MS = 5 * MINUTE_MS;
+/** `feed.new` reaches only members who are listed near the author, so the app also polls. */
+const UPDATES_POLL_INTERVAL_MS = MINUTE_MS;
+
+export function useFeed(radiusKm: number) {
+  const { apiClient, queryClient } = useDependencies();
+  const me = useMe();
+  const entries = useOutboxEntries('post');
+  const queryKey = [...feedPagesQueryKey, radiusKm];
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      getFeedPage(apiClient, { radiusKm, cursor: pageParam }, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    staleTime: FEED_STALE_TIME_MS,
+    refetchOnMount: 'always',
+    meta: { isPersisted: true },
+  });
+
+  const items = useMemo(() => {
+    const posts = query.data?.pages.flatMap((page) => page.posts) ?? [];
+    const unsentPosts = entries.map(({ clientId, payload, createdAt, refusal }) => ({
+      post: createOwnStatus(me, { id: clientId, text: payload.text, createdAt }),
+      refusal,
+    }));
+    return createFeedItems(posts, unsentPosts, !me.isPremium);
+  }, [query.data, entries, me]);
+
+  /** Starts again from the newest post. */
+  function reloadFeed() {
+    queryClient.setQueryData(queryKey, keepFirstPage);
+    return query.refetch({ throwOnError: true });
+  }
+
+  return { query, items, reloadFeed };
+}
+
+/** Whether other members have posted within the radius since the feed was loaded at `loadedAt`. */
+export function useHasNewPosts(radiusKm: number, loadedAt: string | undefined): boolean {
+  const { apiClient } = useDependencies();
+  const isFocused = useIsFocused();
+  const { data, refetch } = useQuery({
+    queryKey: ['feed', 'updates', radiusKm, loadedAt],
+    queryFn: loadedAt
+      ? ({ signal }) => getFeedUpdates(apiClient, { radiusKm, since: loadedAt }, signal)
+      : skipToken,
+    enabled: (query) => isFocused && !query.state.data?.hasNewPosts,
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: UPDATES_POLL_INTERVAL_MS,
+  });
+  const hasNewPosts = data?.hasNewPosts ?? false;
+  useServerEvent('feed.new', () => {
+    if (isFocused && loadedAt && !hasNewPosts) void refetch();
+  });
+  return hasNewPosts;
+}
+
+export function useDeletePost() {
+  const { apiClient, queryClient } = useDependencies();
+  const showError = useErrorToast();
+  return useMutation({
+    mutationFn: (postId: string) => deletePost(apiClient, postId),
+    async onMutate(postId) {
+      await queryClient.cancelQueries({ queryKey: feedPagesQueryKey });
+      const snapshots = queryClient.getQueriesData({ queryKey: feedPagesQueryKey });
+      updateCachedPosts(queryClient, (posts) => posts.filter(({ id }) => id !== postId));
+      return snapshots;
+    },
+    onError(error, _postId, snapshots = []) {
+      for (const [queryKey, data] of snapshots) queryClient.setQueryData(queryKey, data);
+      showError(error);
+    },
+  });
+}
