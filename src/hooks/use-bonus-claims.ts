@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
@@ -7,6 +6,7 @@ import { claimBonuses, walletQueryKey } from '@/services/wallet.service';
 import { useMeQuery } from './use-me';
 import { useOnForeground } from './use-on-foreground';
 import { useServerEvent } from './use-server-event';
+import { useValueChange } from './use-value-change';
 
 /** Asks the server for the bonuses that are due, and announces each one. */
 export function useClaimBonuses() {
@@ -36,11 +36,5 @@ export function useBonusClaims(): void {
 
   // The server's copy of the account: an edit that is still in the outbox earns nothing yet.
   const savedMe = useMeQuery().query.data;
-  const profileVersion = JSON.stringify([savedMe?.profile, savedMe?.photos]);
-  const claimedVersion = useRef(profileVersion);
-  useEffect(() => {
-    if (claimedVersion.current === profileVersion) return;
-    claimedVersion.current = profileVersion;
-    claimDueBonuses();
-  }, [profileVersion, claimDueBonuses]);
+  useValueChange(JSON.stringify([savedMe?.profile, savedMe?.photos]), () => claimDueBonuses());
 }

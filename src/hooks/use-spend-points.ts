@@ -1,4 +1,4 @@
-import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import type { IllustrationName } from '@/constants/illustrations';
@@ -23,6 +23,8 @@ export interface Spend {
   message?: string;
   illustration: IllustrationName;
   confirmLabel: string;
+  /** The query that shows the item. The spend stays pending until it is refetched. */
+  queryKey?: QueryKey;
   send(idempotencyKey: string): Promise<unknown>;
 }
 
@@ -45,14 +47,17 @@ export function useSpendPoints() {
       store.dispatch(spendSent({ itemId, idempotencyKey, sentAtMs: Date.now() }));
       return send(idempotencyKey);
     },
-    onSuccess: () => playHaptic('success'),
     onError(error, { cost }) {
       if (!hasErrorCode(error, 'insufficient_points')) showError(error);
       else void showShortfall(error.details.balance ?? 0, error.details.cost ?? cost);
     },
-    onSettled(_result, error, { itemId }) {
+    async onSettled(_result, error, { itemId, queryKey }) {
       if (!isRetryable(error)) store.dispatch(spendAnswered(itemId));
       void queryClient.invalidateQueries({ queryKey: walletQueryKey });
+      const itemRefetch = queryKey && queryClient.invalidateQueries({ queryKey });
+      if (error) return;
+      await itemRefetch;
+      playHaptic('success');
     },
   });
 
@@ -70,16 +75,16 @@ export function useSpendPoints() {
     }
     // An unanswered spend may have been charged already, so the balance says nothing about a retry.
     const unansweredKey = findUnansweredKey(spend);
-    const remainder = unansweredKey || balance === undefined ? undefined : balance - spend.cost;
-    if (remainder !== undefined && remainder < 0) {
-      await showShortfall(remainder + spend.cost, spend.cost);
+    const knownBalance = unansweredKey ? undefined : balance;
+    if (knownBalance !== undefined && knownBalance < spend.cost) {
+      await showShortfall(knownBalance, spend.cost);
       return false;
     }
 
     const idempotencyKey = unansweredKey ?? randomUUID();
     const sentences = [
       spend.message,
-      remainder !== undefined && t('wallet.spend.remainder', { count: remainder }),
+      knownBalance && t('wallet.spend.remainder', { count: knownBalance - spend.cost }),
       unansweredKey && t('wallet.spend.retry'),
     ];
     const isConfirmed = await confirm({

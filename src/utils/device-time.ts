@@ -5,13 +5,9 @@ export function getTimeZone(): string | undefined {
 }
 
 /**
- * The reading of the device's clock at which the server's clock reads `instant`, given a response
- * that was produced at `serverTime` and received at `receivedAtMs`. A wrong device clock cancels out.
+ * The reading of the device's clock at which the server's clock reads `instant`, so that a wrong
+ * device clock cancels out. Call it on receiving the response that holds `serverTime`.
  */
-export function convertToDeviceTime(
-  instant: string,
-  serverTime: string,
-  receivedAtMs: number,
-): string {
-  return new Date(receivedAtMs + Date.parse(instant) - Date.parse(serverTime)).toISOString();
+export function convertToDeviceTime(instant: string, serverTime: string): string {
+  return new Date(Date.now() + Date.parse(instant) - Date.parse(serverTime)).toISOString();
 }

@@ -41,3 +41,8 @@ export function formatProfileProgress(t: TFunction, wallet: Wallet): string {
     nextStep: nextStep.text,
   });
 }
+
+/** "AB12-CD34". The server ignores the hyphen. */
+export function formatInviteCode(code: string): string {
+  return `${code.slice(0, code.length / 2)}-${code.slice(code.length / 2)}`;
+}

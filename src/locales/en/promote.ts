@@ -1,1 +1,35 @@
-export const promote = {} as const;
+export const promote = {
+  title: 'Promote',
+  heading: 'Be the first face he sees',
+  explanation: 'You move to the front of every grid whose filters you match.',
+  start: 'Start for {{cost}} points',
+  openPrivacy: 'Change in Privacy',
+  timeLeft: '{{duration}} left',
+  viewers_zero: 'New viewers will be counted here.',
+  viewers_one: '1 man has viewed you since it began.',
+  viewers_other: '{{count, number}} men have viewed you since it began.',
+  seeViewers: 'See who',
+  photoPending: 'You have no approved photo yet, so men would see a placeholder.',
+  obstacles: {
+    locationOff: 'Your location is off, so no one would see it.',
+    exploreOff: 'You’re hidden from Explore, so no one would see it.',
+  },
+  hiddenWhileActive: {
+    locationOff: 'Your location is off, so no one sees you. The clock keeps running.',
+    exploreOff: 'You’re hidden from Explore, so no one sees you. The clock keeps running.',
+  },
+  boost: {
+    name: 'Boost',
+    description: 'Be first in nearby grids for 30 minutes.',
+    confirmTitle: 'Start a Boost?',
+    active: 'Boost is on',
+    effect: 'You are first in nearby grids.',
+  },
+  spotlight: {
+    name: 'Spotlight',
+    description: 'Be first in Explore for 24 hours.',
+    confirmTitle: 'Start a Spotlight?',
+    active: 'Spotlight is on',
+    effect: 'You are first when men explore your city.',
+  },
+} as const;

@@ -17,6 +17,7 @@ export const wallet = {
     profileComplete: '+{{points}} points for completing your profile',
   },
   spend: {
+    confirm: 'Spend {{cost, number}} points',
     cancel: 'Not now',
     offline: 'You need a connection to spend points.',
     remainder_zero: 'This uses all your points.',

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Zap from 'lucide-react-native/icons/zap';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/member/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useMe } from '@/hooks/use-me';
+import { useNow } from '@/hooks/use-now';
+import type { ActivePromotion } from '@/services/generated/api';
+import { formatDuration, SECOND_MS } from '@/utils/format-time';
+import { findMainPhoto, findObstacle, formatCountdown } from '@/utils/promotions';
+import { CountdownRing, RING_SIZE } from './CountdownRing';
+import { ObstacleNotice } from './ObstacleNotice';
+
+const AVATAR_SIZE = RING_SIZE - 32;
+
+const icons = { boost: Zap, spotlight: Sparkles };
+
+export function ActivePromotionCard({ promotion }: { promotion: ActivePromotion }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const now = useNow(SECOND_MS);
+  const { kind, startsAt, endsAt, viewerCount } = promotion;
+  const durationMs = Date.parse(endsAt) - Date.parse(startsAt);
+  const remainingMs = Math.min(Math.max(Date.parse(endsAt) - now, 0), durationMs);
+  const obstacle = findObstacle(me, kind);
+
+  return (
+    <Card className="items-center pb-5 pt-6">
+      <CountdownRing fraction={remainingMs / durationMs}>
+        <Avatar member={{ id: me.id, photo: findMainPhoto(me) }} size={AVATAR_SIZE} />
+      </CountdownRing>
+      <Text
+        role="timer"
+        aria-label={t('promote.timeLeft', { duration: formatDuration(t, remainingMs / SECOND_MS) })}
+        variant="hero"
+        maxFontSizeMultiplier={1.3}
+        className="mt-3"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
+        {formatCountdown(remainingMs)}
+      </Text>
+      <View className="mb-3 flex-row items-center gap-1.5">
+        <Icon icon={icons[kind]} size={16} color="accent" />
+        <Text role="heading" variant="label" className="text-accent">
+          {t(`promote.${kind}.active`)}
+        </Text>
+      </View>
+      {obstacle ? (
+        <ObstacleNotice message={t(`promote.hiddenWhileActive.${obstacle}`)} />
+      ) : (
+        <Text className="text-center text-[14px] text-muted-foreground">
+          {t(`promote.${kind}.effect`)}
+          {'\n'}
+          {t('promote.viewers', { count: viewerCount })}
+        </Text>
+      )}
+      {viewerCount > 0 && (
+        <Button
+          variant="tinted"
+          size="small"
+          label={t('promote.seeViewers')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Viewers' }, { pop: true })}
+          className="mt-3"
+        />
+      )}
+    </Card>
+  );
+}
