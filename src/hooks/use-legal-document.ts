@@ -1,0 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import type { LegalSlug } from '@/services/generated/api';
+import { getLegalDocument } from '@/services/safety.service';
+import { HOUR_MS } from '@/utils/format-time';
+
+const LEGAL_STALE_MS = HOUR_MS;
+
+export function useLegalDocument(slug: LegalSlug) {
+  const { apiClient } = useDependencies();
+  return useQuery({
+    queryKey: ['legal', slug],
+    queryFn: () => getLegalDocument(apiClient, slug),
+    staleTime: LEGAL_STALE_MS,
+    meta: { isPersisted: true },
+  });
+}

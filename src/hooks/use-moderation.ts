@@ -1,0 +1,113 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useDependencies } from '@/context/dependencies';
+import type { ApiClient } from '@/services/api-client';
+import type { PhotoDecision, ReportDecision } from '@/services/generated/api';
+import {
+  decidePhoto,
+  decideReport,
+  getQueueCounts,
+  liftSuspension,
+  listActions,
+  listQueuedPhotos,
+  listQueuedReports,
+  listSuspensions,
+} from '@/services/moderation.service';
+import { useErrorToast } from './use-error-toast';
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+const ROOT_KEY = ['moderation'];
+
+/** Other moderators work on the same queues. */
+const MODERATION_STALE_MS = 0;
+
+function useModerationList<Item>(
+  name: string,
+  listItems: (apiClient: ApiClient, cursor?: string) => Promise<Page<Item>>,
+) {
+  const { apiClient } = useDependencies();
+  return useInfiniteQuery({
+    queryKey: [...ROOT_KEY, name],
+    queryFn: ({ pageParam }) => listItems(apiClient, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    staleTime: MODERATION_STALE_MS,
+  });
+}
+
+export const useReportQueue = () => useModerationList('reports', listQueuedReports);
+export const usePhotoQueue = () => useModerationList('photos', listQueuedPhotos);
+export const useSuspensions = () => useModerationList('suspensions', listSuspensions);
+
+export function useActionLog(memberId?: string) {
+  return useModerationList(`actions/${memberId ?? 'all'}`, (apiClient, cursor) =>
+    listActions(apiClient, { memberId, cursor }),
+  );
+}
+
+export function useQueueCounts() {
+  const { apiClient } = useDependencies();
+  return useQuery({
+    queryKey: [...ROOT_KEY, 'counts'],
+    queryFn: () => getQueueCounts(apiClient),
+    staleTime: MODERATION_STALE_MS,
+  });
+}
+
+/** Removes the item from its queue at once. The refetch after the last decision refills the queue. */
+function useDecision<Decision>(
+  queueName: string,
+  sendDecision: (apiClient: ApiClient, id: string, decision: Decision) => Promise<void>,
+) {
+  const { apiClient } = useDependencies();
+  const queryClient = useQueryClient();
+  const showError = useErrorToast();
+  const queryKey = [...ROOT_KEY, queueName];
+
+  return useMutation({
+    mutationKey: ROOT_KEY,
+    mutationFn: ({ id, decision }: { id: string; decision: Decision }) =>
+      sendDecision(apiClient, id, decision),
+    async onMutate({ id }) {
+      await queryClient.cancelQueries({ queryKey });
+      const previousQueue = queryClient.getQueryData<InfiniteData<Page<{ id: string }>>>(queryKey);
+      const pages = previousQueue?.pages.map((page) => ({
+        ...page,
+        items: page.items.filter((item) => item.id !== id),
+      }));
+      queryClient.setQueryData(queryKey, previousQueue && { ...previousQueue, pages });
+      return previousQueue;
+    },
+    onError(error, _variables, previousQueue) {
+      queryClient.setQueryData(queryKey, previousQueue);
+      showError(error);
+    },
+    onSettled() {
+      const isLastDecision = queryClient.isMutating({ mutationKey: ROOT_KEY }) === 1;
+      if (isLastDecision) void queryClient.invalidateQueries({ queryKey: ROOT_KEY });
+    },
+  });
+}
+
+export const useReportDecision = () => useDecision<ReportDecision>('reports', decideReport);
+export const usePhotoDecision = () => useDecision<PhotoDecision>('photos', decidePhoto);
+
+export function useLiftSuspension() {
+  const { apiClient } = useDependencies();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (memberId: string) => liftSuspension(apiClient, memberId),
+    onError: useErrorToast(),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ROOT_KEY }),
+  });
+}

@@ -1,0 +1,39 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useDependencies } from '@/context/dependencies';
+import { listRecentConversations } from '@/services/safety.service';
+import type { OutboxPayload } from '@/store/outbox/handlers';
+import { useOutboxEntries } from './use-outbox';
+
+/** Queues one report and follows it. A refusal returns the status to `draft`. */
+export function useReportSubmission() {
+  const { outbox, store } = useDependencies();
+  const [clientId, setClientId] = useState<string>();
+  const isQueued = useOutboxEntries('report').some((entry) => entry.clientId === clientId);
+
+  useEffect(() => {
+    if (!isQueued) return undefined;
+    return outbox.subscribeToRefusals(() => {
+      const { entries } = store.getState().outbox;
+      if (!entries.some((entry) => entry.clientId === clientId)) setClientId(undefined);
+    });
+  }, [isQueued, clientId, outbox, store]);
+
+  const submittedStatus = isQueued ? 'queued' : 'sent';
+  return {
+    status: clientId ? submittedStatus : 'draft',
+    submit: (report: OutboxPayload<'report'>) => setClientId(outbox.enqueue('report', report)),
+  } as const;
+}
+
+export function useRecentConversations() {
+  const { apiClient } = useDependencies();
+  return useInfiniteQuery({
+    queryKey: ['recent-conversations'],
+    queryFn: ({ pageParam }) => listRecentConversations(apiClient, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    staleTime: 0,
+  });
+}
