@@ -18,6 +18,7 @@ import { AccountGate } from '@/components/session/AccountGate';
 import { AppLockGate } from '@/components/settings/AppLockGate';
 import { DependenciesContext } from '@/context/dependencies';
 import { ThemeProvider } from '@/context/theme';
+import { ToastProvider } from '@/context/toast';
 import type { Dependencies } from '@/dependencies';
 import { useDeviceState } from '@/hooks/use-device-state';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -58,9 +59,11 @@ export function App({ dependencies }: { dependencies: Dependencies }) {
                         FallbackComponent={CrashFallback}
                         onError={(error) => crashReporter.recordError(error)}
                       >
-                        <AccountGate>
-                          <RootNavigator />
-                        </AccountGate>
+                        <ToastProvider>
+                          <AccountGate>
+                            <RootNavigator />
+                          </AccountGate>
+                        </ToastProvider>
                       </ErrorBoundary>
                     </AppLockGate>
                   </ThemeProvider>

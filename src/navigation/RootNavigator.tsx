@@ -4,7 +4,7 @@ import { MemberEffects } from '@/components/session/MemberEffects';
 import { ConfirmProvider } from '@/context/confirm';
 import { useDependencies } from '@/context/dependencies';
 import { useTheme } from '@/context/theme';
-import { TOAST_PORTAL_HOST, ToastProvider } from '@/context/toast';
+import { TOAST_PORTAL_HOST } from '@/context/toast';
 import { useIsMember } from '@/hooks/use-account-stage';
 import { useCrashReportingPreference } from '@/hooks/use-crash-reporting-preference';
 import { useOutboxDrain } from '@/hooks/use-outbox-drain';
@@ -34,13 +34,11 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ formatter: () => i18n.t('common.appName') }}
     >
-      <ToastProvider>
-        <ConfirmProvider>
-          <Screens />
-          <PortalHost />
-          <PortalHost name={TOAST_PORTAL_HOST} />
-        </ConfirmProvider>
-      </ToastProvider>
+      <ConfirmProvider>
+        <Screens />
+        <PortalHost />
+        <PortalHost name={TOAST_PORTAL_HOST} />
+      </ConfirmProvider>
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { floatingShadow } from '@/constants/palette';
 import { TAB_BAR_HEIGHT, useBottomGap } from '@/hooks/use-insets';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useNewViewerCount } from '@/hooks/use-new-viewer-count';
 import { useUnreadCount } from '@/hooks/use-unread-count';
 import { TAB_SLIDE, TabBarItem, type TabName } from './TabBarItem';
@@ -15,7 +16,6 @@ import { TAB_SLIDE, TabBarItem, type TabName } from './TabBarItem';
 const PADDING = 7;
 const MIN_TAB_WIDTH = 44;
 const MAX_ACTIVE_WIDTH = 120;
-const COMPACT_WIDTH = 360;
 
 const icons = {
   Discover: LayoutGrid,
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     Chats: useUnreadCount(),
   };
 
-  const sideMargin = width < COMPACT_WIDTH ? 10 : 20;
+  const sideMargin = useIsCompact() ? 10 : 20;
   const innerWidth = width - 2 * (sideMargin + PADDING);
   const inactiveCount = state.routes.length - 1;
   const activeWidth = Math.min(MAX_ACTIVE_WIDTH, innerWidth - inactiveCount * MIN_TAB_WIDTH);

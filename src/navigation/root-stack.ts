@@ -15,7 +15,9 @@ import { ExploreCityScreen } from '@/screens/discover/ExploreCityScreen';
 import { GiftShopScreen } from '@/screens/gifts/GiftShopScreen';
 import { HomeCityScreen } from '@/screens/location/HomeCityScreen';
 import { PrivacyScreen } from '@/screens/location/PrivacyScreen';
+import { ModerationLogScreen } from '@/screens/moderation/ModerationLogScreen';
 import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
+import { SuspensionsScreen } from '@/screens/moderation/SuspensionsScreen';
 import { InviteScreen } from '@/screens/points/InviteScreen';
 import { PromoteScreen } from '@/screens/points/PromoteScreen';
 import { WalletScreen } from '@/screens/points/WalletScreen';
@@ -78,6 +80,8 @@ export const RootStack = createNativeStackNavigator({
         Safety: SafetyScreen,
         RecentConversations: RecentConversationsScreen,
         Moderation: ModerationScreen,
+        Suspensions: SuspensionsScreen,
+        ModerationLog: ModerationLogScreen,
         DownloadData: DownloadDataScreen,
       },
     },

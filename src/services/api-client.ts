@@ -7,15 +7,21 @@ import type {
   RequestBody,
   ResponseBody,
 } from './api-types';
-import type { ApiError, Tokens } from './generated/api';
+import type { ApiError, ErrorCode, Tokens } from './generated/api';
 import { hasErrorCode, RequestError } from './request-error';
 import type { TokenStore } from './token-store';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+const codeByStatus: Record<number, ErrorCode> = {
+  401: 'unauthorized',
+  404: 'not_found',
+  413: 'body_too_large',
+};
+
 interface RequestOptions<M extends Method, Path extends PathFor<M>> extends Pick<
   AxiosRequestConfig,
-  'signal' | 'timeout' | 'onUploadProgress'
+  'signal' | 'timeout' | 'onUploadProgress' | 'responseType'
 > {
   params?: PathParams<M, Path>;
   query?: QueryParams<M, Path>;
@@ -41,12 +47,9 @@ function convertToRequestError(error: unknown): unknown {
       error.message,
     );
   }
-  // A proxy's error page has no code.
-  const {
-    code = 'service_unavailable',
-    message = error.message,
-    details,
-  } = error.response.data ?? {};
+  // A proxy's error page, or the answer to a binary request, has no parsed code.
+  const defaultCode = codeByStatus[error.response.status] ?? 'service_unavailable';
+  const { code = defaultCode, message = error.message, details } = error.response.data ?? {};
   return new RequestError(code, message, details);
 }
 

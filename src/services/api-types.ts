@@ -33,5 +33,7 @@ export type RequestBody<M extends Method, Path extends keyof paths> = paths[Path
 export type ResponseBody<M extends Method, Path extends keyof paths> = paths[Path][M] extends {
   responses: { 200: infer Success };
 }
-  ? JsonContent<Success>
+  ? Success extends { content: { 'image/webp': unknown } }
+    ? ArrayBuffer
+    : JsonContent<Success>
   : void;

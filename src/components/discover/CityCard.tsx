@@ -32,7 +32,7 @@ export function CityCard({ city }: { city: City }) {
           onPress={() => navigation.navigate('ExploreCity')}
         />
       </View>
-      <CityArea city={city} className="w-[36%]" />
+      <CityArea city={city} className="w-[36%] overflow-visible" />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import type { MemberSummary } from '@/services/generated/api';
 import { formatLocation } from '@/utils/format-member';
 import { OnlineDot } from './Avatar';
@@ -32,6 +33,7 @@ interface MemberTileProps {
 /** The 4:5 tile of the grid, as wide as its parent. */
 export function MemberTile({ member, promotion }: MemberTileProps) {
   const { t } = useTranslation();
+  const nameVariant = useIsCompact() ? 'tiny' : 'caption';
   return (
     <View className="aspect-[4/5] w-full justify-end overflow-hidden rounded-tile bg-card">
       <MemberPhoto member={member} />
@@ -49,7 +51,7 @@ export function MemberTile({ member, promotion }: MemberTileProps) {
           {member.isOnline && <OnlineDot className="mr-1" />}
           {/* A long name is shortened; the age always stays. */}
           <Text
-            variant="caption"
+            variant={nameVariant}
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
             className="shrink font-semibold text-white"
@@ -57,7 +59,7 @@ export function MemberTile({ member, promotion }: MemberTileProps) {
             {member.displayName}
           </Text>
           <Text
-            variant="caption"
+            variant={nameVariant}
             maxFontSizeMultiplier={1.3}
             className="shrink-0 font-semibold text-white"
           >

@@ -47,7 +47,7 @@ export const discover = {
     },
     unfiltered: {
       title: 'No one within {{radiusKm}} km yet',
-      widerMessage: 'It’s quiet here, but not a little farther out.',
+      widerMessage: 'It’s quiet right here. There’s company farther out.',
       message: 'It’s still quiet here. See who’s around somewhere else.',
     },
   },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { WelcomePortraits } from '@/components/auth/WelcomePortraits';
 import { Screen } from '@/components/containers/Screen';
 import { ScrollBody } from '@/components/containers/ScrollBody';
@@ -11,14 +11,13 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useAppSelector } from '@/hooks/use-store';
-
-const COMPACT_WIDTH = 360;
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isCompact = useIsCompact();
   const hasSessionExpired = useAppSelector((state) => state.session.memberId !== null);
   const [isAdult, setIsAdult] = useState(false);
   const [hasAcceptedTerms, setHasAcceptedTerms] = useState(false);
