@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/context/confirm';
 import { useDependencies } from '@/context/dependencies';
+import { useToast } from '@/context/toast';
 import { deleteAccount, deleteAccountByCode, type Credentials } from '@/services/safety.service';
 
 /** Asks for confirmation, then deletes. A suspended member has no session, and passes his code. */
@@ -9,10 +10,12 @@ export function useAccountDeletion(credentials?: Credentials) {
   const { t } = useTranslation();
   const { apiClient, sessionManager } = useDependencies();
   const confirm = useConfirm();
+  const showToast = useToast();
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       await (credentials ? deleteAccountByCode(apiClient, credentials) : deleteAccount(apiClient));
-      await sessionManager.signOut({ isDeleted: true });
+      await sessionManager.signOut();
+      showToast({ message: t('safety.deletion.done') });
     },
   });
 

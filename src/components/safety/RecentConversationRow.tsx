@@ -12,7 +12,7 @@ import { IconRow } from './IconRow';
 function formatOwnMessage(t: TFunction, message: RecentConversation['ownLastMessage']): string {
   if (!message) return t('safety.recent.noOwnMessage');
   if (message.kind !== 'text') return t(`safety.recent.ownAttachment.${message.kind}`);
-  return t('safety.recent.ownText', { body: message.body });
+  return t('safety.recent.ownText', { body: message.body ?? '' });
 }
 
 export function RecentConversationRow({

@@ -146,6 +146,7 @@ export const safety = {
       'This can’t be undone. If you have Premium, it continues until you cancel it in your app store.',
     confirm: 'Delete for good',
     keep: 'Keep my account',
+    done: 'Your account is deleted.',
   },
   download: {
     title: 'Download my data',

@@ -40,7 +40,7 @@ export function ModerationScreen() {
           onPress={() => navigation.navigate('ModerationLog', {})}
         />
       </StackHeader>
-      <SegmentedControl
+      <SegmentedControl<QueueName>
         segments={[
           createSegment('reports', counts?.reportCount),
           createSegment('photos', counts?.photoCount),
