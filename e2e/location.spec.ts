@@ -21,7 +21,9 @@ async function chooseMode(page: Page, name: string) {
 test('acceptance 2: distance privacy', async ({ openApp, backend }) => {
   const memberA = await backend.createMember({ displayName: 'Adam', mode: 'city' });
   const memberB = await backend.createMember({ displayName: 'Ben' });
-  const pageA = await openApp(memberA, { coordinates: { latitude: 38.731987, longitude: -9.153876 } });
+  const pageA = await openApp(memberA, {
+    coordinates: { latitude: 38.731987, longitude: -9.153876 },
+  });
   const update = (await chooseMode(pageA, 'Approximate distance')).request().postDataJSON();
   expect(update.position).toEqual({ latitude: 38.73, longitude: -9.15 });
 
@@ -46,7 +48,10 @@ test('acceptance 3: location off', async ({ openApp, backend }) => {
   await expect(getButton(pageB, /Adam/)).toHaveCount(0);
 });
 
-test('Off set offline survives a restart, and no position follows', async ({ openApp, backend }) => {
+test('Off set offline survives a restart, and no position follows', async ({
+  openApp,
+  backend,
+}) => {
   const page = await openApp(await backend.createMember());
   await waitForStoredCache(page, 'approximate');
   await openScreen(page, 'Privacy');

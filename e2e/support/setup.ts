@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { fillBirthDate, getText, pressButton, signInWithCode } from './actions';
 import type { Backend } from './backend';
 
-const PHOTO_PATH = path.join(__dirname, '../../assets/images/icon.png');
+const PHOTO_PATH = path.join(__dirname, '../../assets/images/welcome-center.webp');
 
 /** Goes from Welcome to the name step of a new account. */
 export async function signUp(page: Page, backend: Backend, email = 'new@example.com') {

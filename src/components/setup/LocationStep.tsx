@@ -45,7 +45,11 @@ export function LocationStep({ onBack, onContinue }: StepProps) {
 
   if (isPickingCity) {
     return (
-      <CitySearch label={t('location.search.homeLabel')} onSelect={submitCity} onBack={closeSearch} />
+      <CitySearch
+        label={t('location.search.homeLabel')}
+        onSelect={submitCity}
+        onBack={closeSearch}
+      />
     );
   }
   const footer = (

@@ -20,7 +20,9 @@ export function NameStep({ onContinue }: StepProps) {
     <StepLayout
       step="name"
       onBack={() => setIsExiting(true)}
-      footer={<Button label={t('common.continue')} isLoading={form.isSaving} onPress={submitName} />}
+      footer={
+        <Button label={t('common.continue')} isLoading={form.isSaving} onPress={submitName} />
+      }
     >
       <NameField form={form} autoFocus onSubmitEditing={submitName} />
       {isExiting && <ExitSetupSheet onClose={() => setIsExiting(false)} />}
