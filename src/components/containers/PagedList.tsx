@@ -1,14 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
-import { useTheme } from '@/context/theme';
-import { useErrorToast } from '@/hooks/use-error-toast';
 import { useScrollBottomPadding } from '@/hooks/use-insets';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { QueryFallback } from './QueryFallback';
 
 interface PagedListProps<Item> extends Omit<
@@ -36,18 +33,11 @@ export function PagedList<Item>({
   ...props
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isOnline = useIsOnline();
-  const showError = useErrorToast();
   const paddingBottom = useScrollBottomPadding();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    if (!isOnline) return;
-    setIsRefreshing(true);
-    await (onRefresh?.() ?? query.refetch({ throwOnError: true })).catch(showError);
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(
+    onRefresh ?? (() => query.refetch({ throwOnError: true })),
+    props.progressViewOffset,
+  );
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -70,16 +60,7 @@ export function PagedList<Item>({
         query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty
       }
       ListFooterComponent={renderFooter()}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          progressViewOffset={props.progressViewOffset}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.overlay}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={{
         paddingHorizontal: 16,
         paddingBottom,
