@@ -2,8 +2,9 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDependencies } from '@/context/dependencies';
 import type { ApiClient } from '@/services/api-client';
-import { findCachedMember, removeCachedMember } from '@/services/member-cache';
+import { findCachedMember } from '@/services/member-cache';
 import { getMemberProfile, getMemberQueryKey } from '@/services/members.service';
+import { markMemberUnavailable } from '@/services/relationship-cache';
 import { hasErrorCode } from '@/services/request-error';
 import { useOutboxEntries } from './use-outbox';
 
@@ -15,7 +16,7 @@ function createProfileQuery(apiClient: ApiClient, memberId: string) {
         return await getMemberProfile(apiClient, memberId, signal);
       } catch (error) {
         if (!hasErrorCode(error, 'member_unavailable')) throw error;
-        removeCachedMember(client, memberId);
+        markMemberUnavailable(client, memberId);
         return null;
       }
     },
@@ -23,9 +24,12 @@ function createProfileQuery(apiClient: ApiClient, memberId: string) {
 }
 
 /** Loads a profile without recording a view. Until then, `summary` comes from any cached list. */
-export function useMemberProfile(memberId: string) {
+export function useMemberProfile(memberId: string | undefined) {
   const { apiClient, queryClient } = useDependencies();
-  const query = useQuery(createProfileQuery(apiClient, memberId));
+  const query = useQuery({
+    ...createProfileQuery(apiClient, memberId ?? ''),
+    enabled: memberId !== undefined,
+  });
   // No query observes the cached summary, so this renders its favorite changes.
   useOutboxEntries('favorite');
   const isUnavailable = query.data === null;
@@ -33,7 +37,10 @@ export function useMemberProfile(memberId: string) {
     query,
     isUnavailable,
     profile: query.data ?? undefined,
-    summary: isUnavailable ? undefined : (query.data ?? findCachedMember(queryClient, memberId)),
+    summary:
+      isUnavailable || !memberId
+        ? undefined
+        : (query.data ?? findCachedMember(queryClient, memberId)),
   };
 }
 

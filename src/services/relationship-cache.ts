@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { removeCachedConversation } from './chat-cache';
 import { removeCachedMember } from './member-cache';
 import { favoritesQueryKey, getMemberQueryKey } from './members.service';
 
@@ -32,6 +33,7 @@ export function setCachedListItem<Item extends { id: string }>(
 
 /** Removes the member from every cached list, and turns his profile into the unavailable state. */
 export function markMemberUnavailable(queryClient: QueryClient, memberId: string): void {
+  removeCachedConversation(queryClient, memberId);
   removeCachedMember(queryClient, memberId);
   queryClient.setQueryData(getMemberQueryKey(memberId), null);
 }

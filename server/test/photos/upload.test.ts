@@ -138,6 +138,19 @@ test('a failed media write leaves no photo row and no file', async () => {
   expect(await listMediaFiles(server.context)).toEqual([]);
 });
 
+test('a photo whose commit is not acknowledged keeps its files', async () => {
+  const member = await server.createMember();
+  const { database } = server.context;
+  const runAndCommit = database.transaction.bind(database);
+  vi.spyOn(database, 'transaction').mockImplementationOnce(async (...parameters) => {
+    await runAndCommit(...parameters);
+    throw new Error('PROTOCOL_CONNECTION_LOST');
+  });
+  await uploadPhoto(member);
+  const [photo] = (await member.api.get('/me')).body.photos;
+  expect((await member.api.get(`/photos/${photo.id}`)).status).toBe(200);
+});
+
 test('an upload that finishes after the deletion of its account stores nothing', async () => {
   const member = await server.createMember();
   const { database } = server.context;

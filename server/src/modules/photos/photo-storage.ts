@@ -84,15 +84,19 @@ export async function storePhoto(context: Context, newPhoto: NewPhoto): Promise<
   const id = randomUUID();
   const createdAt = context.clock.now();
   const fields = { ...ownership, id, recipientId: null, thumbhash, width, height, createdAt };
+  let isCommitSent = false;
   try {
     for (const size of photoSizes) {
       await context.mediaStore.write(getMediaKey(id, size), processed[size]);
     }
-    return await runTransaction(context.database, (transaction) =>
-      insertPhoto(transaction, fields),
-    );
+    return await runTransaction(context.database, async (transaction) => {
+      const photo = await insertPhoto(transaction, fields);
+      isCommitSent = true;
+      return photo;
+    });
   } catch (error) {
-    await removePhotoFiles(context, id);
+    // A commit whose answer was lost may have stored the row, which then needs its files.
+    if (!isCommitSent) await removePhotoFiles(context, id);
     throw error;
   }
 }

@@ -1,0 +1,20 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/context/confirm';
+
+/** Asks before any way of leaving the screen discards unsaved profile changes. */
+export function useDiscardGuard(hasChanges: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const isConfirmed = await confirm({
+      title: t('profile.edit.discardTitle'),
+      message: t('profile.edit.discardMessage'),
+      confirmLabel: t('profile.edit.discard'),
+      cancelLabel: t('profile.edit.keepEditing'),
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
