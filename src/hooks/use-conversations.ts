@@ -1,29 +1,21 @@
-import { infiniteQueryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useDependencies } from '@/context/dependencies';
-import type { ApiClient } from '@/services/api-client';
+import { matchesFilter } from '@/services/chat-cache';
 import { chatKeys } from '@/services/chat-keys';
-import { listConversations, listOnlineFavorites } from '@/services/chat.service';
+import { getConversationsOptions } from '@/services/chat-queries';
+import { listOnlineFavorites } from '@/services/chat.service';
 import type { ConversationFilter, MemberSummary } from '@/services/generated/api';
-
-export function getConversationsOptions(apiClient: ApiClient, filter: ConversationFilter) {
-  return infiniteQueryOptions({
-    queryKey: chatKeys.list(filter),
-    queryFn: ({ pageParam, signal }) =>
-      listConversations(apiClient, { filter, cursor: pageParam ?? undefined }, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    meta: { isPersisted: true },
-  });
-}
 
 /** Latest message first. A conversation with a deleted account has `member: null`. */
 export function useConversations(filter: ConversationFilter = 'all') {
-  const { apiClient } = useDependencies();
-  const query = useInfiniteQuery(getConversationsOptions(apiClient, filter));
+  const query = useInfiniteQuery(getConversationsOptions(useDependencies(), filter));
   const conversations = useMemo(
-    () => query.data?.pages.flatMap((page) => page.items) ?? [],
-    [query.data],
+    () =>
+      (query.data?.pages ?? [])
+        .flatMap((page) => page.items)
+        .filter((conversation) => matchesFilter(filter, conversation)),
+    [query.data, filter],
   );
   return { query, conversations };
 }

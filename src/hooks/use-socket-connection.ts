@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDependencies } from '@/context/dependencies';
+import { useChatEvents } from './use-chat-events';
 import { useIsOnline } from './use-is-online';
 import { useOnForeground } from './use-on-foreground';
 import { useServerEvent } from './use-server-event';
@@ -15,4 +16,5 @@ export function useSocketConnection(): void {
   }, [socketClient, isOnline]);
   useOnForeground(socketClient.connect);
   useServerEvent('ready', outbox.drain);
+  useChatEvents();
 }

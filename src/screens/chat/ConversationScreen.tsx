@@ -1,7 +1,55 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { ConversationBody } from '@/components/chat/ConversationBody';
+import { ConversationHeader } from '@/components/chat/ConversationHeader';
+import { UnavailableConversation } from '@/components/chat/UnavailableConversation';
+import { StackHeader } from '@/components/containers/Header';
+import { QueryFallback } from '@/components/containers/QueryFallback';
+import { Screen } from '@/components/containers/Screen';
+import { BubblesSkeleton } from '@/components/skeleton/BubblesSkeleton';
+import { useConversationDetail, useConversationMemberId } from '@/hooks/use-conversation-detail';
+import { hasErrorCode } from '@/services/request-error';
 
-export function ConversationScreen(
-  _props: StaticScreenProps<{ memberId: string } | { conversationId: string }>,
-) {
-  return null;
+function ConversationByMember({ memberId }: { memberId: string }) {
+  const query = useConversationDetail(memberId);
+  if (query.data === null) return <UnavailableConversation memberId={memberId} />;
+  if (query.data === undefined) {
+    return (
+      <>
+        <StackHeader />
+        <QueryFallback query={query} skeleton={<BubblesSkeleton />} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ConversationHeader memberId={memberId} detail={query.data} />
+      <ConversationBody memberId={memberId} detail={query.data} detailQuery={query} />
+    </>
+  );
+}
+
+function ConversationById({ conversationId }: { conversationId: string }) {
+  const query = useConversationMemberId(conversationId);
+  if (query.data) return <ConversationByMember key={query.data} memberId={query.data} />;
+  if (hasErrorCode(query.error, 'member_unavailable')) return <UnavailableConversation />;
+  return (
+    <>
+      <StackHeader />
+      <QueryFallback query={query} skeleton={<BubblesSkeleton />} />
+    </>
+  );
+}
+
+export function ConversationScreen({
+  route: { params },
+}: StaticScreenProps<{ memberId: string } | { conversationId: string }>) {
+  return (
+    <Screen>
+      {'memberId' in params ? (
+        <ConversationByMember key={params.memberId} memberId={params.memberId} />
+      ) : (
+        <ConversationById conversationId={params.conversationId} />
+      )}
+    </Screen>
+  );
 }

@@ -1,1 +1,59 @@
-export const chatHandlers = {};
+import { cacheMessage, removeCachedConversation } from '@/services/chat-cache';
+import { chatKeys } from '@/services/chat-keys';
+import { uploadPhoto } from '@/services/photos.service';
+import { hasErrorCode, RequestError } from '@/services/request-error';
+import type { OutboxHandler, OutboxServices } from './outbox-handler';
+
+export interface UnsentPhoto {
+  /** From `photoFiles.keep`. */
+  fileKey: string;
+  width: number;
+  height: number;
+}
+
+type MessagePayload = { recipientId: string } & (
+  { kind: 'text'; body: string } | { kind: 'photo'; photo: UnsentPhoto }
+);
+
+/** An upload that is never sent, as after a lost acknowledgement, is purged by the server. */
+async function uploadChatPhoto(services: OutboxServices, photo: UnsentPhoto, clientId: string) {
+  const { socketClient, queryClient, photoFiles } = services;
+  if (!socketClient.isReady()) {
+    throw new RequestError('network_error', 'the upload waits for the socket');
+  }
+  const { id } = await uploadPhoto(services, {
+    uri: photoFiles.getKeptUri(photo.fileKey),
+    purpose: 'chat',
+    onProgress: (progress) => queryClient.setQueryData(chatKeys.uploadProgress(clientId), progress),
+  });
+  return id;
+}
+
+const message: OutboxHandler<MessagePayload> = {
+  isKeptWhenRefused: true,
+
+  async send(services, payload, clientId) {
+    const { socketClient, queryClient } = services;
+    const { recipientId } = payload;
+    const content =
+      payload.kind === 'text'
+        ? { kind: payload.kind, body: payload.body }
+        : { kind: payload.kind, photoId: await uploadChatPhoto(services, payload.photo, clientId) };
+    try {
+      const event = { type: 'message.send', clientId, recipientId, ...content } as const;
+      cacheMessage(queryClient, recipientId, await socketClient.sendMessage(event));
+    } catch (error) {
+      if (hasErrorCode(error, 'member_unavailable')) {
+        removeCachedConversation(queryClient, recipientId);
+        void queryClient.invalidateQueries({ queryKey: chatKeys.all });
+      }
+      throw error;
+    }
+  },
+
+  dispose({ photoFiles }, payload) {
+    if (payload.kind === 'photo') photoFiles.remove(photoFiles.getKeptUri(payload.photo.fileKey));
+  },
+};
+
+export const chatHandlers = { message };

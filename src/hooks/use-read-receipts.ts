@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useDependencies } from '@/context/dependencies';
+import type { Message } from '@/services/generated/api';
+import { findLastContiguous } from '@/services/message-history';
+import { useOnForeground } from './use-on-foreground';
+import { useServerEvent } from './use-server-event';
+
+/** Marks the messages as read while the screen is in front. Those after a gap wait for the catch-up. */
+export function useReadReceipts(messages: Message[], hasUnread: boolean): void {
+  const { socketClient } = useDependencies();
+  const isFocused = useIsFocused();
+  const lastMessage = findLastContiguous(messages);
+
+  function sendReadReceipt() {
+    if (!lastMessage || !hasUnread || !isFocused || !focusManager.isFocused()) return;
+    const { conversationId, sequence } = lastMessage;
+    socketClient.sendReceipt({ type: 'message.read', conversationId, sequence });
+  }
+
+  const sendLatestReceipt = useEffectEvent(sendReadReceipt);
+  useEffect(() => sendLatestReceipt(), [lastMessage?.sequence, hasUnread, isFocused]);
+  useServerEvent('ready', sendReadReceipt);
+  useOnForeground(sendReadReceipt);
+}
