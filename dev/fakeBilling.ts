@@ -59,10 +59,7 @@ async function createTransaction(
 }
 
 /** `manageSubscription` stands in for the store's own page. */
-export function createFakeBilling(
-  _apiUrl: string,
-  manageSubscription = async () => {},
-): FakeBilling {
+export function createFakeBilling(manageSubscription: () => Promise<void>): FakeBilling {
   const listeners = new Set<(purchase: StorePurchase) => void>();
   return {
     async getProducts() {
@@ -70,8 +67,8 @@ export function createFakeBilling(
       return Object.entries(prices).map(([id, price]) => ({
         id: id as ProductId,
         price,
-        currencyCode: 'USD',
-        formattedPrice: `$${price}`,
+        currencyCode: 'EUR',
+        formattedPrice: `€${price}`,
       }));
     },
     async purchase(productId, buyerId) {

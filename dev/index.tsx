@@ -3,8 +3,9 @@ import Constants from 'expo-constants';
 import { Platform, View } from 'react-native';
 import type { DeviceAdapters } from '@/adapters/adapters';
 import { App } from '@/App';
-import { createDependencies } from '@/dependencies';
+import { createDependencies, type Dependencies } from '@/dependencies';
 import { browserAdapters } from './browser/browser-adapters';
+import { runDevAction } from './dev-api';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeCrashReporter } from './fakeCrashReporter';
 import { createFakePush } from './fakePush';
@@ -25,8 +26,11 @@ function getApiUrl(): string {
 }
 
 const apiUrl = getApiUrl();
-const fakes = { billing: createFakeBilling(apiUrl), push: createFakePush() };
-const dependencies = createDependencies({
+const fakes = {
+  billing: createFakeBilling(() => runDevAction(dependencies, 'toggle-premium-renewal')),
+  push: createFakePush(),
+};
+const dependencies: Dependencies = createDependencies({
   ...deviceAdapters,
   ...fakes,
   apiUrl,

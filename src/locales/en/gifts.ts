@@ -13,6 +13,7 @@ export const gifts = {
     change: 'Change',
     changeLabel: 'To {{name}}. Change',
     choose: 'Choose who it’s for',
+    unavailable: 'This profile is unavailable',
   },
   picker: {
     title: 'Who is it for?',
@@ -32,14 +33,20 @@ export const gifts = {
     placeholder: 'Add a note',
     tooLong: 'A note can have up to {{limit}} characters.',
   },
+  offline: 'You’re offline. Gifts need a connection.',
   pickGift: 'Pick a gift',
   send: 'Send for {{cost, number}} points',
   confirm: { title: 'Send {{giftName}} to {{name}}?', action: 'Send gift' },
   sent: 'Your gift is on its way to {{name}}',
-  refusal: {
-    title: 'We couldn’t send your gift',
-    message: '{{reason}} No points were spent.',
+  lock: {
+    message: 'No points were spent. With Premium, you can send him this gift now.',
     action: 'See Premium',
+  },
+  discard: {
+    title: 'Leave without sending?',
+    message: 'Your note won’t be kept.',
+    action: 'Leave',
+    cancel: 'Keep writing',
   },
   card: {
     sent: 'You sent a gift: {{giftName}}',
