@@ -55,7 +55,7 @@ test('posting', async ({ openApp, backend }) => {
   });
   const page = await openApp(await backend.createMember());
   await openTab(page, 'Feed');
-  await getText(page, 'Maximiliano').waitFor();
+  await getText(page, 'Anyone up for a swim').waitFor();
   const field = page.getByRole('textbox', { name: 'Your post' });
 
   await pressButton(page, 'What are you up to?');

@@ -86,5 +86,5 @@ test('a failed deletion restores the post', async () => {
 test('with location off, the feed says that no one sees his posts', async () => {
   const me = buildMe();
   await renderFeed([], {}, { me: { ...me, location: { ...me.location, mode: 'off' } } });
-  expect(await screen.findByText(/only you can see your posts/)).toBeVisible();
+  expect(await screen.findByText(/Only you see your posts/)).toBeVisible();
 });

@@ -81,12 +81,12 @@ export const PostCard = memo(function PostCard({
         <Touchable
           label={t('feed.post.openPhoto', { name })}
           onPress={() => onOpenPhoto(photo)}
-          className="mb-0.5 aspect-square w-full overflow-hidden rounded-tile"
+          className="mb-0.5 aspect-[6/5] w-full overflow-hidden rounded-tile"
         >
           <AuthorizedImage
             photo={photo}
             size="full"
-            contentPosition={{ top: '10%', left: '50%' }}
+            contentPosition={{ top: '15%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
         </Touchable>

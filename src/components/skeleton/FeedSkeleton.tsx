@@ -17,7 +17,7 @@ export function FeedSkeleton() {
             </View>
           </View>
           {kind === 'photo' ? (
-            <SkeletonBlock className="aspect-square w-full rounded-tile bg-primary-tint" />
+            <SkeletonBlock className="aspect-[6/5] w-full rounded-tile bg-primary-tint" />
           ) : (
             <>
               <SkeletonBlock className="h-3 bg-primary-tint" />

@@ -2,7 +2,7 @@ export const feed = {
   title: 'Feed',
   you: 'You',
   newPosts: 'New posts',
-  offlineBanner: 'You’re offline. New posts will go out later.',
+  offlineBanner: 'You’re offline. You can still post.',
   radius: {
     title: 'How far to look',
     button: 'Posts within {{radiusKm}} km. Change',
@@ -16,12 +16,12 @@ export const feed = {
     submit: 'Post',
     tooLong: 'Keep it to {{maxLength}} characters.',
     audience: {
-      approximate: 'Men nearby see it for {{days}} days, with how far away you are.',
+      approximate: 'Men nearby see it for {{days}} days, with your distance.',
       city: 'Men nearby see it for {{days}} days, with your city and no distance.',
       off: 'Your location is off, so only you will see it until you turn it back on.',
     },
   },
-  locationOff: 'Your location is off, so only you can see your posts.',
+  locationOff: 'Location off. Only you see your posts.',
   post: {
     photo: 'New photo',
     joined: 'Joined nearby',

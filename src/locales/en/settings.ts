@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   on: 'On',
   off: 'Off',
-  sections: { privacy: 'Privacy', app: 'This phone', about: 'About Lapel', account: 'Account' },
+  sections: { privacy: 'Privacy', app: 'App', about: 'About Lapel', account: 'Account' },
   rows: {
     privacy: 'Location and privacy',
     blockedMembers: 'Blocked members',

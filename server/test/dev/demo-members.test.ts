@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { addDemoMembers } from '../../dev/seed/demo-members.js';
+import { lisbonPopulation } from '../../dev/seed/populations.js';
+import { clearDatabase } from '../../dev/database.js';
+import { profiles } from '../../src/database/schema/profiles.js';
+import { setUpTestServer } from '../support/test-server.js';
+
+const server = setUpTestServer();
+const BERLIN = { latitude: 52.52, longitude: 13.41 };
+
+function addMembersInBerlin() {
+  const center = { latitudeE2: 5252, longitudeE2: 1341 };
+  const area = { ...lisbonPopulation, center, meanDistanceKm: 3, memberCount: 3 };
+  return addDemoMembers(server.context, area);
+}
+
+async function listProfiles() {
+  const rows = await server.context.database.select().from(profiles).orderBy(profiles.displayName);
+  return rows.map(({ userId, mainPhotoId, ...profile }) => profile);
+}
+
+test('demo members appear in the grid of their area, with photos', async () => {
+  await addMembersInBerlin();
+  const reader = await server.createMember(BERLIN);
+  const response = await reader.api
+    .post('/discover')
+    .send({ mode: 'nearby', radiusKm: 10, filters: { hasPhotos: true } });
+  expect(response.body.tiles).toHaveLength(3);
+});
+
+test('two runs create the same profiles', async () => {
+  await addMembersInBerlin();
+  const firstProfiles = await listProfiles();
+  await clearDatabase(server.context.database);
+  await addMembersInBerlin();
+  expect(await listProfiles()).toEqual(firstProfiles);
+});
