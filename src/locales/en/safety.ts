@@ -74,7 +74,7 @@ export const safety = {
       message:
         'A moderator gets this message, the ones before it and his profile, but none of your photos.',
     },
-    anonymity: 'We never tell him who reported him',
+    anonymity: 'Your report is anonymous',
     reasonQuestion: 'What’s wrong?',
     reasonRequired: 'Choose a reason first.',
     details: 'Anything to add? (optional)',
@@ -93,7 +93,7 @@ export const safety = {
   recent: {
     title: 'Recent chats',
     explanation:
-      'Find the chat by its date and your own last message. We show no names, so no one can tell who blocked whom.',
+      'Find the chat by its date and your own last message. Names are left out for everyone’s privacy.',
     dayAndTime: '{{day}}, {{time}}',
     ownText: 'You: {{body}}',
     ownAttachment: { photo: 'You sent a photo', gift: 'You sent a gift' },

@@ -61,7 +61,7 @@ export function DownloadDataScreen() {
       <StackHeader title={t('safety.download.title')} />
       <ScrollBody footer={footer}>
         <EmptyState
-          illustration={isReady ? 'check' : 'envelope'}
+          illustration={isReady ? 'check' : 'magnifier'}
           title={t(isReady ? 'safety.download.ready' : 'safety.download.heading')}
           message={t('safety.download.message')}
           className="-mb-4 grow-0 pb-0 pt-2"

@@ -35,7 +35,7 @@ export const privacy: LegalDocument = {
         'Signed-in members see your profile and approved photos, unless one of you has blocked the other.',
         'A man sees that you viewed his profile, unless you turn that off.',
         'Messages and chat photos are shown only to the two of you. They are not end-to-end encrypted.',
-        'Moderators see your profile photos, and a copy of whatever is reported. A reported chat includes its recent messages. They don’t see your email or location.',
+        'Moderators see your profile photos, and a copy of whatever is reported. A reported chat includes its recent messages. They don’t see your email address or birth date.',
         'Notifications and sign-in emails name no one and don’t mention dating.',
       ],
     },
