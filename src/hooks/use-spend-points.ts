@@ -89,7 +89,7 @@ export function useSpendPoints() {
     ];
     const isConfirmed = await confirm({
       title: spend.title,
-      message: sentences.filter(Boolean).join(' '),
+      message: sentences.filter(Boolean).join('\n'),
       illustration: spend.illustration,
       confirmLabel: spend.confirmLabel,
       cancelLabel: t('wallet.spend.cancel'),

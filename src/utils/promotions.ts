@@ -22,11 +22,6 @@ export function findObstacle(me: Me, kind: PromotionKind): 'locationOff' | 'expl
   return kind === 'spotlight' && !me.privacy.showInExplore ? 'exploreOff' : null;
 }
 
-/** The photo that other members see on his tile. */
-export function findMainPhoto(me: Me) {
-  return me.photos.find((photo) => photo.state === 'approved') ?? null;
-}
-
 /** "21:36" or "23:59:07". */
 export function formatCountdown(remainingMs: number): string {
   const totalSeconds = Math.ceil(remainingMs / SECOND_MS);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { runTransaction } from '../../src/database/transaction.js';
+import { publishAccountChange } from '../../src/rules/account-events.js';
 import { recordPointEntry } from '../../src/rules/ledger.js';
 import type { DevAction } from './action.js';
 
@@ -19,11 +20,7 @@ export const pointsActions: DevAction[] = [
           createdAt: context.clock.now(),
         }),
       );
-      context.eventBus.publish({
-        type: 'deliver',
-        memberIds: [memberId],
-        event: { type: 'account.changed' },
-      });
+      publishAccountChange(context, memberId);
     },
   },
 ];

@@ -4,6 +4,7 @@ import { privacySettings, profiles } from '../../src/database/schema/profiles.js
 import { profileViews } from '../../src/database/schema/views.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { updateListState } from '../../src/modules/viewers/viewer-list-state.js';
+import { publishAccountChange } from '../../src/rules/account-events.js';
 import { isVisibleTo } from '../../src/rules/visibility.js';
 import { createMember } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';
@@ -50,11 +51,7 @@ export const viewersActions: DevAction[] = [
     label: 'End my viewers unlock',
     async run(context, { memberId }) {
       await updateListState(context.database, memberId, { unlockedUntil: null });
-      context.eventBus.publish({
-        type: 'deliver',
-        memberIds: [memberId],
-        event: { type: 'account.changed' },
-      });
+      publishAccountChange(context, memberId);
     },
   },
 ];

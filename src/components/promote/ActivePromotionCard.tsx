@@ -12,7 +12,8 @@ import { useMe } from '@/hooks/use-me';
 import { useNow } from '@/hooks/use-now';
 import type { ActivePromotion } from '@/services/generated/api';
 import { formatDuration, SECOND_MS } from '@/utils/format-time';
-import { findMainPhoto, findObstacle, formatCountdown } from '@/utils/promotions';
+import { createOwnSummary } from '@/utils/own-post';
+import { findObstacle, formatCountdown } from '@/utils/promotions';
 import { CountdownRing, RING_SIZE } from './CountdownRing';
 import { ObstacleNotice } from './ObstacleNotice';
 
@@ -33,7 +34,7 @@ export function ActivePromotionCard({ promotion }: { promotion: ActivePromotion 
   return (
     <Card className="items-center pb-5 pt-6">
       <CountdownRing fraction={remainingMs / durationMs}>
-        <Avatar member={{ id: me.id, photo: findMainPhoto(me) }} size={AVATAR_SIZE} />
+        <Avatar member={createOwnSummary(me)} size={AVATAR_SIZE} />
       </CountdownRing>
       <Text
         role="timer"

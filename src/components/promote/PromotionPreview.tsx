@@ -5,25 +5,14 @@ import { MemberTile } from '@/components/member/MemberTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/use-me';
-import { findMainPhoto } from '@/utils/promotions';
+import { createOwnSummary } from '@/utils/own-post';
 
 const NEIGHBOR_SEEDS = [2, 3];
 
 /** The first row of a grid as other members would see it, with his own tile in front. */
 export function PromotionPreview() {
   const { t } = useTranslation();
-  const me = useMe();
-  const photo = findMainPhoto(me);
-  const member = {
-    id: me.id,
-    displayName: me.profile.displayName,
-    age: me.age,
-    photo,
-    isOnline: true,
-    isFavorite: false,
-    distanceKm: null,
-    cityName: null,
-  };
+  const member = createOwnSummary(useMe());
 
   return (
     <View className="gap-3">
@@ -43,7 +32,7 @@ export function PromotionPreview() {
         </Text>
         <Text className="text-muted-foreground">{t('promote.explanation')}</Text>
       </View>
-      {!photo && <Notice illustration="camera" message={t('promote.photoPending')} />}
+      {!member.photo && <Notice illustration="camera" message={t('promote.photoPending')} />}
     </View>
   );
 }

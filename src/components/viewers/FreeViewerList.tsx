@@ -38,7 +38,7 @@ export function FreeViewerList({ overview, newAfterMs, onRefresh }: ViewerListPr
     );
   }
   return (
-    <ScrollBody refreshControl={refreshControl} className="gap-2">
+    <ScrollBody refreshControl={refreshControl} className="gap-2.5">
       <ViewerSummary overview={overview} />
       <View>
         {freeViewers.map((viewer) => (

@@ -51,9 +51,11 @@ export function LockedViewers({ lockedCount }: { lockedCount: number }) {
   const height = (width * 5) / 4;
   const tileCount = Math.min(lockedCount, MAX_TILE_COUNT);
   const rowCount = Math.ceil(tileCount / COLUMN_COUNT);
+  // A single row stays mostly uncovered, so that it still reads as faces.
+  const offerTop = height * (rowCount === 1 ? 0.85 : 0.45);
 
   return (
-    <View style={{ minHeight: rowCount * (height + TILE_GAP), paddingTop: height * 0.45 }}>
+    <View style={{ minHeight: rowCount * (height + TILE_GAP), paddingTop: offerTop }}>
       <View
         aria-hidden
         className="absolute inset-x-0 top-0 flex-row flex-wrap justify-center"

@@ -11,7 +11,7 @@ export const promote = {
   seeViewers: 'See who',
   photoPending: 'You have no approved photo yet, so men would see a placeholder.',
   obstacles: {
-    locationOff: 'Your location is off, so no one would see it.',
+    locationOff: 'With your location off, no one would see this.',
     exploreOff: 'You’re hidden from Explore, so no one would see it.',
   },
   hiddenWhileActive: {
@@ -20,14 +20,14 @@ export const promote = {
   },
   boost: {
     name: 'Boost',
-    description: 'Be first in nearby grids for 30 minutes.',
+    description: 'Be first nearby for 30\u00a0minutes.',
     confirmTitle: 'Start a Boost?',
     active: 'Boost is on',
     effect: 'You are first in nearby grids.',
   },
   spotlight: {
     name: 'Spotlight',
-    description: 'Be first in Explore for 24 hours.',
+    description: 'Be first in Explore for 24\u00a0hours.',
     confirmTitle: 'Start a Spotlight?',
     active: 'Spotlight is on',
     effect: 'You are first when men explore your city.',

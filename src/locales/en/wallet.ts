@@ -28,7 +28,7 @@ export const wallet = {
   shortfall: {
     title_one: 'You need 1 more point',
     title_other: 'You need {{count, number}} more points',
-    message: 'This costs {{cost, number}} and you have {{balance, number}}.',
+    message: 'This costs {{cost, number}} points, and you have {{balance, number}}.',
     openWallet: 'Open Wallet',
   },
   earn: {
@@ -70,7 +70,7 @@ export const wallet = {
   },
   invite: {
     title: 'Invite a friend',
-    heading: 'Get {{points}} points for each friend',
+    heading: '{{points}} points for each friend',
     explanation: 'He enters your code while setting up, and the points are yours when he finishes.',
     codeTitle: 'Your code',
     copy: 'Copy code',

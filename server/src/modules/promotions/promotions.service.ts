@@ -8,6 +8,7 @@ import { privacySettings } from '../../database/schema/profiles.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
+import { publishAccountChange } from '../../rules/account-events.js';
 import { hasPointEntry, recordPointEntry } from '../../rules/ledger.js';
 import { syncSearchRow } from '../../rules/search-row.js';
 import { addDuration, MINUTE_MS } from '../../utils/time.js';
@@ -92,9 +93,5 @@ export async function startPromotion(
     });
     await syncSearchRow(transaction, memberId);
   });
-  context.eventBus.publish({
-    type: 'deliver',
-    memberIds: [memberId],
-    event: { type: 'account.changed' },
-  });
+  publishAccountChange(context, memberId);
 }

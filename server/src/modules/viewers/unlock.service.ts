@@ -5,6 +5,7 @@ import { profileViews } from '../../database/schema/views.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
+import { publishAccountChange } from '../../rules/account-events.js';
 import { hasPointEntry, recordPointEntry } from '../../rules/ledger.js';
 import { addDuration, HOUR_MS } from '../../utils/time.js';
 import { getListState, updateListState } from './viewer-list-state.js';
@@ -41,9 +42,5 @@ export async function unlockViewers(
       unlockedUntil: addDuration(now, limits.viewerUnlockHours * HOUR_MS),
     });
   });
-  context.eventBus.publish({
-    type: 'deliver',
-    memberIds: [memberId],
-    event: { type: 'account.changed' },
-  });
+  publishAccountChange(context, memberId);
 }
