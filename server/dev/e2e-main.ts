@@ -8,6 +8,7 @@ import { closeContext } from '../src/create-context.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { defineRoute } from '../src/http/route.js';
 import { createLogger } from '../src/logger.js';
+import { claimBonuses } from '../src/modules/wallet/bonuses.service.js';
 import { startServer } from '../src/server.js';
 import { createDevApp } from './create-dev-app.js';
 import { createDevContext } from './create-dev-context.js';
@@ -47,7 +48,7 @@ const fixtureRoutes = [
     async handle() {
       const cast = await seedDatabase(context);
       for (const { id } of [cast.free, cast.premium, cast.moderator])
-        await suppressBonuses(context, id);
+        await claimBonuses(context, id, 'UTC');
       return cast;
     },
   }),

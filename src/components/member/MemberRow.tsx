@@ -7,6 +7,7 @@ import type { MemberSummary } from '@/services/generated/api';
 import { mergeClasses } from '@/utils/class-names';
 import { formatNameAndAge } from '@/utils/format-member';
 import { Avatar } from './Avatar';
+import { NameAndAge } from './NameAndAge';
 
 interface MemberRowProps {
   member: MemberSummary;
@@ -37,9 +38,7 @@ export function MemberRow({
       >
         <Avatar member={member} size={avatarSize} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={1}>
-            {title}
-          </Text>
+          <NameAndAge member={member} variant="label" />
           <Text variant="caption" numberOfLines={2} className="text-muted-foreground">
             {subtitle}
           </Text>

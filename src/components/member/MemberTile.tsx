@@ -12,6 +12,7 @@ import type { MemberSummary } from '@/services/generated/api';
 import { formatLocation } from '@/utils/format-member';
 import { OnlineDot } from './Avatar';
 import { MemberPhoto } from './MemberPhoto';
+import { NameAndAge } from './NameAndAge';
 
 const promotionIcons = { boost: Zap, spotlight: Sparkles };
 
@@ -49,22 +50,12 @@ export function MemberTile({ member, promotion }: MemberTileProps) {
       <View className="px-2 pb-1.5">
         <View className="flex-row items-center">
           {member.isOnline && <OnlineDot className="mr-1" />}
-          {/* A long name is shortened; the age always stays. */}
-          <Text
-            variant={nameVariant}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            className="shrink font-semibold text-white"
-          >
-            {member.displayName}
-          </Text>
-          <Text
+          <NameAndAge
+            member={member}
             variant={nameVariant}
             maxFontSizeMultiplier={1.3}
-            className="shrink-0 font-semibold text-white"
-          >
-            {t('common.member.nameAndAge', { displayName: '', age: member.age })}
-          </Text>
+            className="font-semibold text-white"
+          />
         </View>
         <View className="flex-row items-center gap-1">
           <Text
