@@ -294,6 +294,7 @@ CREATE TABLE `favorites` (
 --> statement-breakpoint
 CREATE TABLE `search_rows` (
 	`is_city_only` boolean NOT NULL,
+	`cell_key` int NOT NULL,
 	`latitude_e_2` smallint NOT NULL,
 	`longitude_e_2` smallint NOT NULL,
 	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
@@ -311,7 +312,7 @@ CREATE TABLE `search_rows` (
 	`last_active_at` datetime(3) NOT NULL,
 	`boost_ends_at` datetime(3),
 	`spotlight_ends_at` datetime(3),
-	CONSTRAINT `search_rows_position` PRIMARY KEY(`is_city_only`,`latitude_e_2`,`longitude_e_2`,`user_id`),
+	CONSTRAINT `search_rows_position` PRIMARY KEY(`is_city_only`,`cell_key`,`latitude_e_2`,`longitude_e_2`,`user_id`),
 	CONSTRAINT `search_rows_user` UNIQUE(`user_id`)
 );
 --> statement-breakpoint

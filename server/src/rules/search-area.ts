@@ -1,9 +1,8 @@
-import { and, between, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import { searchRows } from '../database/schema/search.js';
 import { limits } from '../limits.js';
+import { coverRing, type Ring } from './cell-key.js';
 import { EARTH_RADIUS_KM, RADIANS_PER_E2, type Cell } from './distance.js';
-
-const MAX_LONGITUDE_E2 = 18_000;
 
 /** SQL: a search row's rank distance. It is `calculateDistanceKm`, but at least 5 km for City only. */
 export function getRankDistanceKm(origin: Cell): SQL<number> {
@@ -17,34 +16,24 @@ export function getRankDistanceKm(origin: Cell): SQL<number> {
     ceil(${2 * EARTH_RADIUS_KM} * asin(sqrt(least(1, ${haversine})))))`;
 }
 
-function isWithinLongitudes(origin: Cell, angularRadius: number): SQL | undefined {
-  const sine = Math.sin(angularRadius) / Math.cos(origin.latitudeE2 * RADIANS_PER_E2);
-  const containsPole = sine >= 1;
-  if (containsPole) return undefined;
-  const offsetE2 = Math.floor(Math.asin(sine) / RADIANS_PER_E2);
-  const west = origin.longitudeE2 - offsetE2;
-  const east = origin.longitudeE2 + offsetE2;
-  const ranges = [-2 * MAX_LONGITUDE_E2, 0, 2 * MAX_LONGITUDE_E2]
-    .filter((shift) => west + shift <= MAX_LONGITUDE_E2 && east + shift >= -MAX_LONGITUDE_E2)
-    .map((shift) => between(searchRows.longitudeE2, west + shift, east + shift));
-  return or(...ranges);
+/** SQL condition on `search_rows`: the rank distance lies in the ring. It uses no index. */
+export function hasRankInRing({ origin, innerKm, outerKm }: Ring): SQL {
+  return sql`${getRankDistanceKm(origin)} between ${innerKm + 1} and ${outerKm}`;
 }
 
-/** SQL condition on `search_rows`: the rank distance from `origin` is at most `radiusKm`. */
+/** `hasRankInRing`, with the primary key ranges that hold the ring's rows. */
+export function isWithinRing(ring: Ring): SQL {
+  const minKm = limits.cityOnlyMinDistanceKm;
+  const holdsCityOnly = ring.outerKm >= minKm;
+  // City only members rank in this ring even if their center is nearer than its inner edge.
+  const innerKm = holdsCityOnly && ring.innerKm < minKm ? 0 : ring.innerKm;
+  const ranges = coverRing({ ...ring, innerKm }).map(
+    ({ firstKey, lastKey }) => `cell_key between ${firstKey} and ${lastKey}`,
+  );
+  return sql`(${inArray(searchRows.isCityOnly, holdsCityOnly ? [false, true] : [false])}
+    and (${sql.raw(ranges.join(' or ') || 'false')}) and ${hasRankInRing(ring)})`;
+}
+
 export function isWithinRadius(origin: Cell, radiusKm: number): SQL {
-  const angularRadius = radiusKm / EARTH_RADIUS_KM;
-  const offsetE2 = Math.floor(angularRadius / RADIANS_PER_E2);
-  const latitudes = Array.from(
-    { length: 2 * offsetE2 + 1 },
-    (_, index) => origin.latitudeE2 - offsetE2 + index,
-  );
-  const isWithinBox = and(
-    inArray(
-      searchRows.isCityOnly,
-      radiusKm < limits.cityOnlyMinDistanceKm ? [false] : [false, true],
-    ),
-    inArray(searchRows.latitudeE2, latitudes),
-    isWithinLongitudes(origin, angularRadius),
-  );
-  return sql`(${isWithinBox} and ${getRankDistanceKm(origin)} <= ${radiusKm})`;
+  return isWithinRing({ origin, innerKm: 0, outerKm: radiusKm });
 }

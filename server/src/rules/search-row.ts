@@ -7,6 +7,7 @@ import { promotions } from '../database/schema/points.js';
 import { privacySettings, profiles } from '../database/schema/profiles.js';
 import { searchRows } from '../database/schema/search.js';
 import { lockMembers } from '../database/transaction.js';
+import { getCellKey } from './cell-key.js';
 
 /** Sets one bit per value, at the value's index in `allValues`. */
 export function encodeMask<Value>(allValues: readonly Value[], values: readonly Value[]): bigint {
@@ -22,6 +23,7 @@ export function createSearchRow(member: {
 }): typeof searchRows.$inferInsert {
   const { profile, location, privacy, joinedAt } = member;
   return {
+    cellKey: getCellKey(location),
     longitudeE2: location.longitudeE2,
     latitudeE2: location.latitudeE2,
     userId: profile.userId,

@@ -3,6 +3,7 @@ import {
   boolean,
   date,
   index,
+  int,
   mysqlEnum,
   mysqlTable,
   primaryKey,
@@ -16,7 +17,10 @@ import { instantColumn, uuidColumn } from '../columns.js';
 export const searchRows = mysqlTable(
   'search_rows',
   {
+    /** First in the key, so that a search within 5 km skips the crowd at a city's center. */
     isCityOnly: boolean().notNull(),
+    cellKey: int().notNull(),
+    /** In the primary key only so that every secondary index holds the position. */
     latitudeE2: smallint().notNull(),
     longitudeE2: smallint().notNull(),
     userId: uuidColumn().notNull().unique('search_rows_user'),
@@ -39,7 +43,7 @@ export const searchRows = mysqlTable(
   (table) => [
     primaryKey({
       name: 'search_rows_position',
-      columns: [table.isCityOnly, table.latitudeE2, table.longitudeE2, table.userId],
+      columns: [table.isCityOnly, table.cellKey, table.latitudeE2, table.longitudeE2, table.userId],
     }),
     index('search_rows_boost').on(table.boostEndsAt),
     index('search_rows_spotlight').on(table.spotlightEndsAt),

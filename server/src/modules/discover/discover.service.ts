@@ -9,8 +9,10 @@ import { getMemberSummaries } from '../../rules/member-summary.js';
 import type { Session } from '../../rules/sessions.js';
 import { requireCity } from '../cities/cities.service.js';
 import { findPremiumFilter } from './discover.filters.js';
-import { countMatches, findMatches, hasMatchBeyond, type Search } from './discover.queries.js';
+import { countMatches, findMatches, type Search } from './discover.queries.js';
 import type { MatchCount, SearchPage, SearchRequest } from './discover.schemas.js';
+
+const COUNT_LIMIT = limits.matchCountCap + 1;
 
 const modes = {
   nearby: { promotion: 'boost', maxRadiusKm: Math.max(...limits.radiusStepsKm) },
@@ -19,6 +21,7 @@ const modes = {
 
 const searchCursorSchema = z.object({
   searchTime: z.coerce.date(),
+  listedCount: z.int(),
   isPromoted: z.boolean(),
   distanceKm: z.int(),
   lastActiveAt: z.coerce.date(),
@@ -46,23 +49,21 @@ function createSearch(session: Session, request: SearchRequest, searchTime: Date
   return { requesterId: session.memberId, mode, origin, radiusKm, filters, searchTime };
 }
 
-async function getMatchCount(context: Context, search: Search): Promise<MatchCount> {
-  const count = await countMatches(context.database, search, limits.matchCountCap + 1);
+function capCount(count: number): MatchCount {
   return { count: Math.min(count, limits.matchCountCap), isCapped: count > limits.matchCountCap };
 }
 
 async function findWiderSearch(
-  context: Context,
+  { database }: Context,
   search: Search,
+  listedCount: number,
 ): Promise<SearchPage['widerSearch']> {
-  let innerRadiusKm = search.radiusKm;
+  let innerKm = search.radiusKm;
   for (const radiusKm of limits.radiusStepsKm) {
-    if (radiusKm <= innerRadiusKm || radiusKm > modes[search.mode].maxRadiusKm) continue;
-    const widerSearch = { ...search, radiusKm };
-    if (await hasMatchBeyond(context.database, widerSearch, innerRadiusKm)) {
-      return { radiusKm, ...(await getMatchCount(context, widerSearch)) };
-    }
-    innerRadiusKm = radiusKm;
+    if (radiusKm <= innerKm || radiusKm > modes[search.mode].maxRadiusKm) continue;
+    const addedCount = await countMatches(database, { ...search, radiusKm }, innerKm, COUNT_LIMIT);
+    if (addedCount > 0) return { radiusKm, ...capCount(listedCount + addedCount) };
+    innerKm = radiusKm;
   }
   return null;
 }
@@ -91,17 +92,23 @@ export async function searchMembers(
       ? { ...summary, promotion: isPromoted ? modes[search.mode].promotion : null }
       : [];
   });
+  const listedCount = (cursor?.listedCount ?? 0) + members.length;
   if (isLastPage) {
-    return { members, nextCursor: null, widerSearch: await findWiderSearch(context, search) };
+    return {
+      members,
+      nextCursor: null,
+      widerSearch: await findWiderSearch(context, search, listedCount),
+    };
   }
-  const position = { searchTime: search.searchTime, ...pageMatches.at(-1) };
+  const position = { searchTime: search.searchTime, listedCount, ...pageMatches.at(-1) };
   return { members, nextCursor: encodeCursor(context.keys, position), widerSearch: null };
 }
 
-export function countMembers(
+export async function countMembers(
   context: Context,
   session: Session,
   request: SearchRequest,
 ): Promise<MatchCount> {
-  return getMatchCount(context, createSearch(session, request, context.clock.now()));
+  const search = createSearch(session, request, context.clock.now());
+  return capCount(await countMatches(context.database, search, 0, COUNT_LIMIT));
 }
