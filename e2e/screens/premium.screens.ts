@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getText, openScreen, pressButton } from '../support/actions';
+import { getButton, getText, openScreen, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen, failRequests, stallRequests } from '../support/screenshots';
 
@@ -23,7 +23,7 @@ test('Premium in each status', async ({ openApp, backend }) => {
 
   await pressButton(page, 'Subscribe');
   await getText(page, 'Welcome to Premium').waitFor();
-  await page.reload();
+  await getText(page, 'Welcome to Premium').waitFor({ state: 'hidden' });
   await openScreen(page, 'Premium');
   await captureWhenShown(page, /^Renews on/, 'premium-active');
   await pressButton(page, 'Manage subscription');
@@ -71,4 +71,13 @@ test('point packs', async ({ openApp, backend }) => {
   await stallRequests(page, '**/billing/verify');
   await buyPack();
   await captureScreen(page, 'packs-buying');
+});
+
+test('house ads', async ({ openApp, backend }) => {
+  const page = await openApp((await backend.seedDemo()).free);
+  await getButton(page, /km/).first().waitFor();
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 1200);
+  await page.getByTestId('house-ad').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'house-ad');
 });

@@ -12,7 +12,7 @@ import { useMemberProfile } from '@/hooks/use-member-profile';
 import type { Gift } from '@/services/generated/api';
 import { limits } from '@/services/generated/constants';
 import { countCodePoints } from '@/utils/text';
-import { GiftGrid, GiftGridSkeleton } from './GiftGrid';
+import { GiftGrid, GiftShopSkeleton } from './GiftGrid';
 import { RecipientCard } from './RecipientCard';
 
 export interface GiftDraft {
@@ -53,7 +53,7 @@ export function GiftForm({ draft, onChange, onPickRecipient, onSent }: GiftFormP
             message={t('gifts.catalog.empty.message')}
           />
         ) : (
-          <QueryFallback query={catalog} skeleton={<GiftGridSkeleton />} />
+          <QueryFallback query={catalog} skeleton={<GiftShopSkeleton />} />
         )}
       </ScrollBody>
     );

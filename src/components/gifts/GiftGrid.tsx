@@ -52,14 +52,18 @@ export function GiftGrid({ gifts, selectedGift, onSelect }: GiftGridProps) {
   );
 }
 
-export function GiftGridSkeleton() {
+/** Stands in for the recipient card and the grid. */
+export function GiftShopSkeleton() {
   return (
-    <Skeleton className={GRID_CLASSES}>
-      {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
-        <View key={index} className={CELL_CLASSES}>
-          <SkeletonBlock className="h-[138px] rounded-card" />
-        </View>
-      ))}
+    <Skeleton className="gap-4">
+      <SkeletonBlock className="h-[60px] rounded-card" />
+      <View className={GRID_CLASSES}>
+        {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
+          <View key={index} className={CELL_CLASSES}>
+            <SkeletonBlock className="h-[138px] rounded-card" />
+          </View>
+        ))}
+      </View>
     </Skeleton>
   );
 }

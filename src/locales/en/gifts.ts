@@ -49,8 +49,8 @@ export const gifts = {
     cancel: 'Keep writing',
   },
   card: {
-    sent: 'You sent a gift: {{giftName}}',
-    received: '{{senderName}} sent a gift: {{giftName}}',
+    sent: 'You sent a gift:\n{{giftName}}',
+    received: '{{senderName}} sent a gift:\n{{giftName}}',
     note: '“{{note}}”',
   },
 } as const;

@@ -5,6 +5,7 @@ import type { Transaction } from '../../database/connection.js';
 import { purchases } from '../../database/schema/billing.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
+import { publishAccountChange } from '../../rules/account-events.js';
 import { recordPointEntry } from '../../rules/ledger.js';
 import type { PurchaseResult } from './billing.schemas.js';
 import { pointPacks } from './point-packs.js';
@@ -78,14 +79,6 @@ export async function refundPurchase(
       createdAt: now,
     });
   }
-}
-
-export function publishAccountChange(context: Context, memberId: string): void {
-  context.eventBus.publish({
-    type: 'deliver',
-    memberIds: [memberId],
-    event: { type: 'account.changed' },
-  });
 }
 
 export async function verifyReceipt(

@@ -4,7 +4,8 @@ import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { runTransaction } from '../../database/transaction.js';
-import { grantPurchase, publishAccountChange, refundPurchase } from './purchase.service.js';
+import { publishAccountChange } from '../../rules/account-events.js';
+import { grantPurchase, refundPurchase } from './purchase.service.js';
 import { setRenewal } from './subscription.service.js';
 
 async function applyStoreEvent(
