@@ -15,7 +15,10 @@ export function useNextNotice() {
   const { mutate } = useMutation({
     mutationFn: (noticeId: number) => acknowledgeNotice(apiClient, noticeId),
   });
-  useServerEvent('account.changed', () => queryClient.invalidateQueries({ queryKey }));
+  const refreshNotices = () => queryClient.invalidateQueries({ queryKey });
+  useServerEvent('account.changed', refreshNotices);
+  // A notice may have arrived while the socket was closed.
+  useServerEvent('ready', refreshNotices);
 
   return {
     notice: notices?.find(({ id }) => !readIds.includes(id)),

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMe, buildPhoto } from '../support/factories';
 import { Refusal } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
@@ -35,7 +35,10 @@ function buildReport(id, displayName, overrides = {}) {
 const buildQueuedPhoto = (id, displayName) =>
   buildPhoto({ id, createdAt, member: buildModeratedMember(displayName) });
 const buildPage = (...items) => ({ items, nextCursor: null });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+};
 const findRequest = (requests, name) => requests.find((request) => request.name === name);
 
 function renderConsole(responses, route = ['Moderation']) {

@@ -15,7 +15,10 @@ const legalDocument = {
   sections: [{ heading: 'Content rules', items: ['No spam.'] }],
 };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+};
 const listBodies = (requests, name) =>
   requests.filter((request) => request.name === name).map(({ body }) => body);
 

@@ -6,17 +6,13 @@ import { reportPhotos, reports } from '../../database/schema/moderation.js';
 import { photos } from '../../database/schema/photos.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError, createParameterError } from '../../http/api-error.js';
+import { publishAccountChange } from '../../rules/account-events.js';
 import { publishAccountClosure } from '../../rules/account-status.js';
 import { syncMainPhoto } from '../../rules/main-photo.js';
 import { applyPhotoApproval, publishPhotoApproval } from '../photos/photo-review.js';
 import { logAction } from './action-log.js';
 import type { PhotoDecision, ReportDecision } from './moderation.schemas.js';
 import { suspendMember } from './suspensions.js';
-
-function publishNotice(context: Context, memberId: string): void {
-  const event = { type: 'account.changed' } as const;
-  context.eventBus.publish({ type: 'deliver', memberIds: [memberId], event });
-}
 
 /** Hides a photo that is still in `expectedState`, and returns its owner's id. */
 async function hidePhoto(
@@ -106,7 +102,7 @@ export async function decideReport(
   });
 
   if (outcome.closedAccountId) await publishAccountClosure(context, outcome.closedAccountId);
-  else if (decision.kind !== 'dismiss') publishNotice(context, outcome.targetId);
+  else if (decision.kind !== 'dismiss') publishAccountChange(context, outcome.targetId);
 }
 
 export async function decidePhoto(
@@ -130,5 +126,5 @@ export async function decidePhoto(
     await logAction(context, transaction, { ...action, memberId });
     return memberId;
   });
-  publishNotice(context, ownerId);
+  publishAccountChange(context, ownerId);
 }
