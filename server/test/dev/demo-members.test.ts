@@ -23,9 +23,9 @@ test('demo members appear in the grid of their area, with photos', async () => {
   await addMembersInBerlin();
   const reader = await server.createMember(BERLIN);
   const response = await reader.api
-    .post('/discover')
-    .send({ mode: 'nearby', radiusKm: 10, filters: { hasPhotos: true } });
-  expect(response.body.tiles).toHaveLength(3);
+    .post('/discover/search')
+    .send({ mode: 'nearby', radiusKm: 10, filters: { hasPhoto: true } });
+  expect(response.body.members).toHaveLength(3);
 });
 
 test('two runs create the same profiles', async () => {
