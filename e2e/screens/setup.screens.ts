@@ -39,6 +39,6 @@ test('profile setup', async ({ openApp, backend }) => {
   await pressButton(page, 'I have an invite code');
   await page.getByRole('textbox', { name: 'Invite code' }).fill('WRONG');
   await pressButton(page, 'Start meeting men');
-  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
   await captureScreen(page, 'setup-7-wrong-invite');
 });

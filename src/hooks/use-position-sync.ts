@@ -14,7 +14,8 @@ export function usePositionSync(): void {
     const position = await refreshPosition();
     if (!position) return;
     const cellId = `${position.latitude},${position.longitude}`;
-    if (cellId !== lastCellId.current) invalidateNearbyQueries(queryClient);
+    if (cellId === lastCellId.current) return;
     lastCellId.current = cellId;
+    await invalidateNearbyQueries(queryClient);
   });
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useDependencies } from '@/context/dependencies';
 import type { LocationUpdate, SetupCompletion } from '@/services/generated/api';
 import { updateLocation } from '@/services/location.service';
+import { meQueryKey } from '@/services/me.service';
 import { completeSetup } from '@/services/setup.service';
 import { cacheMe } from '@/store/outbox/account.handlers';
 import { setupChanged, setupCompleted } from '@/store/setup.slice';
@@ -12,11 +13,16 @@ import { useMe } from './use-me';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 export function useSetupStep() {
+  const { queryClient } = useDependencies();
   const dispatch = useAppDispatch();
   const savedStep = useAppSelector((state) => state.setup.step);
   const step = resolveSetupStep(useMe(), savedStep);
   // Saving it keeps the step open when it becomes finished, such as after the first of six uploads.
-  useEffect(() => void dispatch(setupChanged({ step })), [dispatch, step]);
+  useEffect(() => {
+    if (!savedStep) dispatch(setupChanged({ step }));
+  }, [dispatch, savedStep, step]);
+  // The stored account can predate his last step, if the app was closed right after it.
+  useEffect(() => void queryClient.invalidateQueries({ queryKey: meQueryKey }), [queryClient]);
 
   function moveBy(offset: number) {
     dispatch(setupChanged({ step: setupSteps[setupSteps.indexOf(step) + offset] ?? step }));

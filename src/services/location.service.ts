@@ -19,7 +19,10 @@ export function updatePosition(apiClient: ApiClient, body: Position) {
 }
 
 /** Refetches the lists that are searched from the member's own position. */
-export function invalidateNearbyQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: ['discover'] });
-  void queryClient.invalidateQueries({ queryKey: ['feed'] });
+export async function invalidateNearbyQueries(queryClient: QueryClient): Promise<void> {
+  for (const queryKey of [['discover'], ['feed']]) {
+    // Invalidation alone would keep a first load that began at the previous position.
+    await queryClient.cancelQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -4,8 +4,8 @@ import { useDependencies } from '@/context/dependencies';
 import { useTheme } from '@/context/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { City } from '@/services/generated/api';
-import { mergeClasses } from '@/utils/class-names';
 
+/** The rings can extend past the container; the card around it clips them. */
 function AreaDrawing() {
   return (
     <View className="flex-1 items-center justify-center">
@@ -23,7 +23,7 @@ export function CityArea({ city, className }: { city: City | undefined; classNam
   const { colors, scheme } = useTheme();
   const isOnline = useIsOnline();
   return (
-    <View aria-hidden pointerEvents="none" className={mergeClasses('overflow-hidden', className)}>
+    <View aria-hidden pointerEvents="none" className={className}>
       {CityMap && city && isOnline ? (
         <CityMap center={city.center} color={colors.primary} scheme={scheme} />
       ) : (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocationPermission } from '@/hooks/use-location-permission';
 import { useLocationSettings } from '@/hooks/use-location-settings';
 import { useMe } from '@/hooks/use-me';
@@ -13,13 +14,14 @@ export function PermissionNotice({ className }: { className?: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { location } = useMe();
+  const isCompact = useIsCompact();
   const permission = useLocationPermission();
   const { changeMode, isLocating } = useLocationSettings();
   if (location?.mode !== 'approximate' || !permission || permission === 'granted') return null;
 
   return (
     <Notice
-      illustration="pin"
+      illustration={isCompact ? undefined : 'pin'}
       title={t('location.permission.revokedTitle')}
       message={t('location.permission.revokedMessage', { city: location.cityName })}
       className={mergeClasses('items-start', className)}

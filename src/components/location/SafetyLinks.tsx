@@ -6,6 +6,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useAppSelector } from '@/hooks/use-store';
 
 const links = [
   { routeName: 'BlockedMembers', icon: Ban },
@@ -17,6 +18,8 @@ const links = [
 export function SafetyLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAppLockEnabled = useAppSelector((state) => state.preferences.isAppLockEnabled);
+  const appLockValue = isAppLockEnabled ? t('settings.on') : t('settings.off');
   return (
     <Card className="py-2">
       {links.map(({ routeName, icon }) => (
@@ -24,6 +27,7 @@ export function SafetyLinks() {
           key={routeName}
           icon={icon}
           label={t(`location.privacy.links.${routeName}`)}
+          value={routeName === 'AppLock' ? appLockValue : undefined}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

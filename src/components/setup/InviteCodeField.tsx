@@ -6,11 +6,12 @@ import { TextField } from '@/components/ui/TextField';
 
 interface InviteCodeFieldProps {
   value: string;
+  error?: string;
   onChange(value: string): void;
 }
 
 /** A link until he asks for the field, since most members have no code. */
-export function InviteCodeField({ value, onChange }: InviteCodeFieldProps) {
+export function InviteCodeField({ value, error, onChange }: InviteCodeFieldProps) {
   const { t } = useTranslation();
   const [wasEmptyAtMount] = useState(value === '');
   const [isOpen, setIsOpen] = useState(!wasEmptyAtMount);
@@ -30,6 +31,7 @@ export function InviteCodeField({ value, onChange }: InviteCodeFieldProps) {
       label={t('setup.invite.label')}
       hint={t('setup.invite.hint')}
       value={value}
+      error={error}
       onChangeText={onChange}
       autoFocus={wasEmptyAtMount}
       autoCapitalize="characters"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AboutFields, DetailFields } from '@/components/profile/ProfileFields';
 import { Button } from '@/components/ui/Button';
 import { useProfileForm, type ProfileForm } from '@/hooks/use-profile-form';
+import { ProfileBonusNotice } from './ProfileBonusNotice';
 import { StepLayout, type StepProps } from './StepLayout';
 
 /** Going back saves too, so nothing that he typed is lost. */
@@ -24,6 +25,7 @@ export function AboutStep({ onBack, onContinue }: StepProps) {
   return (
     <StepLayout step="about" onBack={saveBefore(form, onBack)} footer={footer}>
       <AboutFields form={form} />
+      <ProfileBonusNotice />
     </StepLayout>
   );
 }

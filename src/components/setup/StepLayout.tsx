@@ -18,7 +18,7 @@ export interface StepProps {
 
 interface StepLayoutProps extends PropsWithChildren, Pick<StepProps, 'onBack'> {
   step: SetupStep;
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
 export function StepLayout({ step, onBack, footer, children }: StepLayoutProps) {

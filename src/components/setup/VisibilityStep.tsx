@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ProtectedCountryNotice } from '@/components/location/ProtectedCountryNotice';
 import { VisibilitySwitches } from '@/components/location/VisibilitySwitches';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,7 @@ import { useLocationSettings } from '@/hooks/use-location-settings';
 import { useMe } from '@/hooks/use-me';
 import { useCompleteSetup } from '@/hooks/use-setup';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { hasErrorCode } from '@/services/request-error';
 import { setupChanged } from '@/store/setup.slice';
 import { formatError } from '@/utils/format-error';
 import { InviteCodeField } from './InviteCodeField';
@@ -35,22 +37,11 @@ export function VisibilityStep({ onBack }: StepProps) {
   const isLocationOff = mode === 'off';
   const choices = { location: { mode }, showInExplore, showInViewers, announceJoin, inviteCode };
 
-  // The error is in the footer because the invite field can be scrolled out of view.
-  const footer = (
-    <>
-      {completeSetup.error && (
-        <FieldError message={formatError(t, completeSetup.error)} className="text-center" />
-      )}
-      <Button
-        label={t('setup.visibility.finish')}
-        isLoading={completeSetup.isPending}
-        disabled={isLocating}
-        onPress={() => completeSetup.mutate(choices)}
-      />
-    </>
-  );
+  const errorMessage = completeSetup.error ? formatError(t, completeSetup.error) : undefined;
+  const isInviteError = hasErrorCode(completeSetup.error, 'invite_invalid');
+
   return (
-    <StepLayout step="visibility" onBack={onBack} footer={footer}>
+    <StepLayout step="visibility" onBack={onBack}>
       <ProtectedCountryNotice />
       <TilePreview location={location} />
       <Section title={t('location.sharing')} trailing={isLocating && <Spinner />}>
@@ -78,11 +69,22 @@ export function VisibilityStep({ onBack }: StepProps) {
       </Card>
       <InviteCodeField
         value={inviteCode}
+        error={isInviteError ? errorMessage : undefined}
         onChange={(value) => {
           if (completeSetup.isError) completeSetup.reset();
           dispatch(setupChanged({ inviteCode: value }));
         }}
       />
+      {/* Not a footer: on a small screen he must scroll past every choice before he is listed. */}
+      <View className="grow justify-end gap-2">
+        {!isInviteError && <FieldError message={errorMessage} className="text-center" />}
+        <Button
+          label={t('setup.visibility.finish')}
+          isLoading={completeSetup.isPending}
+          disabled={isLocating}
+          onPress={() => completeSetup.mutate(choices)}
+        />
+      </View>
     </StepLayout>
   );
 }

@@ -1,5 +1,6 @@
 export const location = {
   sharing: 'Location sharing',
+  homeCity: 'Your city',
   changeCity: 'Change city',
   locating: 'Finding your area…',
   switchedToCity: 'Your location is now City only: {{city}}.',

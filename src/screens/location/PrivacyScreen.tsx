@@ -28,10 +28,14 @@ export function PrivacyScreen() {
         <ProtectedCountryNotice />
         <PermissionNotice />
         {location && (
-          <Section title={t('location.sharing')}>
-            <LocationModeCards location={location} />
-            <HomeCityCard location={location} />
-          </Section>
+          <>
+            <Section title={t('location.sharing')}>
+              <LocationModeCards location={location} />
+            </Section>
+            <Section title={t('location.homeCity')}>
+              <HomeCityCard location={location} />
+            </Section>
+          </>
         )}
         <Section title={t('location.privacy.whoSeesYou')}>
           <Card className="py-2">

@@ -19,7 +19,7 @@ const location: OutboxHandler<LocationChange> = {
   }),
   async send({ apiClient, queryClient }, { cityName, ...update }) {
     await cacheMe(queryClient, await updateLocation(apiClient, update));
-    invalidateNearbyQueries(queryClient);
+    await invalidateNearbyQueries(queryClient);
   },
 };
 

@@ -5,6 +5,7 @@ import { users } from '../../database/schema/accounts.js';
 import { profiles } from '../../database/schema/profiles.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
+import { publishAccountChange } from '../../rules/account-events.js';
 import { createJoinedPost } from '../feed/automatic-posts.js';
 import { announcePost } from '../feed/post-announcement.js';
 import { acceptInvite } from '../invites/invites.service.js';
@@ -62,9 +63,6 @@ export async function completeSetup(
     return { hasJoinedPost, inviterId };
   });
 
-  if (result?.inviterId) {
-    const event = { type: 'account.changed' } as const;
-    context.eventBus.publish({ type: 'deliver', memberIds: [result.inviterId], event });
-  }
+  if (result?.inviterId) publishAccountChange(context, result.inviterId);
   if (result?.hasJoinedPost) await announcePost(context, memberId);
 }
