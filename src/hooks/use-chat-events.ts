@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
-import { cacheMessage, cacheReceipt, removeCachedConversation } from '@/services/chat-cache';
+import { cacheMessage, cacheReceipt } from '@/services/chat-cache';
 import { chatKeys } from '@/services/chat-keys';
 import { getDetailOptions, synchronizeChats } from '@/services/chat-queries';
 import type { Message } from '@/services/generated/api';
 import { findCachedMember } from '@/services/member-cache';
 import { draftChanged } from '@/store/chat.slice';
-import { playHaptic } from '@/utils/haptics';
 import { useMe } from './use-me';
 import { useServerEvent } from './use-server-event';
 
@@ -36,7 +35,6 @@ function useMessageBanner(): (message: Message) => Promise<void> {
     const name = findCachedMember(queryClient, memberId)?.displayName;
     if (!name) return;
 
-    playHaptic('impact');
     showToast({
       message: t(isGift ? 'chat.banner.gift' : 'chat.banner.message', { name }),
       illustration: isGift ? 'gift' : 'speechBalloon',
@@ -74,10 +72,7 @@ export function useChatEvents(): void {
     if (event.recipientId === ownId) void reloadUnreadCount();
   });
 
-  useServerEvent('member.unavailable', ({ memberId }) => {
-    removeCachedConversation(queryClient, memberId);
-    store.dispatch(draftChanged({ memberId, text: '' }));
-    // The conversation returns as "Deleted user" if that was the cause.
-    void queryClient.invalidateQueries({ queryKey: chatKeys.all });
-  });
+  useServerEvent('member.unavailable', ({ memberId }) =>
+    store.dispatch(draftChanged({ memberId, text: '' })),
+  );
 }

@@ -1,10 +1,11 @@
 import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from './api-client';
-import { removeCachedConversation, type CachedDetail } from './chat-cache';
+import type { CachedDetail } from './chat-cache';
 import { chatKeys } from './chat-keys';
 import { getConversationDetail, listConversations } from './chat.service';
 import type { Conversation, ConversationFilter, Message } from './generated/api';
 import { getCachedHistory, loadNewestPage } from './message-history';
+import { markMemberUnavailable } from './relationship-cache';
 import { hasErrorCode } from './request-error';
 
 /** These two bound what is stored for offline reading. */
@@ -34,7 +35,7 @@ export function getDetailOptions({ apiClient, queryClient }: ChatServices, membe
     queryFn: ({ signal }): Promise<CachedDetail> =>
       getConversationDetail(apiClient, memberId, signal).catch((error: unknown) => {
         if (!hasErrorCode(error, 'member_unavailable')) throw error;
-        removeCachedConversation(queryClient, memberId);
+        markMemberUnavailable(queryClient, memberId);
         return null;
       }),
     staleTime: 0,

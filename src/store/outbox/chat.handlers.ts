@@ -1,6 +1,7 @@
-import { cacheMessage, removeCachedConversation } from '@/services/chat-cache';
+import { cacheMessage } from '@/services/chat-cache';
 import { chatKeys } from '@/services/chat-keys';
 import { uploadPhoto } from '@/services/photos.service';
+import { invalidateMemberLists, markMemberUnavailable } from '@/services/relationship-cache';
 import { hasErrorCode, RequestError } from '@/services/request-error';
 import type { OutboxHandler, OutboxServices } from './outbox-handler';
 
@@ -44,8 +45,8 @@ const message: OutboxHandler<MessagePayload> = {
       cacheMessage(queryClient, recipientId, await socketClient.sendMessage(event));
     } catch (error) {
       if (hasErrorCode(error, 'member_unavailable')) {
-        removeCachedConversation(queryClient, recipientId);
-        void queryClient.invalidateQueries({ queryKey: chatKeys.all });
+        markMemberUnavailable(queryClient, recipientId);
+        invalidateMemberLists(queryClient);
       }
       throw error;
     }

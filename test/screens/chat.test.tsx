@@ -1,0 +1,190 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as TextBubbleModule from '@/components/chat/TextBubble';
+import {
+  buildConversation,
+  buildMessage,
+  CONVERSATION_ID,
+  installFakeSockets,
+  rafael,
+} from '../support/chat';
+import { buildMe, buildMember, buildPhoto, MEMBER_ID } from '../support/factories';
+import { renderApp } from '../support/render-app';
+
+const chatsRoute = ['Tabs', { screen: 'Chats' }];
+const conversationRoute = ['Conversation', { memberId: rafael.id }];
+
+async function renderChat(route, { messages = [buildMessage(1)], detail = {}, ...options } = {}) {
+  const conversation = buildConversation({ lastMessage: messages.at(-1) });
+  const sockets = installFakeSockets();
+  const dependencies = await renderApp({
+    route,
+    ...options,
+    responses: {
+      'GET /conversations': { items: [conversation], nextCursor: null },
+      [`GET /conversations/${CONVERSATION_ID}/messages`]: { items: messages, hasMore: false },
+      [`GET /members/${rafael.id}/conversation`]: {
+        member: rafael,
+        conversation,
+        canReceiveReply: true,
+        remainingStartCount: null,
+        ...detail,
+      },
+      ...options.responses,
+    },
+  });
+  const [socket] = sockets;
+  await act(async () => socket.accept());
+  const emitEvent = (event) => act(async () => socket.emitEvent(event));
+  return {
+    ...dependencies,
+    socket,
+    emitEvent,
+    receiveMessage: (message) =>
+      emitEvent({ type: 'message.new', message, recipientId: MEMBER_ID }),
+  };
+}
+
+async function sendText(text: string) {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
+}
+
+async function sendRefusedText(code: string) {
+  const chat = await renderChat(conversationRoute);
+  await sendText('Hello');
+  const [{ clientId }] = chat.socket.listSent('message.send');
+  await chat.emitEvent({ type: 'message.state', state: 'failed', clientId, error: { code } });
+  return chat;
+}
+
+afterEach(() => focusManager.setFocused(undefined));
+
+describe('Chats', () => {
+  test('shows a new message in its row, as unread', async () => {
+    const other = buildConversation({
+      id: 'other',
+      memberId: 'kofi',
+      member: buildMember({ displayName: 'Kofi' }),
+    });
+    const items = [other, buildConversation()];
+    const { receiveMessage } = await renderChat(chatsRoute, {
+      responses: { 'GET /conversations': { items, nextCursor: null } },
+    });
+    await screen.findByText('Kofi');
+    await receiveMessage(buildMessage(2));
+    await screen.findByText('Message 2');
+    expect(screen.getByRole('button', { name: /^Rafael, Message 2, .*1 unread/ })).toBeVisible();
+  });
+
+  test('drops a conversation at once when a block is queued', async () => {
+    const { outbox } = await renderChat(chatsRoute);
+    await screen.findByText('Rafael');
+    await act(async () => void outbox.enqueue('block', { member: rafael, isBlocked: true }));
+    expect(await screen.findByText('No chats yet')).toBeVisible();
+  });
+});
+
+describe('Conversation', () => {
+  test('typing re-renders no bubble', async () => {
+    const renderBubble = jest.spyOn(TextBubbleModule, 'TextBubble');
+    await renderChat(conversationRoute);
+    await screen.findByText('Message 1');
+    expect(renderBubble).toHaveBeenCalled();
+    renderBubble.mockClear();
+    fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
+    expect(renderBubble).not.toHaveBeenCalled();
+    renderBubble.mockRestore();
+  });
+
+  test('text over 2,000 characters is kept and not sent', async () => {
+    const { socket } = await renderChat(conversationRoute);
+    await sendText('😀'.repeat(2003));
+    expect(screen.getByText('3 characters too many')).toBeVisible();
+    expect(socket.listSent('message.send')).toEqual([]);
+  });
+
+  test('a refusal says why and offers Premium', async () => {
+    await sendRefusedText('messages_restricted');
+    expect(await screen.findByText(/only takes messages from Premium/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'See Premium' })).toBeVisible();
+  });
+
+  test('a message refused after a block is not sent again', async () => {
+    const { socket, outbox } = await sendRefusedText('member_unavailable');
+    await act(outbox.drain);
+    expect(socket.listSent('message.send')).toHaveLength(1);
+  });
+
+  test('Try again resends with the same clientId', async () => {
+    const { socket } = await sendRefusedText('conversation_limit_reached');
+    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    const [first, second] = socket.listSent('message.send');
+    expect(second).toEqual(first);
+  });
+
+  test('an outage leaves the message as Sending', async () => {
+    await sendRefusedText('service_unavailable');
+    expect(screen.getByText('Sending')).toBeVisible();
+  });
+
+  test('a message that arrives in the background is read only on return', async () => {
+    const { socket, receiveMessage } = await renderChat(conversationRoute);
+    await screen.findByText('Message 1');
+    await act(async () => focusManager.setFocused(false));
+    await receiveMessage(buildMessage(2));
+    await screen.findByText('Message 2');
+    expect(socket.listSent('message.read')).toEqual([]);
+    await act(async () => focusManager.setFocused(true));
+    expect(socket.listSent('message.read')).toMatchObject([{ sequence: 2 }]);
+  });
+
+  test('a photo is blurred until he taps it, before he has replied', async () => {
+    const photo = buildPhoto({ width: 400, height: 300 });
+    const messages = [buildMessage(1, { kind: 'photo', body: null, photo })];
+    await renderChat(conversationRoute, { messages });
+    fireEvent.press(await screen.findByRole('button', { name: 'Tap to see photo' }));
+    expect(screen.getByRole('button', { name: 'Open photo' })).toBeVisible();
+  });
+
+  test('shows the new chats that remain from five on', async () => {
+    const responses = { 'GET /conversations': { items: [], nextCursor: null } };
+    await renderChat(conversationRoute, {
+      responses,
+      detail: { conversation: null, remainingStartCount: 5 },
+    });
+    expect(await screen.findByText(/^5 new chats left/)).toBeVisible();
+  });
+
+  test('offers Favorite when his own setting would stop a reply', async () => {
+    const me = buildMe({ privacy: { messageFrom: 'premiumOrFavorites' } });
+    await renderChat(conversationRoute, { me, detail: { canReceiveReply: false } });
+    expect(await screen.findByRole('button', { name: 'Add him to favorites' })).toBeVisible();
+  });
+
+  test("a deleted user's chat has no composer", async () => {
+    await renderChat(conversationRoute, { detail: { member: null } });
+    await screen.findByText('Deleted user');
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+});
+
+describe('in-app banners', () => {
+  const otherRoute = ['Tabs', { screen: 'Feed' }];
+
+  test('name the sender and leave out the text', async () => {
+    const { receiveMessage } = await renderChat(otherRoute);
+    await receiveMessage(buildMessage(2));
+    expect(await screen.findByText('New message from Rafael')).toBeVisible();
+    expect(screen.queryByText(/Message 2/)).toBeNull();
+  });
+
+  test('follow the messages switch', async () => {
+    const me = buildMe({ notifications: { messages: false, gifts: true } });
+    const { receiveMessage } = await renderChat(otherRoute, { me });
+    await receiveMessage(buildMessage(2));
+    await receiveMessage(buildMessage(3, { kind: 'gift' }));
+    await screen.findByText('Rafael sent you a gift');
+    expect(screen.queryByText('New message from Rafael')).toBeNull();
+  });
+});
