@@ -14,6 +14,7 @@ import { formatLastActive, formatLocation } from '@/utils/format-member';
 import { joinDetails } from '@/utils/text';
 
 const sources = ['chats', 'favorites'] as const;
+type Source = (typeof sources)[number];
 
 interface RecipientPickerProps {
   onSelect(memberId: string): void;
@@ -23,7 +24,7 @@ interface RecipientPickerProps {
 export function RecipientPicker({ onSelect }: RecipientPickerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [source, setSource] = useState<(typeof sources)[number]>('chats');
+  const [source, setSource] = useState<Source>('chats');
   const { query: chatsQuery, conversations } = useConversations();
   const { query: favoritesQuery, favorites } = useFavorites();
   const isChats = source === 'chats';
@@ -44,7 +45,7 @@ export function RecipientPicker({ onSelect }: RecipientPickerProps) {
   return (
     <>
       <StackHeader title={t('gifts.picker.title')} />
-      <SegmentedControl
+      <SegmentedControl<Source>
         segments={sources.map((value) => ({ value, label: t(`gifts.picker.${value}`) }))}
         value={source}
         onChange={setSource}
