@@ -2,15 +2,17 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/context/confirm';
 
-/** Asks before any way of leaving the screen discards unsaved profile changes. */
-export function useDiscardGuard(hasChanges: boolean): void {
+/** Asks before any way of leaving the screen discards unsaved changes. */
+export function useDiscardGuard(
+  hasChanges: boolean,
+  question: { title: string; message: string },
+): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(hasChanges, async ({ data }) => {
     const isConfirmed = await confirm({
-      title: t('profile.edit.discardTitle'),
-      message: t('profile.edit.discardMessage'),
+      ...question,
       confirmLabel: t('profile.edit.discard'),
       cancelLabel: t('profile.edit.keepEditing'),
       isDestructive: true,

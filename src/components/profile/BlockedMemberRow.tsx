@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useUnblockMember } from '@/hooks/use-blocks';
 import type { BlockedMember } from '@/services/generated/api';
-import { formatFullDate } from '@/utils/format-time';
+import { formatDay } from '@/utils/format-time';
 
 /** It shows no photo: a blocked member's photos are unavailable, like the rest of his profile. */
-export function BlockedMemberRow({ member }: { member: BlockedMember }) {
+export function BlockedMemberRow({ member, now }: { member: BlockedMember; now: number }) {
   const { t } = useTranslation();
   const unblockMember = useUnblockMember();
   const name = member.displayName ?? t('profile.blocked.unavailableName');
@@ -23,7 +23,7 @@ export function BlockedMemberRow({ member }: { member: BlockedMember }) {
           {name}
         </Text>
         <Text variant="caption" className="text-muted-foreground">
-          {t('profile.blocked.blockedOn', { date: formatFullDate(member.blockedAt) })}
+          {t('profile.blocked.blockedOn', { date: formatDay(t, member.blockedAt, now) })}
         </Text>
       </View>
       <Button

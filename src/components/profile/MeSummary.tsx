@@ -21,7 +21,7 @@ export function MeSummary() {
     <View className="flex-row items-center gap-4">
       <Avatar member={{ id, photo }} size={isCompact ? 68 : 88} />
       <View className="flex-1 gap-2">
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading">
           {formatNameAndAge(t, { displayName: profile.displayName, age })}
         </Text>
         <View className="flex-row flex-wrap gap-2">

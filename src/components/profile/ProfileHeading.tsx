@@ -9,6 +9,10 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import type { MemberSummary } from '@/services/generated/api';
 import { formatNameAndAge } from '@/utils/format-member';
 import { formatActivity } from '@/utils/format-profile';
+import { countCodePoints } from '@/utils/text';
+
+/** A longer name is set smaller. */
+const MAX_TITLE_NAME_LENGTH = 16;
 
 interface ProfileHeadingProps {
   member: Pick<MemberSummary, 'displayName' | 'age' | 'isOnline' | 'inactiveMinutes'>;
@@ -24,7 +28,13 @@ export function ProfileHeading({ member, location, trailing }: ProfileHeadingPro
   return (
     <View>
       <View className="flex-row items-start gap-2">
-        <Text role="heading" variant="title" className="flex-1 py-1.5">
+        <Text
+          role="heading"
+          variant={
+            countCodePoints(member.displayName) > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'
+          }
+          className="flex-1 py-1.5"
+        >
           {formatNameAndAge(t, member)}
         </Text>
         {trailing}

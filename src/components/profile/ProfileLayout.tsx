@@ -14,7 +14,7 @@ const HEADER_CLEARANCE = 90;
 /** 4:5, or less on a short screen, so that the name always shows without scrolling. */
 function usePhotoHeight(): number {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.min((width * 5) / 4, height * 0.55));
+  return Math.round(Math.min((width * 5) / 4, height * 0.52));
 }
 
 interface ProfileLayoutProps extends PropsWithChildren {

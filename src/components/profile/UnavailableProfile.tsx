@@ -18,7 +18,7 @@ export function UnavailableProfile({ paging }: { paging: ProfilePaging }) {
       <StackHeader />
       <ScrollBody>
         <EmptyState
-          illustration="ghost"
+          illustration="magnifier"
           title={t('profile.detail.unavailableTitle')}
           message={t('profile.detail.unavailableMessage')}
         >

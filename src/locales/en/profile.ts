@@ -20,10 +20,10 @@ export const profile = {
     block: 'Block',
     blockDescription: 'You won’t see each other again',
     report: 'Report',
-    reportDescription: 'He won’t know who did',
+    reportDescription: 'We never tell him who reported',
     reportPhoto: 'Report this photo',
     unavailableTitle: 'This profile is unavailable',
-    unavailableMessage: 'There’s nothing to see here, but there are plenty more men to meet.',
+    unavailableMessage: 'We can’t show it right now. There are plenty more men to meet.',
     goBack: 'Go back',
   },
   photos: {
@@ -117,8 +117,8 @@ export const profile = {
   blocked: {
     title: 'Blocked',
     description: 'You and these men can’t see or message each other.',
-    blockedOn: 'Blocked {{date}}',
-    unavailableName: 'Unavailable profile',
+    blockedOn: 'Blocked · {{date}}',
+    unavailableName: 'Unavailable',
     thisMember: 'this member',
     unblock: 'Unblock',
     unblockMember: 'Unblock {{name}}',

@@ -10,10 +10,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { useBlockedMembers } from '@/hooks/use-blocks';
+import { useNow } from '@/hooks/use-now';
 
 export function BlockedMembersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const { query, blockedMembers = [] } = useBlockedMembers();
   const description = (
     <Text className="pb-2 text-muted-foreground">{t('profile.blocked.description')}</Text>
@@ -26,7 +28,7 @@ export function BlockedMembersScreen() {
         query={query}
         data={blockedMembers}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <BlockedMemberRow member={item} />}
+        renderItem={({ item }) => <BlockedMemberRow member={item} now={now} />}
         ListHeaderComponent={blockedMembers.length > 0 ? description : null}
         skeleton={<RowsSkeleton rowCount={4} />}
         empty={

@@ -29,7 +29,10 @@ export function EditProfileScreen() {
   const hasHiddenPhoto = useMe().photos.some(({ state }) => state === 'hidden');
   const form = useProfileForm();
   const [isSaved, setIsSaved] = useState(false);
-  useDiscardGuard(form.hasChanges);
+  useDiscardGuard(form.hasChanges, {
+    title: t('profile.edit.discardTitle'),
+    message: t('profile.edit.discardMessage'),
+  });
 
   // Leaves after a render, when the guard has seen that no change is left.
   useEffect(() => {

@@ -4,6 +4,7 @@ import type { Transaction } from '../../database/connection.js';
 import { photos } from '../../database/schema/photos.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
+import { publishAccountChange } from '../../rules/account-events.js';
 import { syncMainPhoto } from '../../rules/main-photo.js';
 import { createPhotoPost } from '../feed/automatic-posts.js';
 import { announcePost } from '../feed/post-announcement.js';
@@ -44,8 +45,7 @@ export async function publishPhotoApproval(
   context: Context,
   { ownerId, isPosted }: PhotoApproval,
 ): Promise<void> {
-  const event = { type: 'account.changed' } as const;
-  context.eventBus.publish({ type: 'deliver', memberIds: [ownerId], event });
+  publishAccountChange(context, ownerId);
   if (isPosted) await announcePost(context, ownerId);
 }
 
