@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/member/Avatar';
+import { NameAndAge } from '@/components/member/NameAndAge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -35,9 +36,11 @@ export function PostFrame({ post: { author, text }, subtitle, actions, children 
         >
           <Avatar member={{ id: author.id, photo: author.photo }} size={40} />
           <View className="flex-1 gap-0.5">
-            <Text variant="label" numberOfLines={1}>
-              {title}
-            </Text>
+            {isOwn ? (
+              <Text variant="label">{title}</Text>
+            ) : (
+              <NameAndAge member={author} variant="label" />
+            )}
             <Text variant="small" numberOfLines={2} className="text-muted-foreground">
               {subtitle}
             </Text>
