@@ -9,6 +9,7 @@ import type {
   ServerEvent,
 } from './generated/api';
 import { findLastContiguous, getCachedHistory, mergeMessages } from './message-history';
+import { patchQueryData } from './patch-query-data';
 
 /** Null when the member is unavailable. */
 export type CachedDetail = ConversationDetail | null;
@@ -51,13 +52,13 @@ function updateLists(
   update: (items: Conversation[], pageIndex: number, filter: ConversationFilter) => Conversation[],
 ): void {
   for (const filter of conversationFilters) {
-    queryClient.setQueryData<CachedList>(chatKeys.list(filter), (list) => {
-      const pages = list?.pages.map((page, index) => ({
+    patchQueryData<CachedList>(queryClient, chatKeys.list(filter), (list) => ({
+      ...list,
+      pages: list.pages.map((page, index) => ({
         ...page,
         items: update(page.items, index, filter),
-      }));
-      return list && pages && { ...list, pages };
-    });
+      })),
+    }));
   }
 }
 
@@ -71,8 +72,8 @@ export function updateCachedConversation(
   updateLists(queryClient, (items) =>
     items.map((item) => (item.memberId === memberId ? update(item) : item)),
   );
-  queryClient.setQueryData<CachedDetail>(chatKeys.detail(memberId), (detail) =>
-    detail?.conversation ? { ...detail, conversation: update(detail.conversation) } : undefined,
+  patchQueryData<CachedDetail>(queryClient, chatKeys.detail(memberId), (detail) =>
+    detail?.conversation ? { ...detail, conversation: update(detail.conversation) } : detail,
   );
 }
 
@@ -82,8 +83,10 @@ function moveToTop(queryClient: QueryClient, conversation: Conversation): void {
     const isListedFirst = pageIndex === 0 && matchesFilter(filter, conversation);
     return isListedFirst ? [conversation, ...otherItems] : otherItems;
   });
-  queryClient.setQueryData<CachedDetail>(chatKeys.detail(conversation.memberId), (detail) =>
-    detail ? { ...detail, conversation, remainingStartCount: null } : undefined,
+  patchQueryData<CachedDetail>(
+    queryClient,
+    chatKeys.detail(conversation.memberId),
+    (detail) => detail && { ...detail, conversation, remainingStartCount: null },
   );
 }
 
@@ -150,17 +153,16 @@ export function cacheReceipt(queryClient: QueryClient, ownId: string, receipt: R
 
 export function clearCachedMessages(queryClient: QueryClient, memberId: string): void {
   updateCachedConversation(queryClient, memberId, () => ({ lastMessage: null, unreadCount: 0 }));
-  queryClient.setQueryData<Message[]>(chatKeys.history(memberId), (history) => history && []);
+  patchQueryData<Message[]>(queryClient, chatKeys.history(memberId), () => []);
 }
 
 /** Leaves nothing of an unavailable member's conversation on the device. */
 export function removeCachedConversation(queryClient: QueryClient, memberId: string): void {
   const unreadCount = findCachedConversation(queryClient, memberId)?.unreadCount ?? 0;
-  queryClient.setQueryData<{ unreadCount: number }>(
-    chatKeys.unreadCount,
-    (total) => total && { unreadCount: Math.max(0, total.unreadCount - unreadCount) },
-  );
+  patchQueryData<{ unreadCount: number }>(queryClient, chatKeys.unreadCount, (total) => ({
+    unreadCount: Math.max(0, total.unreadCount - unreadCount),
+  }));
   clearCachedMessages(queryClient, memberId);
   updateLists(queryClient, (items) => items.filter((item) => item.memberId !== memberId));
-  queryClient.setQueryData<CachedDetail>(chatKeys.detail(memberId), (detail) => detail && null);
+  patchQueryData<CachedDetail>(queryClient, chatKeys.detail(memberId), () => null);
 }

@@ -77,6 +77,24 @@ describe('Chats', () => {
     expect(screen.getByRole('button', { name: /^Rafael, Message 2, .*1 unread/ })).toBeVisible();
   });
 
+  test('lists a chat that began before the tab was opened, after an unrelated event', async () => {
+    const items = [];
+    const { receiveMessage, emitEvent, navigationRef } = await renderChat(['Settings'], {
+      responses: { 'GET /conversations': () => ({ items: [...items], nextCursor: null }) },
+    });
+    items.push(buildConversation());
+    await receiveMessage(buildMessage(1));
+    await emitEvent({
+      type: 'message.state',
+      state: 'read',
+      senderId: MEMBER_ID,
+      recipientId: 'kofi',
+      sequence: 1,
+    });
+    await act(async () => navigationRef.navigate(...chatsRoute, { pop: true }));
+    expect(await screen.findByText('Message 1')).toBeVisible();
+  });
+
   test('drops a conversation at once when a block is queued', async () => {
     const { outbox } = await renderChat(chatsRoute);
     await screen.findByText('Rafael');

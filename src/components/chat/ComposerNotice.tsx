@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Crown from 'lucide-react-native/icons/crown';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useToggleFavorite } from '@/hooks/use-favorites';
@@ -57,6 +58,7 @@ function ReplyNotice({ member }: { member: MemberSummary }) {
 export function ComposerNotice({ member, detail }: ComposerNoticeProps) {
   const { conversation, canReceiveReply, remainingStartCount } = detail;
   const me = useMe();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   const isLimitNear =
     !me.isPremium && remainingStartCount !== null && remainingStartCount <= LOW_START_COUNT;
   const isReplyBlocked =
@@ -64,6 +66,8 @@ export function ComposerNotice({ member, detail }: ComposerNoticeProps) {
   const isAwaitingAnswer =
     conversation?.lastMessage?.sequence === 1 && conversation.lastMessage.senderId === me.id;
 
+  // On a small phone, a notice and the keyboard would leave no room for the messages.
+  if (isTyping) return null;
   if (!isLimitNear && !isReplyBlocked) return isAwaitingAnswer && <NotificationPrompt />;
   return (
     <>

@@ -22,7 +22,7 @@ export function UnavailableConversation({ memberId }: { memberId?: string }) {
       <StackHeader />
       <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
         <EmptyState
-          illustration="ghost"
+          illustration="dove"
           title={t('chat.conversation.unavailableTitle')}
           message={t('chat.conversation.unavailableMessage')}
           className="py-2"

@@ -50,7 +50,7 @@ export const chat = {
   },
   conversation: {
     openProfile: 'Open {{name}}’s profile',
-    offline: 'You’re offline. Messages will send when you’re back.',
+    offline: 'Offline. We’ll send when you’re back.',
     startTitle: 'Say hi to {{name}}',
     startMessage: 'Something from his profile makes a good first line.',
     unavailableTitle: 'This chat is unavailable',
@@ -87,8 +87,8 @@ export const chat = {
     sendGift: 'Send a gift',
     tooLong_one: '1 character too many',
     tooLong_other: '{{count}} characters too many',
-    startsLeft_one: '1 new chat left for now. Replies are always free.',
-    startsLeft_other: '{{count}} new chats left for now. Replies are always free.',
+    startsLeft_one: '1 new chat left. Replies are free.',
+    startsLeft_other: '{{count}} new chats left. Replies are free.',
     noStartsLeft: 'You’ve started {{limit}} new chats in 24 hours. Replies are still free.',
     getPremium: 'Get unlimited chats',
     replyBlocked: 'Only Premium members and your favorites can message you, so he can’t reply.',
@@ -96,7 +96,7 @@ export const chat = {
   },
   photoPreview: {
     title: 'Send to {{name}}?',
-    message: 'Only the two of you can see it. Location data is removed.',
+    message: 'Only the two of you can see it.',
     send: 'Send photo',
   },
   banner: {

@@ -25,17 +25,14 @@ interface ListItem {
   conversation?: Conversation;
 }
 
-/** Puts the members who have only unsent messages before the stored conversations. */
+/** Members with unsent messages come first, including those who have no stored conversation. */
 function useListItems(conversations: Conversation[], filter: ConversationFilter): ListItem[] {
-  const entries = useOutboxEntries('message');
-  const unsentIds = new Set(
-    filter === 'all' ? entries.map((entry) => entry.payload.recipientId) : [],
-  );
-  for (const { memberId } of conversations) unsentIds.delete(memberId);
-  return [
-    ...[...unsentIds].reverse().map((memberId) => ({ memberId })),
-    ...conversations.map((conversation) => ({ memberId: conversation.memberId, conversation })),
-  ];
+  const recipientIds = useOutboxEntries('message').map(({ payload }) => payload.recipientId);
+  const conversationsByMember = new Map(conversations.map((item) => [item.memberId, item]));
+  const memberIds = new Set([...recipientIds.reverse(), ...conversationsByMember.keys()]);
+  return [...memberIds]
+    .map((memberId) => ({ memberId, conversation: conversationsByMember.get(memberId) }))
+    .filter(({ conversation }) => conversation !== undefined || filter === 'all');
 }
 
 export function ChatsScreen() {
