@@ -82,8 +82,6 @@ export const safety = {
     send: 'Send report',
     discardTitle: 'Discard this report?',
     discardMessage: 'It hasn’t been sent, and what you wrote will be lost.',
-    discard: 'Discard',
-    keepWriting: 'Keep writing',
     thanks: 'Thanks for telling us',
     sent: 'A moderator will look into it. We won’t tell him it was you.',
     queued: 'Your report is saved on this phone. We’ll send it as soon as we can reach Lapel.',

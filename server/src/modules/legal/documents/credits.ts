@@ -16,6 +16,7 @@ export const credits: LegalDocument = {
       heading: 'Illustrations and icons',
       items: [
         'Fluent Emoji by Microsoft, under the MIT license.',
+        'Open Peeps by Pablo Stanley, under CC0.',
         'Lucide, under the ISC license.',
       ],
     },
