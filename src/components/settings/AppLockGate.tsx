@@ -4,6 +4,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
+import { AppCoverContext } from '@/context/app-cover';
 import { useAppLock } from '@/hooks/use-app-lock';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useBottomGap } from '@/hooks/use-insets';
@@ -31,7 +32,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   return (
     <>
       <View aria-hidden={isCovered} collapsable={false} className="flex-1">
-        {children}
+        <AppCoverContext value={isCovered}>{children}</AppCoverContext>
       </View>
       {isCovered && (
         <View
