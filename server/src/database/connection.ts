@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { createPool, type Pool } from 'mysql2/promise';
 
@@ -13,8 +14,16 @@ export function connectDatabase(databaseUrl: string): Database {
     timezone: 'Z',
     connectionLimit: 20,
     connectTimeout: 2000,
+    // Drizzle's wrapping error has the caller's stack; the driver need not capture one per query.
+    trace: false,
   });
   return drizzle(pool, { casing: 'snake_case' });
+}
+
+/** Runs a SELECT that is written as SQL text. Dates arrive as strings and booleans as numbers. */
+export async function selectRows<Row>(database: Database, query: SQL): Promise<Row[]> {
+  const [rows] = await database.execute(query);
+  return rows as unknown as Row[];
 }
 
 export async function closeDatabase(database: Database): Promise<void> {

@@ -1,4 +1,5 @@
 import { Router, type Request, type Response } from 'express';
+import { z } from 'zod';
 import type { RateLimit } from '../adapters/rate-limiter.js';
 import type { Context } from '../context.js';
 import { authenticateToken, requireFinishedSetup, type Session } from '../rules/sessions.js';
@@ -43,9 +44,13 @@ async function handleRequest(context: Context, route: Route, request: Request, r
   else response.json(route.response.parse(result));
 }
 
+function compileResponseSchema(route: Route): Route {
+  return { ...route, response: route.response && z.compile(route.response) };
+}
+
 export function createRouter(context: Context, routes: Route[]): Router {
   const router = Router();
-  for (const route of routes) {
+  for (const route of routes.map(compileResponseSchema)) {
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ':$1');
     router[route.method](expressPath, (request, response) => {
       const startTime = performance.now();

@@ -1,11 +1,13 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context.js';
+import type { Database } from '../database/connection.js';
 import { users } from '../database/schema/accounts.js';
 import { locationSettings } from '../database/schema/locations.js';
 import { profiles } from '../database/schema/profiles.js';
 import { favorites } from '../database/schema/relationships.js';
 import { calculateAge } from '../utils/age.js';
+import { memoizeByObject } from '../utils/memoize.js';
 import { getInactiveMinutes } from './activity.js';
 import { calculateDistanceKm, type Cell } from './distance.js';
 import { isVisibleTo } from './visibility.js';
@@ -39,14 +41,41 @@ export interface Requester {
   origin: Cell | null;
 }
 
-/** Loads summaries by id in one query. Members whom the requester may not see are absent. */
-export async function getMemberSummaries(
-  context: Context,
-  requester: Requester,
-  memberIds: string[],
-): Promise<Map<string, MemberSummary>> {
-  if (memberIds.length === 0) return new Map();
-  const rows = await context.database
+export interface SummaryRow extends Cell {
+  id: string;
+  displayName: string;
+  birthDate: string;
+  photoId: string | null;
+  thumbhash: string | null;
+  lastActiveAt: Date;
+  mode: typeof locationSettings.$inferSelect.mode;
+  cityName: string | null;
+  favoriteId: string | null;
+}
+
+/** Reduces what is stored about a member to what others may see. */
+export function createMemberSummary(
+  row: SummaryRow,
+  origin: Cell | null,
+  now: Date,
+): MemberSummary {
+  const inactiveMinutes = getInactiveMinutes(row.lastActiveAt, now);
+  return {
+    id: row.id,
+    displayName: row.displayName,
+    age: calculateAge(row.birthDate, now),
+    photo: row.photoId && row.thumbhash ? { id: row.photoId, thumbhash: row.thumbhash } : null,
+    isOnline: inactiveMinutes === 0,
+    inactiveMinutes,
+    distanceKm: row.mode === 'approximate' && origin ? calculateDistanceKm(origin, row) : null,
+    cityName: row.mode === 'city' ? row.cityName : null,
+    isFavorite: row.favoriteId !== null,
+  };
+}
+
+const getSummaryQuery = memoizeByObject((database: Database) => {
+  const requesterId = sql.placeholder('requesterId');
+  return database
     .select({
       id: users.id,
       displayName: profiles.displayName,
@@ -63,27 +92,22 @@ export async function getMemberSummaries(
     .from(users)
     .innerJoin(profiles, eq(profiles.userId, users.id))
     .innerJoin(locationSettings, eq(locationSettings.userId, users.id))
-    .leftJoin(
-      favorites,
-      and(eq(favorites.userId, requester.memberId), eq(favorites.favoriteId, users.id)),
-    )
-    .where(and(inArray(users.id, memberIds), isVisibleTo(requester.memberId)));
+    .leftJoin(favorites, and(eq(favorites.userId, requesterId), eq(favorites.favoriteId, users.id)))
+    .where(and(sql`${users.id} in (${sql.placeholder('memberIds')})`, isVisibleTo(requesterId)))
+    .prepare();
+});
 
-  const now = context.clock.now();
-  const { origin } = requester;
-  const summaries = rows.map((row): MemberSummary => {
-    const inactiveMinutes = getInactiveMinutes(row.lastActiveAt, now);
-    return {
-      id: row.id,
-      displayName: row.displayName,
-      age: calculateAge(row.birthDate, now),
-      photo: row.photoId && row.thumbhash ? { id: row.photoId, thumbhash: row.thumbhash } : null,
-      isOnline: inactiveMinutes === 0,
-      inactiveMinutes,
-      distanceKm: row.mode === 'approximate' && origin ? calculateDistanceKm(origin, row) : null,
-      cityName: row.mode === 'city' ? row.cityName : null,
-      isFavorite: row.favoriteId !== null,
-    };
+/** Loads summaries by id in one query. Members whom the requester may not see are absent. */
+export async function getMemberSummaries(
+  context: Context,
+  requester: Requester,
+  memberIds: string[],
+): Promise<Map<string, MemberSummary>> {
+  if (memberIds.length === 0) return new Map();
+  const rows = await getSummaryQuery(context.database).execute({
+    requesterId: requester.memberId,
+    memberIds,
   });
-  return new Map(summaries.map((summary) => [summary.id, summary]));
+  const now = context.clock.now();
+  return new Map(rows.map((row) => [row.id, createMemberSummary(row, requester.origin, now)]));
 }

@@ -1,24 +1,34 @@
-import { inArray, sql, type SQL } from 'drizzle-orm';
-import { searchRows } from '../database/schema/search.js';
+import { sql, type SQL } from 'drizzle-orm';
 import { limits } from '../limits.js';
 import { coverRing, type Ring } from './cell-key.js';
 import { EARTH_RADIUS_KM, RADIANS_PER_E2, type Cell } from './distance.js';
 
-/** SQL: a search row's rank distance. It is `calculateDistanceKm`, but at least 5 km for City only. */
-export function getRankDistanceKm(origin: Cell): SQL<number> {
-  // The exponent makes MySQL read a DOUBLE; a plain literal would be a slower DECIMAL.
-  const toDouble = (value: number) => sql.raw(value.toExponential());
-  const halfRadians = toDouble(RADIANS_PER_E2 / 2);
-  const haversine = sql`pow(sin((${searchRows.latitudeE2} - ${origin.latitudeE2}) * ${halfRadians}), 2)
-    + ${toDouble(Math.cos(origin.latitudeE2 * RADIANS_PER_E2))} * cos(${searchRows.latitudeE2} * ${toDouble(RADIANS_PER_E2)})
-    * pow(sin((${searchRows.longitudeE2} - ${origin.longitudeE2}) * ${halfRadians}), 2)`;
-  return sql<number>`greatest(if(${searchRows.isCityOnly}, ${limits.cityOnlyMinDistanceKm}, 1),
+// These conditions on `search_rows` hold only numbers that the server computed. They are plain text
+// because Drizzle takes longer to render them from column objects than MySQL takes to run them.
+
+/** With an exponent, MySQL reads a DOUBLE; a plain literal would be a slower DECIMAL. */
+function formatDouble(value: number): string {
+  return value.toExponential();
+}
+
+function formatRankDistance({ latitudeE2, longitudeE2 }: Cell): string {
+  const halfRadians = formatDouble(RADIANS_PER_E2 / 2);
+  const originCosine = formatDouble(Math.cos(latitudeE2 * RADIANS_PER_E2));
+  const haversine = `pow(sin((search_rows.latitude_e_2 - (${latitudeE2})) * ${halfRadians}), 2)
+    + ${originCosine} * cos(search_rows.latitude_e_2 * ${formatDouble(RADIANS_PER_E2)})
+    * pow(sin((search_rows.longitude_e_2 - (${longitudeE2})) * ${halfRadians}), 2)`;
+  return `greatest(if(is_city_only, ${limits.cityOnlyMinDistanceKm}, 1),
     ceil(${2 * EARTH_RADIUS_KM} * asin(sqrt(least(1, ${haversine})))))`;
 }
 
-/** SQL condition on `search_rows`: the rank distance lies in the ring. It uses no index. */
+/** A search row's rank distance: `calculateDistanceKm`, but at least 5 km for City only. */
+export function getRankDistanceKm(origin: Cell): SQL {
+  return sql.raw(formatRankDistance(origin));
+}
+
+/** The rank distance lies in the ring. This condition uses no index. */
 export function hasRankInRing({ origin, innerKm, outerKm }: Ring): SQL {
-  return sql`${getRankDistanceKm(origin)} between ${innerKm + 1} and ${outerKm}`;
+  return sql.raw(`${formatRankDistance(origin)} between ${innerKm + 1} and ${outerKm}`);
 }
 
 /** `hasRankInRing`, with the primary key ranges that hold the ring's rows. */
@@ -30,8 +40,8 @@ export function isWithinRing(ring: Ring): SQL {
   const ranges = coverRing({ ...ring, innerKm }).map(
     ({ firstKey, lastKey }) => `cell_key between ${firstKey} and ${lastKey}`,
   );
-  return sql`(${inArray(searchRows.isCityOnly, holdsCityOnly ? [false, true] : [false])}
-    and (${sql.raw(ranges.join(' or ') || 'false')}) and ${hasRankInRing(ring)})`;
+  const isInRanges = `is_city_only in (${holdsCityOnly ? '0, 1' : '0'}) and (${ranges.join(' or ') || 'false'})`;
+  return sql`(${sql.raw(isInRanges)} and ${hasRankInRing(ring)})`;
 }
 
 export function isWithinRadius(origin: Cell, radiusKm: number): SQL {

@@ -1,12 +1,15 @@
-import { and, eq } from 'drizzle-orm';
+import { subtle, type KeyObject } from 'node:crypto';
+import { and, eq, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context.js';
+import type { Database } from '../database/connection.js';
 import { sessions, users } from '../database/schema/accounts.js';
 import { locationSettings } from '../database/schema/locations.js';
 import { subscriptions } from '../database/schema/billing.js';
 import { profiles } from '../database/schema/profiles.js';
 import { ApiError } from '../http/api-error.js';
 import { limits } from '../limits.js';
+import { memoizeByObject } from '../utils/memoize.js';
 import { addDuration, MINUTE_MS } from '../utils/time.js';
 import { recordActivity } from './activity.js';
 import { isPremiumAt } from './entitlement.js';
@@ -24,6 +27,11 @@ interface AccessTokenClaims {
   expiresAt: Date;
 }
 
+// Given a KeyObject, jose would import it again for every token.
+const getVerificationKey = memoizeByObject((key: KeyObject) =>
+  subtle.importKey('raw', key.export(), { name: 'HMAC', hash: 'SHA-256' }, false, ['verify']),
+);
+
 export function signAccessToken(context: Context, sessionId: string): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
@@ -39,7 +47,7 @@ export async function verifyAccessToken(
   try {
     const { payload } = await jwtVerify<{ sub: string; exp: number }>(
       accessToken,
-      context.keys.accessToken,
+      await getVerificationKey(context.keys.accessToken),
       {
         algorithms: ['HS256'],
         currentDate: context.clock.now(),
@@ -51,12 +59,8 @@ export async function verifyAccessToken(
   }
 }
 
-/**
- * Reads the session row on every request and frame, so that sign-out, suspension and deletion act
- * at once. Also records the member's activity, at most once a minute.
- */
-export async function loadSession(context: Context, sessionId: string): Promise<Session> {
-  const [row] = await context.database
+const getSessionQuery = memoizeByObject((database: Database) =>
+  database
     .select({
       memberId: users.id,
       role: users.role,
@@ -73,7 +77,16 @@ export async function loadSession(context: Context, sessionId: string): Promise<
     .innerJoin(profiles, eq(profiles.userId, users.id))
     .leftJoin(locationSettings, eq(locationSettings.userId, users.id))
     .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
-    .where(and(eq(sessions.id, sessionId), eq(users.status, 'active')));
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(users.status, 'active')))
+    .prepare(),
+);
+
+/**
+ * Reads the session row on every request and frame, so that sign-out, suspension and deletion act
+ * at once. Also records the member's activity, at most once a minute.
+ */
+export async function loadSession(context: Context, sessionId: string): Promise<Session> {
+  const [row] = await getSessionQuery(context.database).execute({ sessionId });
   if (!row) throw new ApiError('unauthorized', 'the session has ended');
 
   const now = context.clock.now();

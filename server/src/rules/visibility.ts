@@ -1,17 +1,16 @@
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../database/connection.js';
 import { users } from '../database/schema/accounts.js';
-import { blocks } from '../database/schema/relationships.js';
 import { ApiError } from '../http/api-error.js';
 
 /** SQL condition: neither member has blocked the other. */
-export function isUnblocked(requesterId: string, memberId: SQLWrapper): SQL {
-  return sql`(not exists (select 1 from ${blocks} where ${blocks.blockerId} = ${requesterId} and ${blocks.blockedId} = ${memberId})
-    and not exists (select 1 from ${blocks} where ${blocks.blockedId} = ${requesterId} and ${blocks.blockerId} = ${memberId}))`;
+export function isUnblocked(requesterId: string | Placeholder, memberId: SQLWrapper): SQL {
+  return sql`(not exists (select 1 from blocks b where b.blocker_id = ${requesterId} and b.blocked_id = ${memberId})
+    and not exists (select 1 from blocks b where b.blocked_id = ${requesterId} and b.blocker_id = ${memberId}))`;
 }
 
 /** SQL condition on `users`: the requester may see this member. Every list and count applies it. */
-export function isVisibleTo(requesterId: string): SQL {
+export function isVisibleTo(requesterId: string | Placeholder): SQL {
   return sql`(${users.status} = 'active' and ${users.setupCompletedAt} is not null and ${isUnblocked(requesterId, users.id)})`;
 }
 

@@ -1,14 +1,16 @@
-import { and, asc, count, desc, eq, gt, lt, lte, ne, or, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../database/connection.js';
-import { searchRows } from '../../database/schema/search.js';
+import { sql, type SQL } from 'drizzle-orm';
+import { selectRows, type Database } from '../../database/connection.js';
 import { limits } from '../../limits.js';
 import type { Ring } from '../../rules/cell-key.js';
 import type { Cell } from '../../rules/distance.js';
+import type { SummaryRow } from '../../rules/member-summary.js';
 import { getRankDistanceKm, hasRankInRing, isWithinRing } from '../../rules/search-area.js';
 import { isUnblocked } from '../../rules/visibility.js';
 import { addDuration, DAY_MS, MINUTE_MS } from '../../utils/time.js';
 import { matchesFilters } from './discover.filters.js';
 import type { Filters, SearchRequest } from './discover.schemas.js';
+
+// The grid's queries are SQL text: Drizzle's query builder took a third of the request's CPU time.
 
 export interface Search {
   requesterId: string;
@@ -20,27 +22,27 @@ export interface Search {
   searchTime: Date;
 }
 
-/** A matching member with his sort key. */
-export interface Match {
+/** A member's position in grid order. */
+export interface SortKey {
   isPromoted: boolean;
   distanceKm: number;
   lastActiveAt: Date;
-  userId: string;
+  id: string;
 }
 
-const FIRST_RING_KM = 2;
-const MAX_AREA_GROWTH = 25;
-/** Makes a ring large enough to fill the page although the density varies. */
-const AREA_MARGIN = 1.5;
+export type Match = SortKey & SummaryRow;
+
+interface MatchRange {
+  isPromoted: boolean;
+  ring: Ring;
+  after: SortKey | undefined;
+  limit: number;
+}
 
 const promotionsByMode = {
-  nearby: {
-    endsAt: searchRows.boostEndsAt,
-    index: 'search_rows_boost',
-    minutes: limits.boostMinutes,
-  },
+  nearby: { column: 'boost_ends_at', index: 'search_rows_boost', minutes: limits.boostMinutes },
   explore: {
-    endsAt: searchRows.spotlightEndsAt,
+    column: 'spotlight_ends_at',
     index: 'search_rows_spotlight',
     minutes: limits.spotlightMinutes,
   },
@@ -48,104 +50,72 @@ const promotionsByMode = {
 
 /** A promotion that ends later than one full duration from `searchTime` began after it. */
 function isPromoted({ mode, searchTime }: Search): SQL {
-  const { endsAt, minutes } = promotionsByMode[mode];
+  const { column, minutes } = promotionsByMode[mode];
   const latestEnd = addDuration(searchTime, minutes * MINUTE_MS);
-  return sql`(${gt(endsAt, searchTime)} and ${lte(endsAt, latestEnd)})`;
+  return sql`(${sql.raw(column)} > ${searchTime} and ${sql.raw(column)} <= ${latestEnd})`;
 }
 
 /** The part of the search that depends on neither the position nor the requester. */
-export function matchesCriteria(search: Search): SQL | undefined {
-  return and(
-    matchesFilters(search.filters, search.searchTime),
-    gt(searchRows.lastActiveAt, addDuration(search.searchTime, -limits.inactiveDays * DAY_MS)),
-    search.mode === 'explore' ? eq(searchRows.showInExplore, true) : undefined,
-  );
+export function matchesCriteria({ filters, mode, searchTime }: Search): SQL {
+  const activeAfter = addDuration(searchTime, -limits.inactiveDays * DAY_MS);
+  return sql`${matchesFilters(filters, searchTime) ?? true}
+    and search_rows.last_active_at > ${activeAfter} and (${mode === 'nearby'} or show_in_explore)`;
 }
 
 /** MySQL tests the conditions in this order, so a row that fails a filter costs little. */
-function matchesSearch(search: Search, area: SQL | undefined): SQL | undefined {
-  return and(
-    matchesCriteria(search),
-    area,
-    ne(searchRows.userId, search.requesterId),
-    isUnblocked(search.requesterId, searchRows.userId),
-  );
+function matchesSearch(search: Search, area: SQL): SQL {
+  return sql`${matchesCriteria(search)} and ${area} and search_rows.user_id <> ${search.requesterId}
+    and ${isUnblocked(search.requesterId, sql`search_rows.user_id`)}`;
 }
 
 /** For rows that are at least as far as `after`: the row follows it in grid order. */
-function followsMatch(search: Search, after: Match): SQL | undefined {
-  return or(
-    lt(searchRows.lastActiveAt, after.lastActiveAt),
-    and(eq(searchRows.lastActiveAt, after.lastActiveAt), gt(searchRows.userId, after.userId)),
-    gt(getRankDistanceKm(search.origin), after.distanceKm),
+function followsKey(search: Search, after: SortKey): SQL {
+  return sql`(search_rows.last_active_at < ${after.lastActiveAt}
+    or (search_rows.last_active_at = ${after.lastActiveAt} and search_rows.user_id > ${after.id})
+    or ${getRankDistanceKm(search.origin)} > ${after.distanceKm})`;
+}
+
+/** MySQL sorts the search rows first, and joins only as many as `limit` needs. */
+export async function selectMatches(
+  database: Database,
+  search: Search,
+  range: MatchRange,
+): Promise<Match[]> {
+  const index = range.isPromoted ? promotionsByMode[search.mode].index : 'PRIMARY';
+  const area = range.isPromoted
+    ? sql`${isPromoted(search)} and ${hasRankInRing(range.ring)}`
+    : sql`${isPromoted(search)} is not true and ${isWithinRing(range.ring)}`;
+  const rows = await selectRows<Omit<Match, 'lastActiveAt'> & { lastActiveAt: string }>(
+    database,
+    sql`
+    select search_rows.user_id as id, ${getRankDistanceKm(search.origin)} as distanceKm,
+      search_rows.last_active_at as lastActiveAt, search_rows.birth_date as birthDate,
+      search_rows.latitude_e_2 as latitudeE2, search_rows.longitude_e_2 as longitudeE2,
+      display_name as displayName, main_photo_id as photoId, main_photo_thumbhash as thumbhash,
+      city_name as cityName, favorite_id as favoriteId
+    from search_rows force index (${sql.raw(index)})
+    straight_join profiles on profiles.user_id = search_rows.user_id
+    left join location_settings on is_city_only and location_settings.user_id = search_rows.user_id
+    left join favorites on favorites.user_id = ${search.requesterId} and favorite_id = search_rows.user_id
+    where ${matchesSearch(search, area)} and ${range.after ? followsKey(search, range.after) : true}
+    order by distanceKm, search_rows.last_active_at desc, search_rows.user_id
+    limit ${range.limit}`,
   );
-}
-
-async function selectMatches(
-  database: Database,
-  search: Search,
-  page: { isPromoted: boolean; ring: Ring; after: Match | undefined; limit: number },
-): Promise<Match[]> {
-  const distanceKm = getRankDistanceKm(search.origin).as('distance_km');
-  const area = page.isPromoted
-    ? and(isPromoted(search), hasRankInRing(page.ring))
-    : and(sql`${isPromoted(search)} is not true`, isWithinRing(page.ring));
-  const rows = await database
-    .select({ distanceKm, lastActiveAt: searchRows.lastActiveAt, userId: searchRows.userId })
-    .from(searchRows, {
-      forceIndex: page.isPromoted ? promotionsByMode[search.mode].index : 'PRIMARY',
-    })
-    .where(matchesSearch(search, and(page.after && followsMatch(search, page.after), area)))
-    .orderBy(distanceKm, desc(searchRows.lastActiveAt), asc(searchRows.userId))
-    .limit(page.limit);
-  return rows.map((row) => ({ ...row, isPromoted: page.isPromoted }));
-}
-
-function getRemainingRing(search: Search, after: Match | undefined): Ring {
-  return { origin: search.origin, innerKm: (after?.distanceKm ?? 1) - 1, outerKm: search.radiusKm };
-}
-
-/** Reads ring after ring outward, each sized by the density of matches so far, until the page is full. */
-async function findRegularMatches(
-  database: Database,
-  search: Search,
-  after: Match | undefined,
-  limit: number,
-): Promise<Match[]> {
-  const { origin, innerKm: startKm } = getRemainingRing(search, after);
-  const matches: Match[] = [];
-  let innerKm = startKm;
-  let nextKm = Math.max(FIRST_RING_KM, startKm + 1);
-  while (matches.length < limit && innerKm < search.radiusKm) {
-    const outerKm = Math.min(nextKm, search.radiusKm);
-    const page = {
-      isPromoted: false,
-      ring: { origin, innerKm, outerKm },
-      after,
-      limit: limit - matches.length,
-    };
-    matches.push(...(await selectMatches(database, search, page)));
-    const areaGrowth = Math.min(MAX_AREA_GROWTH, (AREA_MARGIN * limit) / matches.length);
-    nextKm = Math.ceil(Math.sqrt(startKm ** 2 + (outerKm ** 2 - startKm ** 2) * areaGrowth));
-    innerKm = outerKm;
-  }
-  return matches;
-}
-
-/** Up to `limit` matches that follow `after`: the promoted ones of the whole radius, then the others. */
-export async function findMatches(
-  database: Database,
-  search: Search,
-  after: Match | undefined,
-  limit: number,
-): Promise<Match[]> {
-  if (after && !after.isPromoted) return findRegularMatches(database, search, after, limit);
-  const ring = getRemainingRing(search, after);
-  const promoted = await selectMatches(database, search, { isPromoted: true, ring, after, limit });
-  return [
-    ...promoted,
-    ...(await findRegularMatches(database, search, undefined, limit - promoted.length)),
-  ];
+  return rows.map((row) => ({
+    id: row.id,
+    isPromoted: range.isPromoted,
+    distanceKm: row.distanceKm,
+    lastActiveAt: new Date(`${row.lastActiveAt.replace(' ', 'T')}Z`),
+    birthDate: row.birthDate,
+    latitudeE2: row.latitudeE2,
+    longitudeE2: row.longitudeE2,
+    displayName: row.displayName,
+    photoId: row.photoId,
+    thumbhash: row.thumbhash,
+    mode: row.cityName === null ? 'approximate' : 'city',
+    cityName: row.cityName,
+    favoriteId: row.favoriteId,
+  }));
 }
 
 /** Counts the matches beyond `innerKm`, and stops at `limit`. */
@@ -155,13 +125,13 @@ export async function countMatches(
   innerKm: number,
   limit: number,
 ): Promise<number> {
-  const ring = { origin: search.origin, innerKm, outerKm: search.radiusKm };
-  const matches = database
-    .select({ isCityOnly: searchRows.isCityOnly })
-    .from(searchRows, { forceIndex: 'PRIMARY' })
-    .where(matchesSearch(search, isWithinRing(ring)))
-    .limit(limit)
-    .as('matches');
-  const [row] = await database.select({ matchCount: count() }).from(matches);
+  const area = isWithinRing({ origin: search.origin, innerKm, outerKm: search.radiusKm });
+  const [row] = await selectRows<{ matchCount: number }>(
+    database,
+    sql`
+    select count(*) as matchCount from (
+      select 1 from search_rows force index (PRIMARY) where ${matchesSearch(search, area)} limit ${limit}
+    ) as matches`,
+  );
   return row?.matchCount ?? 0;
 }

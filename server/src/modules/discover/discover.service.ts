@@ -5,12 +5,14 @@ import { decodeCursor, encodeCursor } from '../../http/cursor.js';
 import { limits } from '../../limits.js';
 import type { Cell } from '../../rules/distance.js';
 import { requirePremium } from '../../rules/entitlement.js';
-import { getMemberSummaries } from '../../rules/member-summary.js';
+import { createMemberSummary } from '../../rules/member-summary.js';
 import type { Session } from '../../rules/sessions.js';
+import { getElement } from '../../utils/arrays.js';
 import { requireCity } from '../cities/cities.service.js';
 import { findPremiumFilter } from './discover.filters.js';
-import { countMatches, findMatches, type Search } from './discover.queries.js';
+import { countMatches, type Search } from './discover.queries.js';
 import type { MatchCount, SearchPage, SearchRequest } from './discover.schemas.js';
+import { findMatches } from './ring-search.js';
 
 const COUNT_LIMIT = limits.matchCountCap + 1;
 
@@ -25,7 +27,7 @@ const searchCursorSchema = z.object({
   isPromoted: z.boolean(),
   distanceKm: z.int(),
   lastActiveAt: z.coerce.date(),
-  userId: z.string(),
+  id: z.string(),
 });
 
 function getOrigin(session: Session, { mode, cityId }: SearchRequest): Cell {
@@ -76,22 +78,17 @@ export async function searchMembers(
   const cursor = request.cursor
     ? decodeCursor(context.keys, searchCursorSchema, request.cursor)
     : undefined;
-  const search = createSearch(session, request, cursor?.searchTime ?? context.clock.now());
+  const now = context.clock.now();
+  const search = createSearch(session, request, cursor?.searchTime ?? now);
   const matches = await findMatches(context.database, search, cursor, limits.gridPageSize + 1);
   const pageMatches = matches.slice(0, limits.gridPageSize);
   const isLastPage = matches.length === pageMatches.length;
 
-  const summaries = await getMemberSummaries(
-    context,
-    { memberId: session.memberId, origin: search.origin },
-    pageMatches.map((match) => match.userId),
+  const members = pageMatches.map((match) =>
+    Object.assign(createMemberSummary(match, search.origin, now), {
+      promotion: match.isPromoted ? modes[search.mode].promotion : null,
+    }),
   );
-  const members = pageMatches.flatMap(({ userId, isPromoted }) => {
-    const summary = summaries.get(userId);
-    return summary
-      ? { ...summary, promotion: isPromoted ? modes[search.mode].promotion : null }
-      : [];
-  });
   const listedCount = (cursor?.listedCount ?? 0) + members.length;
   if (isLastPage) {
     return {
@@ -100,7 +97,15 @@ export async function searchMembers(
       widerSearch: await findWiderSearch(context, search, listedCount),
     };
   }
-  const position = { searchTime: search.searchTime, listedCount, ...pageMatches.at(-1) };
+  const { isPromoted, distanceKm, lastActiveAt, id } = getElement(matches, limits.gridPageSize - 1);
+  const position = {
+    searchTime: search.searchTime,
+    listedCount,
+    isPromoted,
+    distanceKm,
+    lastActiveAt,
+    id,
+  };
   return { members, nextCursor: encodeCursor(context.keys, position), widerSearch: null };
 }
 
