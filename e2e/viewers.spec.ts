@@ -95,7 +95,9 @@ test('a view raises the badge at once, and seeing it clears it', async ({ openAp
 });
 
 test('an unlock that ends offline locks the list and the cache', async ({ openApp, backend }) => {
-  const { page } = await openViewers({ openApp, backend });
+  // Far from his viewers, so that the cached grid does not hold their names too.
+  const memberOptions = { points: 50, mode: 'city', latitude: 41.15 };
+  const { page } = await openViewers({ openApp, backend }, memberOptions);
   await unlockList(page);
   await waitForStoredCache(page, 'Yusuf');
   await page.clock.install();
