@@ -28,7 +28,7 @@ export const premium = {
       billing: 'Billed monthly',
       renewal: 'Renews at {{price}} a month until you cancel.',
     },
-    monthlyPrice: '{{price}} a month',
+    monthlyPrice: '{{price}}/month',
     saving: 'Save {{percent}}%',
   },
   plan: {
@@ -85,7 +85,7 @@ export const premium = {
     label: 'From Lapel: {{title}}. {{message}}',
     Premium: {
       title: 'See who’s been looking',
-      message: 'Premium shows every viewer, with no ads.',
+      message: 'Premium shows every viewer.',
     },
     Promote: {
       title: 'Be the first face they see',
