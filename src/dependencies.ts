@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { createI18n } from '@/locales/i18n';
 import { createApiClient } from '@/services/api-client';
 import { createQueryClient, createQueryPersistence } from '@/services/query-client';
+import { createSessionRevoker } from '@/services/session-revoker';
 import { createSocketClient } from '@/services/socket-client';
 import { createTokenStore } from '@/services/token-store';
 import { createOutbox, type Outbox } from '@/store/outbox/outbox';
@@ -22,10 +23,11 @@ export function createDependencies(adapters: Adapters) {
   const queryClient = createQueryClient(() => outbox.flushUrgentEntries());
   const queryPersistence = createQueryPersistence();
   const outbox: Outbox = createOutbox(store, { apiClient, socketClient, queryClient, photoFiles });
+  const sessionRevoker = createSessionRevoker(adapters.secureStorage, apiClient);
   const sessionManager: SessionManager = createSessionManager({
     store,
     tokenStore,
-    apiClient,
+    sessionRevoker,
     queryClient,
     queryPersistence,
     outbox,
@@ -42,6 +44,7 @@ export function createDependencies(adapters: Adapters) {
     queryPersistence,
     outbox,
     sessionManager,
+    sessionRevoker,
     i18n: createI18n(),
     navigationRef: createNavigationContainerRef(),
     /** Resolves when the stored state and tokens are loaded. */

@@ -8,9 +8,10 @@ import { useOnForeground } from './use-on-foreground';
 /** Sends queued writes whenever the app can reach the server again, and reports refused ones. */
 export function useOutboxDrain(): void {
   const { t } = useTranslation();
-  const { outbox } = useDependencies();
+  const { outbox, sessionRevoker } = useDependencies();
   const showToast = useToast();
   useOnForeground(outbox.drain);
+  useOnForeground(sessionRevoker.revokeAll);
   useEffect(
     () =>
       outbox.subscribeToRefusals((refusal) =>

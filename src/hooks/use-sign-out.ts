@@ -9,16 +9,20 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
 
   return async () => {
-    const { entries } = store.getState().outbox;
-    const unsentItems = new Set(entries.map(({ kind }) => t(`auth.signOut.unsentKinds.${kind}`)));
+    const { outbox, chat, feed } = store.getState();
+    const unsentItems = new Set<string>(
+      outbox.entries.map(({ kind }) => t(`auth.signOut.unsentKinds.${kind}`)),
+    );
+    if (feed.draft || Object.keys(chat.drafts).length > 0)
+      unsentItems.add(t('auth.signOut.unsentKinds.draft'));
     const isConfirmed = await confirm({
       title: t('auth.signOut.title'),
       message:
-        entries.length > 0
+        unsentItems.size > 0
           ? t('auth.signOut.unsentMessage', { items: [...unsentItems].join(', ') })
           : t('auth.signOut.message'),
       confirmLabel: t('auth.signOut.confirm'),
-      isDestructive: entries.length > 0,
+      isDestructive: unsentItems.size > 0,
     });
     if (isConfirmed) await sessionManager.signOut();
   };

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { MemberSummary } from './generated/api';
+import { patchQueryData } from './patch-query-data';
 
 // Every list embeds members as MemberSummary objects, so one traversal serves all cached queries.
 
@@ -36,9 +37,7 @@ function transformQueries(
 ): void {
   for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
     if (!findInTree(memberId, state.data)) continue;
-    queryClient.setQueryData(queryKey, mapTree(state.data, transform), {
-      updatedAt: state.dataUpdatedAt,
-    });
+    patchQueryData(queryClient, queryKey, (data) => mapTree(data, transform));
   }
 }
 

@@ -1,9 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import type { ApiClient } from '@/services/api-client';
-import { revokeSession } from '@/services/auth.service';
 import type { Tokens } from '@/services/generated/api';
 import type { QueryPersistence } from '@/services/query-client';
+import type { SessionRevoker } from '@/services/session-revoker';
 import type { TokenStore } from '@/services/token-store';
 import type { Outbox } from './outbox/outbox';
 import { accountCleared, sessionExpired, signedIn } from './session.slice';
@@ -12,7 +11,7 @@ import type { AppStore } from './store';
 interface SessionParts {
   store: AppStore;
   tokenStore: TokenStore;
-  apiClient: ApiClient;
+  sessionRevoker: SessionRevoker;
   queryClient: QueryClient;
   queryPersistence: QueryPersistence;
   outbox: Outbox;
@@ -23,7 +22,7 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 export function createSessionManager({
   store,
   tokenStore,
-  apiClient,
+  sessionRevoker,
   queryClient,
   queryPersistence,
   outbox,
@@ -66,12 +65,12 @@ export function createSessionManager({
       store.dispatch(signedIn(tokens.memberId));
     },
 
-    /** Works offline too: a session that the server is not told about expires by itself. */
+    /** Works offline too: the server is told when it can be reached. */
     async signOut(): Promise<void> {
       const refreshToken = tokenStore.get()?.refreshToken;
-      if (refreshToken) revokeSession(apiClient, refreshToken).catch(() => undefined);
       clearAccountState();
-      await clearTokensAndCaches();
+      await Promise.all([clearTokensAndCaches(), refreshToken && sessionRevoker.add(refreshToken)]);
+      void sessionRevoker.revokeAll();
     },
   };
 }

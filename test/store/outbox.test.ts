@@ -1,4 +1,5 @@
 import { MutationObserver, onlineManager } from '@tanstack/react-query';
+import { accountHandlers } from '@/store/outbox/account.handlers';
 import { buildMe, testTokens } from '../support/factories';
 import { Refusal } from '../support/fake-api';
 import { createTestDependencies } from '../support/test-dependencies';
@@ -83,4 +84,28 @@ test('sign-out clears the outbox', async () => {
   outbox.enqueue('profile', { bio: 'Hello' });
   await sessionManager.signOut();
   expect(getEntryKinds(store)).toEqual([]);
+});
+
+test('a privacy change interrupts a slow send, which is then repeated', async () => {
+  const { outbox, requests } = await createTestDependencies({ responses: accepted });
+  jest
+    .spyOn(accountHandlers.profile, 'send')
+    .mockImplementationOnce(
+      (_services, _payload, _clientId, signal) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  outbox.enqueue('profile', { bio: 'Hello' });
+  outbox.enqueue('privacy', { showInExplore: false });
+  await outbox.drain();
+  expect(requests.map(({ name }) => name)).toEqual(['PATCH /me/privacy', 'PATCH /me/profile']);
+});
+
+test('a mutation waits for the privacy change and not for the entries behind it', async () => {
+  const { outbox, queryClient } = await createTestDependencies({
+    responses: { 'PATCH /me/privacy': buildMe() },
+  });
+  outbox.enqueue('privacy', { showInViewers: false });
+  outbox.enqueue('profile', { bio: 'Never answered' });
+  const mutation = new MutationObserver(queryClient, { mutationFn: async () => 'sent' });
+  await expect(mutation.mutate()).resolves.toBe('sent');
 });

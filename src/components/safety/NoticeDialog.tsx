@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthorizedImage } from '@/components/ui/AuthorizedImage';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useIsAppCovered } from '@/context/app-cover';
 import { useDependencies } from '@/context/dependencies';
 import { useNextNotice } from '@/hooks/use-notices';
 import { ViolationCard } from './ViolationCard';
@@ -19,7 +20,7 @@ export function NoticeDialog() {
   const { t } = useTranslation();
   const { navigationRef } = useDependencies();
   const { notice, acknowledge } = useNextNotice();
-  if (!notice) return null;
+  if (useIsAppCovered() || !notice) return null;
 
   const { id, kind, reason, photo } = notice;
   return (

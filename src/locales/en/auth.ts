@@ -66,6 +66,7 @@ export const auth = {
       report: 'reports',
       message: 'messages',
       post: 'posts',
+      draft: 'drafts',
     },
     confirm: 'Sign out',
   },

@@ -23,8 +23,18 @@ export interface OutboxHandler<Payload> {
   applyToCache?(services: OutboxServices, payload: Payload): void;
   /** Undoes `applyToCache` after a refusal. */
   revertCache?(services: OutboxServices, payload: Payload): void;
-  /** Must be idempotent on the server: a lost response repeats it. */
-  send(services: OutboxServices, payload: Payload, clientId: string): Promise<unknown>;
+  /** While it is false, entries of this kind wait without delaying those of other kinds. */
+  canSend?(services: OutboxServices): boolean;
+  /**
+   * Must be idempotent on the server: a lost response repeats it. A slow send should stop on
+   * `signal`, which aborts when an urgent entry must go first.
+   */
+  send(
+    services: OutboxServices,
+    payload: Payload,
+    clientId: string,
+    signal: AbortSignal,
+  ): Promise<unknown>;
   /** Releases what the payload owns, such as a file, when the entry leaves the outbox. */
   dispose?(services: OutboxServices, payload: Payload): void;
 }

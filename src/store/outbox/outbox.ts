@@ -23,14 +23,20 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
   let activeDrain: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+  /** Set while an entry that is not urgent is being sent. */
+  let interruptibleSend: AbortController | null = null;
 
   const getEntries = () => store.getState().outbox.entries;
   const getPendingEntries = () => getEntries().filter((entry) => !entry.refusal);
+  const hasUrgentEntry = () =>
+    store.getState().session.isSignedIn && getPendingEntries().some(isUrgent);
 
   function getNextEntry(): OutboxEntry | undefined {
     if (!store.getState().session.isSignedIn || !onlineManager.isOnline()) return undefined;
-    const pendingEntries = getPendingEntries();
-    return pendingEntries.find(isUrgent) ?? pendingEntries[0];
+    const sendableEntries = getPendingEntries().filter(
+      ({ kind }) => getOutboxHandler(kind).canSend?.(services) ?? true,
+    );
+    return sendableEntries.find(isUrgent) ?? sendableEntries[0];
   }
 
   function discard(clientId: string): void {
@@ -55,11 +61,19 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
 
   async function sendEntries(): Promise<void> {
     for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
+      const controller = new AbortController();
+      interruptibleSend = isUrgent(entry) ? null : controller;
       try {
-        await getOutboxHandler(entry.kind).send(services, entry.payload, entry.clientId);
+        await getOutboxHandler(entry.kind).send(
+          services,
+          entry.payload,
+          entry.clientId,
+          controller.signal,
+        );
         discard(entry.clientId);
         failureCount = 0;
       } catch (error) {
+        if (controller.signal.aborted) continue;
         if (isRetryable(error) || hasErrorCode(error, 'unauthorized')) {
           retryTimer = setTimeout(drain, getBackoffMs(failureCount++));
           return;
@@ -93,7 +107,9 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
           createdAt: new Date().toISOString(),
         } as OutboxEntry),
       );
-      getOutboxHandler(kind).applyToCache?.(services, payload);
+      const handler = getOutboxHandler(kind);
+      handler.applyToCache?.(services, payload);
+      if (handler.isUrgent) interruptibleSend?.abort();
       void drain();
       return clientId;
     },
@@ -117,9 +133,15 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
 
     /** Rejects while a privacy change or block is unsent, so that no other write overtakes it. */
     async flushUrgentEntries(): Promise<void> {
-      const hasUrgentEntry = () =>
-        store.getState().session.isSignedIn && getPendingEntries().some(isUrgent);
-      if (hasUrgentEntry()) await drain();
+      if (!hasUrgentEntry()) return;
+      await new Promise<void>((resolve) => {
+        const stopWaiting = () => {
+          unsubscribe();
+          resolve();
+        };
+        const unsubscribe = store.subscribe(() => hasUrgentEntry() || stopWaiting());
+        void drain().then(stopWaiting);
+      });
       if (hasUrgentEntry())
         throw new RequestError('network_error', 'an urgent outbox entry is unsent');
     },
