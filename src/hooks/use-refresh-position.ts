@@ -1,4 +1,4 @@
-import { replaceEqualDeep, useMutation } from '@tanstack/react-query';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
@@ -46,11 +46,9 @@ export function useRefreshPosition(): () => Promise<Position | null> {
     return position;
   }
 
-  const { mutateAsync } = useMutation({
-    mutationFn: sendPosition,
-    onError(error) {
+  return () =>
+    sendPosition().catch((error: unknown) => {
       if (hasErrorCode(error, 'rate_limited')) showError(error);
-    },
-  });
-  return () => mutateAsync().catch(() => null);
+      return null;
+    });
 }
