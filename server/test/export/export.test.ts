@@ -51,3 +51,9 @@ test('the export holds no credential or hash', async () => {
   const { member } = await createEstablishedMember(server);
   expect((await getExport(member)).text).not.toMatch(/push-token|[\da-f]{64}/);
 });
+
+test('the export does not show which chat photo a moderator hid', async () => {
+  const member = await server.createMember();
+  await createPhoto(server.context, member.id, { purpose: 'chat', state: 'hidden' });
+  expect((await getExport(member)).text).not.toContain('hidden');
+});

@@ -1,4 +1,4 @@
-import { and, asc, eq, inArray, ne } from 'drizzle-orm';
+import { and, asc, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { Database } from '../../database/connection.js';
 import { devices, sessions, users } from '../../database/schema/accounts.js';
@@ -16,7 +16,9 @@ import { blocks, favorites } from '../../database/schema/relationships.js';
 import { profileViews, viewerListStates } from '../../database/schema/views.js';
 
 export function createPhotosQuery(database: Database, memberId: string) {
-  const { id, purpose, state, createdAt } = photos;
+  const { id, purpose, createdAt } = photos;
+  // A chat photo has one recipient, so showing that it was hidden would identify the reporter.
+  const state = sql<string>`if(${purpose} = 'chat', 'approved', ${photos.state})`;
   return database
     .select({ id, purpose, state, createdAt })
     .from(photos)
