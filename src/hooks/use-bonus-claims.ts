@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useIsAppCovered } from '@/context/app-cover';
 import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
 import { claimBonuses, walletQueryKey } from '@/services/wallet.service';
@@ -28,13 +29,17 @@ export function useClaimBonuses() {
 /** Claims on foreground and after each saved change to the profile, and keeps the wallet current. */
 export function useBonusClaims(): void {
   const queryClient = useQueryClient();
-  const { mutate: claimDueBonuses } = useClaimBonuses();
-  useOnForeground(() => claimDueBonuses());
+  const isCovered = useIsAppCovered();
+  const { mutate } = useClaimBonuses();
+  // The toast of a claim made under the app lock would go unseen.
+  const claimUnlessCovered = () => !isCovered && mutate();
+  useOnForeground(claimUnlessCovered);
+  useValueChange(isCovered, claimUnlessCovered);
   useServerEvent('account.changed', () =>
     queryClient.invalidateQueries({ queryKey: walletQueryKey }),
   );
 
   // The server's copy of the account: an edit that is still in the outbox earns nothing yet.
   const savedMe = useMeQuery().query.data;
-  useValueChange(JSON.stringify([savedMe?.profile, savedMe?.photos]), () => claimDueBonuses());
+  useValueChange(JSON.stringify([savedMe?.profile, savedMe?.photos]), claimUnlessCovered);
 }

@@ -1,9 +1,10 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '@/context/dependencies';
 import { markViewersSeen, type Overview } from '@/services/viewers.service';
 import { useIsOnline } from './use-is-online';
+import { useIsScreenVisible } from './use-is-screen-visible';
 import { overviewQueryKey } from './use-viewers';
 
 /**
@@ -13,7 +14,7 @@ import { overviewQueryKey } from './use-viewers';
 export function useSeenViewers({ seenAt, newCount, serverTime }: Overview): number {
   const { apiClient } = useDependencies();
   const queryClient = useQueryClient();
-  const isFocused = useIsFocused();
+  const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
   const isActiveTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Viewers');
 
@@ -21,7 +22,7 @@ export function useSeenViewers({ seenAt, newCount, serverTime }: Overview): numb
     mutationFn: () => markViewersSeen(apiClient),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: overviewQueryKey }),
   });
-  const shouldMarkSeen = isFocused && isOnline && newCount > 0;
+  const shouldMarkSeen = isVisible && isOnline && newCount > 0;
   useEffect(() => {
     if (shouldMarkSeen) markSeen();
   }, [shouldMarkSeen, serverTime, markSeen]);

@@ -24,16 +24,16 @@ test('a locked list blurs one placeholder for each hidden viewer', async () => {
 
 test('the unlock is not offered when it would reveal no one', async () => {
   await renderViewers(buildOverview({ viewerCount: 3 }));
-  await screen.findByText('Henrik, 28');
+  await screen.findByLabelText(/^Henrik, 28/);
   expect(screen.queryByText('See all for 50 points')).toBeNull();
 });
 
 test('blocking a free row does not count him as locked', async () => {
   const overview = buildOverview({ viewerCount: 3 });
   const { queryClient } = await renderViewers(overview);
-  await screen.findByText('Jonas, 28');
+  await screen.findByLabelText(/^Jonas, 28/);
   await act(async () => removeCachedMember(queryClient, overview.freeViewers[0].member.id));
-  await waitFor(() => expect(screen.queryByText('Jonas, 28')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText(/^Jonas, 28/)).toBeNull());
   expect(screen.queryByText('See all for 50 points')).toBeNull();
 });
 
