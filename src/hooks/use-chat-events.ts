@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsAppCovered } from '@/context/app-cover';
 import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
 import { cacheMessage, cacheReceipt } from '@/services/chat-cache';
@@ -17,6 +18,7 @@ function useMessageBanner(): (message: Message) => Promise<void> {
   const { navigationRef, queryClient } = dependencies;
   const { notifications } = useMe();
   const showToast = useToast();
+  const isAppCovered = useIsAppCovered();
 
   function isShownOnScreen({ kind, senderId, conversationId }: Message): boolean {
     const route = navigationRef.getCurrentRoute();
@@ -27,7 +29,8 @@ function useMessageBanner(): (message: Message) => Promise<void> {
 
   return async (message) => {
     const isGift = message.kind === 'gift';
-    if (!notifications[isGift ? 'gifts' : 'messages'] || isShownOnScreen(message)) return;
+    const isEnabled = notifications[isGift ? 'gifts' : 'messages'];
+    if (!isEnabled || isAppCovered || isShownOnScreen(message)) return;
     const memberId = message.senderId;
     if (!findCachedMember(queryClient, memberId)) {
       await queryClient.prefetchQuery(getDetailOptions(dependencies, memberId));

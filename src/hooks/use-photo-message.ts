@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { LocalPhoto } from '@/adapters/photo-files';
 import { useDependencies } from '@/context/dependencies';
 import { chatKeys } from '@/services/chat-keys';
@@ -10,17 +10,28 @@ export function usePhotoMessage(recipientId: string) {
   const { photoFiles, outbox } = useDependencies();
   const showError = useErrorToast();
   const [photo, setPhoto] = useState<LocalPhoto | null>(null);
+  const queuedPhoto = useRef<LocalPhoto>(null);
+
+  // However the preview ends, a photo that was not queued leaves no file behind.
+  useEffect(
+    () => () => {
+      if (photo && photo !== queuedPhoto.current) photoFiles.remove(photo.uri);
+    },
+    [photo, photoFiles],
+  );
 
   async function pickPhoto() {
     const [pickedPhoto] = await photoFiles.pick(1);
     if (!pickedPhoto) return;
-    setPhoto(
-      await photoFiles.compress(pickedPhoto).finally(() => photoFiles.remove(pickedPhoto.uri)),
-    );
+    const removePickedFile = () => photoFiles.remove(pickedPhoto.uri);
+    setPhoto(await photoFiles.compress(pickedPhoto).finally(removePickedFile));
   }
 
-  async function queuePhoto({ uri, width, height }: LocalPhoto) {
+  async function queuePhoto() {
+    if (!photo || photo === queuedPhoto.current) return;
+    queuedPhoto.current = photo;
     setPhoto(null);
+    const { uri, width, height } = photo;
     const fileKey = await photoFiles.keep(uri);
     outbox.enqueue('message', { recipientId, kind: 'photo', photo: { fileKey, width, height } });
   }
@@ -28,11 +39,8 @@ export function usePhotoMessage(recipientId: string) {
   return {
     photo,
     pick: () => pickPhoto().catch(showError),
-    send: () => photo && queuePhoto(photo).catch(showError),
-    cancel() {
-      if (photo) photoFiles.remove(photo.uri);
-      setPhoto(null);
-    },
+    send: () => queuePhoto().catch(showError),
+    cancel: () => setPhoto(null),
   };
 }
 

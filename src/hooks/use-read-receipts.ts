@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { useIsAppCovered } from '@/context/app-cover';
 import { useDependencies } from '@/context/dependencies';
 import type { Message } from '@/services/generated/api';
 import { findLastContiguous } from '@/services/message-history';
@@ -11,16 +12,17 @@ import { useServerEvent } from './use-server-event';
 export function useReadReceipts(messages: Message[], hasUnread: boolean): void {
   const { socketClient } = useDependencies();
   const isFocused = useIsFocused();
+  const isVisible = !useIsAppCovered() && isFocused;
   const lastMessage = findLastContiguous(messages);
 
   function sendReadReceipt() {
-    if (!lastMessage || !hasUnread || !isFocused || !focusManager.isFocused()) return;
+    if (!lastMessage || !hasUnread || !isVisible || !focusManager.isFocused()) return;
     const { conversationId, sequence } = lastMessage;
     socketClient.sendReceipt({ type: 'message.read', conversationId, sequence });
   }
 
   const sendLatestReceipt = useEffectEvent(sendReadReceipt);
-  useEffect(() => sendLatestReceipt(), [lastMessage?.sequence, hasUnread, isFocused]);
+  useEffect(() => sendLatestReceipt(), [lastMessage?.sequence, hasUnread, isVisible]);
   useServerEvent('ready', sendReadReceipt);
   useOnForeground(sendReadReceipt);
 }

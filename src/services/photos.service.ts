@@ -9,17 +9,19 @@ interface PhotoUpload {
   purpose: 'profile' | 'chat';
   /** Receives the sent fraction, from 0 to 1. */
   onProgress?(progress: number): void;
+  signal?: AbortSignal;
 }
 
 export async function uploadPhoto(
   { apiClient, photoFiles }: { apiClient: ApiClient; photoFiles: PhotoFiles },
-  { uri, purpose, onProgress }: PhotoUpload,
+  { uri, purpose, onProgress, signal }: PhotoUpload,
 ) {
   const body = new FormData();
   body.append('purpose', purpose);
   await photoFiles.appendToForm(body, uri);
   return apiClient.request('post', '/photos', {
     body,
+    signal,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
   });

@@ -1,54 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as TextBubbleModule from '@/components/chat/TextBubble';
-import {
-  buildConversation,
-  buildMessage,
-  CONVERSATION_ID,
-  installFakeSockets,
-  rafael,
-} from '../support/chat';
+import { buildConversation, buildMessage, rafael } from '../support/chat';
 import { buildMe, buildMember, buildPhoto, MEMBER_ID } from '../support/factories';
-import { renderApp } from '../support/render-app';
-
-const chatsRoute = ['Tabs', { screen: 'Chats' }];
-const conversationRoute = ['Conversation', { memberId: rafael.id }];
-
-async function renderChat(route, { messages = [buildMessage(1)], detail = {}, ...options } = {}) {
-  const conversation = buildConversation({ lastMessage: messages.at(-1) });
-  const sockets = installFakeSockets();
-  const dependencies = await renderApp({
-    route,
-    ...options,
-    responses: {
-      'GET /conversations': { items: [conversation], nextCursor: null },
-      [`GET /conversations/${CONVERSATION_ID}/messages`]: { items: messages, hasMore: false },
-      [`GET /members/${rafael.id}/conversation`]: {
-        member: rafael,
-        conversation,
-        canReceiveReply: true,
-        remainingStartCount: null,
-        ...detail,
-      },
-      ...options.responses,
-    },
-  });
-  const [socket] = sockets;
-  await act(async () => socket.accept());
-  const emitEvent = (event) => act(async () => socket.emitEvent(event));
-  return {
-    ...dependencies,
-    socket,
-    emitEvent,
-    receiveMessage: (message) =>
-      emitEvent({ type: 'message.new', message, recipientId: MEMBER_ID }),
-  };
-}
-
-async function sendText(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send' })));
-}
+import { chatsRoute, conversationRoute, renderChat, sendText } from '../support/render-chat';
 
 async function sendRefusedText(code: string) {
   const chat = await renderChat(conversationRoute);

@@ -70,13 +70,14 @@ test('a sent photo cannot be sent to a second member', async () => {
   expect(answer.error.code).toBe('photo_invalid');
 });
 
-test('a hidden photo leaves no ThumbHash in the history', async () => {
-  const { recipient, photoId } = await sendPhoto();
+test("a hidden photo leaves the recipient's history only, so the sender cannot tell who reported it", async () => {
+  const { sender, recipient, photoId, message } = await sendPhoto();
   await server.context.database
     .update(photos)
     .set({ state: 'hidden' })
     .where(eq(photos.id, photoId));
   expect(await getLastPhoto(recipient)).toBeNull();
+  expect(await getLastPhoto(sender)).toEqual(message.photo);
 });
 
 test("a deleted member's photo leaves the history before it is erased", async () => {

@@ -2,7 +2,7 @@ import { cacheMessage } from '@/services/chat-cache';
 import { chatKeys } from '@/services/chat-keys';
 import { uploadPhoto } from '@/services/photos.service';
 import { invalidateMemberLists, markMemberUnavailable } from '@/services/relationship-cache';
-import { hasErrorCode, RequestError } from '@/services/request-error';
+import { hasErrorCode } from '@/services/request-error';
 import type { OutboxHandler, OutboxServices } from './outbox-handler';
 
 export interface UnsentPhoto {
@@ -17,14 +17,17 @@ type MessagePayload = { recipientId: string } & (
 );
 
 /** An upload that is never sent, as after a lost acknowledgement, is purged by the server. */
-async function uploadChatPhoto(services: OutboxServices, photo: UnsentPhoto, clientId: string) {
-  const { socketClient, queryClient, photoFiles } = services;
-  if (!socketClient.isReady()) {
-    throw new RequestError('network_error', 'the upload waits for the socket');
-  }
+async function uploadChatPhoto(
+  services: OutboxServices,
+  photo: UnsentPhoto,
+  clientId: string,
+  signal: AbortSignal,
+) {
+  const { queryClient, photoFiles } = services;
   const { id } = await uploadPhoto(services, {
     uri: photoFiles.getKeptUri(photo.fileKey),
     purpose: 'chat',
+    signal,
     onProgress: (progress) => queryClient.setQueryData(chatKeys.uploadProgress(clientId), progress),
   });
   return id;
@@ -32,14 +35,18 @@ async function uploadChatPhoto(services: OutboxServices, photo: UnsentPhoto, cli
 
 const message: OutboxHandler<MessagePayload> = {
   isKeptWhenRefused: true,
+  canSend: ({ socketClient }) => socketClient.isReady(),
 
-  async send(services, payload, clientId) {
+  async send(services, payload, clientId, signal) {
     const { socketClient, queryClient } = services;
     const { recipientId } = payload;
     const content =
       payload.kind === 'text'
         ? { kind: payload.kind, body: payload.body }
-        : { kind: payload.kind, photoId: await uploadChatPhoto(services, payload.photo, clientId) };
+        : {
+            kind: payload.kind,
+            photoId: await uploadChatPhoto(services, payload.photo, clientId, signal),
+          };
     try {
       const event = { type: 'message.send', clientId, recipientId, ...content } as const;
       cacheMessage(queryClient, recipientId, await socketClient.sendMessage(event));

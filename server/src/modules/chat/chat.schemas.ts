@@ -22,7 +22,9 @@ export const messageSchema = z
     body: z.string().nullable(),
     photo: z
       .union([messagePhotoSchema, z.null()])
-      .describe('Also null when a moderator hid the photo or its sender deleted his account.'),
+      .describe(
+        'Null for the recipient when a moderator hid it or its sender deleted his account.',
+      ),
     gift: z.union([messageGiftSchema, z.null()]),
     sentAt: z.iso.datetime(),
   })

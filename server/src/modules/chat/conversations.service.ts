@@ -59,7 +59,7 @@ async function selectConversations(
     .map((row) => ({ conversationId: row.participant.conversationId, sequence: row.lastSequence }));
   const [members, lastMessages] = await Promise.all([
     getMemberSummaries(context, session, memberIds),
-    getMessages(context.database, lastMessageKeys),
+    getMessages(context.database, session.memberId, lastMessageKeys),
   ]);
 
   return rows.map(({ participant, deliveredSequence, readSequence }) => ({

@@ -12,7 +12,13 @@ const PAGE_SIZE = 50;
 
 export type MessageKey = Pick<Message, 'conversationId' | 'sequence'>;
 
-async function selectMessages(database: Queryable, condition: SQL | undefined): Promise<Message[]> {
+async function selectMessages(
+  database: Queryable,
+  readerId: string,
+  condition: SQL | undefined,
+): Promise<Message[]> {
+  // The sender still sees a hidden photo: its removal would tell him who reported it.
+  const isPhotoShown = or(ne(photos.state, 'hidden'), eq(photos.userId, readerId));
   const rows = await database
     .select({
       message: messages,
@@ -28,7 +34,7 @@ async function selectMessages(database: Queryable, condition: SQL | undefined): 
     })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.senderId))
-    .leftJoin(photos, and(eq(photos.id, messages.photoId), ne(photos.state, 'hidden')))
+    .leftJoin(photos, and(eq(photos.id, messages.photoId), isPhotoShown))
     .leftJoin(giftSends, eq(giftSends.id, messages.giftSendId))
     .leftJoin(gifts, eq(gifts.id, giftSends.giftId))
     .where(condition)
@@ -47,12 +53,16 @@ async function selectMessages(database: Queryable, condition: SQL | undefined): 
 }
 
 /** Loads messages by primary key, without an access check. */
-export async function getMessages(database: Queryable, keys: MessageKey[]): Promise<Message[]> {
+export async function getMessages(
+  database: Queryable,
+  readerId: string,
+  keys: MessageKey[],
+): Promise<Message[]> {
   if (keys.length === 0) return [];
   const conditions = keys.map(({ conversationId, sequence }) =>
     and(eq(messages.conversationId, conversationId), eq(messages.sequence, sequence)),
   );
-  return selectMessages(database, or(...conditions));
+  return selectMessages(database, readerId, or(...conditions));
 }
 
 async function getSequence(
@@ -88,6 +98,7 @@ export async function listMessages(
   const last = Math.min(newest, first + PAGE_SIZE - 1);
   const items = await selectMessages(
     database,
+    memberId,
     and(eq(messages.conversationId, conversationId), between(messages.sequence, first, last)),
   );
   return { items, hasMore: newest - oldest >= PAGE_SIZE };

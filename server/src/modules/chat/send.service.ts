@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/connection.js';
 import { conversations, messages, participants } from '../../database/schema/chat.js';
@@ -30,6 +30,7 @@ export interface OutgoingMessage {
 }
 
 export interface StoredMessage extends MessageKey {
+  senderId: string;
   recipientId: string;
   /** The sender had already used the `clientId`, and nothing was written. */
   isDuplicate: boolean;
@@ -76,7 +77,7 @@ async function reserveSequence(
   return { conversationId, sequence: 1 };
 }
 
-/** Lets the recipient read the photo. One upload is shared with one member only. */
+/** Lets the recipient read the photo. An upload is sent once. */
 async function sharePhoto(
   transaction: Transaction,
   photoId: string,
@@ -91,8 +92,7 @@ async function sharePhoto(
         eq(photos.id, photoId),
         eq(photos.userId, senderId),
         eq(photos.purpose, 'chat'),
-        ne(photos.state, 'hidden'),
-        or(isNull(photos.recipientId), eq(photos.recipientId, recipientId)),
+        isNull(photos.recipientId),
       ),
     );
   if (affectedRows === 0) {
@@ -113,7 +113,7 @@ export async function storeMessage(
   const senderId = sender.memberId;
   await lockMembers(transaction, senderId, recipientId);
   const duplicate = await findByClientId(transaction, senderId, clientId);
-  if (duplicate) return { ...duplicate, recipientId, isDuplicate: true };
+  if (duplicate) return { ...duplicate, senderId, recipientId, isDuplicate: true };
 
   const now = context.clock.now();
   if (recipientId === senderId) throw createParameterError('recipientId', 'equals the sender');
@@ -137,12 +137,12 @@ export async function storeMessage(
     .update(participants)
     .set({ lastMessageAt: now, unreadCount: sql`${participants.unreadCount} + 1` })
     .where(matchesPair(recipientId, senderId));
-  return { ...key, recipientId, isDuplicate: false };
+  return { ...key, senderId, recipientId, isDuplicate: false };
 }
 
 /** Sends the events and the push for a committed message, unless it is a duplicate. */
 export async function publishMessage(context: Context, stored: StoredMessage): Promise<Message> {
-  const [message] = await getMessages(context.database, [stored]);
+  const [message] = await getMessages(context.database, stored.senderId, [stored]);
   if (!message) throw new Error('publishMessage was called before the commit');
   if (stored.isDuplicate) return message;
 
