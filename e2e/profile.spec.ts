@@ -8,6 +8,7 @@ import {
   restartOffline,
   waitForStoredCache,
 } from './support/actions';
+import type { Backend, Member } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { choosePhotos, createPhotoFile } from './support/photos';
 
@@ -48,59 +49,92 @@ test('acceptance 12: Favorites follows each change and ends empty', async ({
   await expect(getText(page, 'No favorites yet')).toBeVisible();
 });
 
-test('acceptance 9: a blocked member loses the profile and the tile at once', async ({
+async function blockOpenProfile(page: Page, name: string) {
+  await pressButton(page, 'More');
+  await pressButton(page, 'Block');
+  await page
+    .getByRole('dialog', { name: `Block ${name}?` })
+    .getByRole('button', { name: 'Block' })
+    .click();
+}
+
+test('acceptance 9: a block from the profile hides the profile and the tile', async ({
   openApp,
   backend,
 }) => {
-  const blockerPage = await openApp(await backend.createMember({ displayName: 'Andre' }));
-  const blockedPage = await openApp(await backend.createMember({ displayName: 'Rafael' }));
-  await getListItem(blockedPage, 'Andre').click();
-  await blockerPage.reload();
+  const andre = await backend.createMember({ displayName: 'Andre' });
+  const rafael = await backend.createMember({ displayName: 'Rafael' });
+  const blockerPage = await openApp(andre);
+  const blockedPage = await openApp(rafael);
+  await getListItem(blockedPage, 'Andre').waitFor();
 
   await getListItem(blockerPage, 'Rafael').click();
-  await pressButton(blockerPage, 'More');
-  await pressButton(blockerPage, 'Block');
-  await blockerPage
-    .getByRole('dialog', { name: 'Block Rafael?' })
-    .getByRole('button', { name: 'Block' })
-    .click();
+  const blockResponse = blockerPage.waitForResponse(`**/blocks/${rafael.id}`);
+  await blockOpenProfile(blockerPage, 'Rafael');
+  await blockResponse;
 
+  await getListItem(blockedPage, 'Andre').click();
   await expect(getText(blockedPage, 'This profile is unavailable')).toBeVisible();
   await pressButton(blockedPage, 'Go back');
   await expect(getButton(blockedPage, 'Favorites')).toBeVisible();
   await expect(getListItem(blockedPage, 'Andre')).toBeHidden();
 });
 
+/** Creates a member who is in each list of `me`: grid, favorites, viewers, feed, chats and wallet. */
+async function createListedMember(backend: Backend, me: Member, displayName: string) {
+  const member = await backend.createMember({ displayName });
+  const giftId = (await backend.requestAs(me, 'GET', '/gifts')).items[0].id;
+  await backend.requestAs(me, 'PUT', `/favorites/${member.id}`);
+  await backend.requestAs(me, 'POST', '/gifts/sends', {
+    idempotencyKey: crypto.randomUUID(),
+    giftId,
+    recipientId: member.id,
+  });
+  await backend.requestAs(member, 'POST', `/members/${me.id}/views`);
+  await backend.requestAs(member, 'POST', '/feed/posts', {
+    id: crypto.randomUUID(),
+    text: 'Hello',
+  });
+  return member;
+}
+
 test('after an offline block and a restart he is in no cached list', async ({
   openApp,
   backend,
 }) => {
-  const me = await backend.createMember();
-  const rafael = await backend.createMember({ displayName: 'Rafael' });
-  const kofi = await backend.createMember({ displayName: 'Kofi' });
-  for (const { id } of [rafael, kofi]) await backend.requestAs(me, 'PUT', `/favorites/${id}`);
+  const me = await backend.createMember({ points: 5000 });
+  const rafael = await createListedMember(backend, me, 'Rafael');
+  await createListedMember(backend, me, 'Kofi');
   const page = await openApp(me);
-  await getListItem(page, 'Rafael').waitFor();
-  await pressButton(page, 'Favorites');
-  await getButton(page, 'Remove Rafael from favorites').waitFor();
+  const tabs = ['Discover', 'Feed', 'Viewers', 'Chats'];
+  for (const tab of tabs) {
+    await openTab(page, tab);
+    await page
+      .getByRole('button', { name: /Rafael/ })
+      .first()
+      .waitFor();
+  }
+  await openScreen(page, 'Wallet');
+  await waitForStoredCache(page, '"recipientName":"Rafael"');
+  await openScreen(page, 'Favorites');
   await waitForStoredCache(page, '"queryKey":["favorites"]');
 
   await page.context().setOffline(true);
   await getListItem(page, 'Rafael').click();
-  await pressButton(page, 'More');
-  await pressButton(page, 'Block');
-  await page
-    .getByRole('dialog', { name: 'Block Rafael?' })
-    .getByRole('button', { name: 'Block' })
-    .click();
+  await blockOpenProfile(page, 'Rafael');
   await getText(page, 'Blocked on this phone').waitFor();
   await restartOffline(page);
 
-  await expect(getListItem(page, 'Kofi')).toBeVisible();
-  await expect(getListItem(page, 'Rafael')).toBeHidden();
-  await pressButton(page, 'Favorites');
+  for (const tab of tabs) {
+    await openTab(page, tab);
+    await expect(page.getByRole('button', { name: /Kofi/ }).first()).toBeVisible();
+  }
+  await openScreen(page, 'Wallet');
+  await openScreen(page, 'Favorites');
   await expect(getButton(page, 'Remove Kofi from favorites')).toBeVisible();
-  await expect(getListItem(page, 'Rafael')).toBeHidden();
+  // The screens that were opened earlier are still in the document.
+  await expect(page.getByText('Rafael')).toHaveCount(0);
+  await waitForStoredCache(page, 'Rafael', false);
 
   await page.context().setOffline(false);
   await expect

@@ -22,4 +22,5 @@ export const browserPhotoFiles: PhotoFiles = {
   appendToForm: async (form, uri) => form.append('file', await readBlob(uri), 'photo.jpg'),
   // The browser frees object URLs when the page closes.
   remove: () => undefined,
+  removeAll: () => undefined,
 };

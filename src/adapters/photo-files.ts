@@ -16,7 +16,13 @@ export interface PhotoFiles {
   appendToForm(form: FormData, uri: string): Promise<void>;
   /** Deletes a picked, compressed or kept file. Succeeds when it is absent. */
   remove(uri: string): void;
+  /** Deletes every picked, compressed and kept file. */
+  removeAll(): void;
 }
+
+/** The cache subdirectories of expo-image-picker and expo-image-manipulator, on both platforms. */
+const LIBRARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+const IMAGE_FILE_NAME = /\.(jpe?g|png|heic|heif|avif|webp|gif|tiff?|bmp)$/i;
 
 const getKeptDirectory = () => new Directory(Paths.document, 'unsent-photos');
 
@@ -49,5 +55,18 @@ export const devicePhotoFiles: PhotoFiles = {
     if (!isOwnCopy) return;
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+
+  removeAll() {
+    const libraryDirectories = LIBRARY_DIRECTORY_NAMES.map(
+      (name) => new Directory(Paths.cache, name),
+    );
+    for (const directory of [...libraryDirectories, getKeptDirectory()]) {
+      if (directory.exists) directory.delete();
+    }
+    // On iOS the picker can also write its copies to the cache's root.
+    for (const entry of Paths.cache.list()) {
+      if (IMAGE_FILE_NAME.test(entry.uri)) entry.delete();
+    }
   },
 };

@@ -6,6 +6,7 @@ import { useConfirm } from '@/context/confirm';
 export function useDiscardGuard(
   hasChanges: boolean,
   question: { title: string; message: string },
+  onDiscard?: () => void,
 ): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -17,6 +18,8 @@ export function useDiscardGuard(
       cancelLabel: t('profile.edit.keepEditing'),
       isDestructive: true,
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (!isConfirmed) return;
+    navigation.dispatch(data.action);
+    onDiscard?.();
   });
 }

@@ -1,26 +1,23 @@
 import { useEffect } from 'react';
 import { useDependencies } from '@/context/dependencies';
 import { invalidateMemberLists, markMemberUnavailable } from '@/services/relationship-cache';
-import { useOutboxEntries } from './use-outbox';
 import { useServerEvent } from './use-server-event';
 
 /** Keeps members who became unavailable, or whose block is still unsent, out of every cache. */
 export function useMemberRemoval(): void {
   const { queryClient, outbox } = useDependencies();
-  const hasUnsentChange = useOutboxEntries('block', 'favorite').length > 0;
 
   useServerEvent('member.unavailable', ({ memberId }) => {
     markMemberUnavailable(queryClient, memberId);
     invalidateMemberLists(queryClient);
   });
 
-  // A response that arrives before the server has the change would undo it in the cache.
+  // A response that arrives before the server has a queued change would undo it in the cache.
   useEffect(() => {
-    if (!hasUnsentChange) return undefined;
     return queryClient.getQueryCache().subscribe((event) => {
       const isResponse =
         event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
       if (isResponse) outbox.applyPendingEntries();
     });
-  }, [hasUnsentChange, queryClient, outbox]);
+  }, [queryClient, outbox]);
 }

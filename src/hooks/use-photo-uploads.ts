@@ -71,6 +71,7 @@ export function usePhotoUploads() {
     if (pickedPhotos.length > freeCount) {
       showError(new RequestError('photo_limit_reached', `only ${freeCount} more photos fit`));
     }
+    for (const { uri } of pickedPhotos.slice(freeCount)) photoFiles.remove(uri);
     for (const photo of pickedPhotos.slice(0, freeCount)) {
       setUploads((current) => [...current, { photo, progress: 0, hasFailed: false }]);
       startUpload(photo);

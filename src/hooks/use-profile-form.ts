@@ -7,7 +7,7 @@ import { limits } from '@/services/generated/constants';
 import { updateProfile } from '@/services/me.service';
 import { isRetryable, RequestError } from '@/services/request-error';
 import { cacheMe } from '@/store/outbox/account.handlers';
-import { formatError } from '@/utils/format-error';
+import { formatError, formatRefusal } from '@/utils/format-error';
 import { findProfileProblems, getChangedFields, type ProfileTextField } from '@/utils/profile-form';
 import { useErrorToast } from './use-error-toast';
 import { useIsOnline } from './use-is-online';
@@ -21,14 +21,20 @@ function getRefusedField(error: unknown): ProfileTextField | undefined {
   return parameter === 'displayName' || parameter === 'bio' ? parameter : undefined;
 }
 
-/** A draft of the member's profile. Pass it to the components of ProfileFields.tsx. */
+/**
+ * A draft of the member's profile, for the components of ProfileFields.tsx. It starts with the
+ * text of a queued edit that the server refused.
+ */
 export function useProfileForm() {
   const { t } = useTranslation();
   const { apiClient, queryClient, outbox } = useDependencies();
   const { profile } = useMe();
   const isOnline = useIsOnline();
   const showError = useErrorToast();
-  const hasUnsentEdit = useOutboxEntries('profile').length > 0;
+  // There is at most one entry, because a new edit absorbs the previous one.
+  const [queuedEdit] = useOutboxEntries('profile');
+  const refusedEdit = queuedEdit?.refusal ? queuedEdit : undefined;
+  const pendingEdit = refusedEdit ? undefined : queuedEdit;
   const [draft, setDraft] = useState<Partial<ProfileFields>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const mutation = useMutation({
@@ -36,32 +42,41 @@ export function useProfileForm() {
       cacheMe(queryClient, await updateProfile(apiClient, changes)),
   });
 
-  const values = { ...profile, ...draft };
-  const changes = getChangedFields(profile, draft);
+  const values = { ...profile, ...refusedEdit?.payload, ...draft };
+  const changes = getChangedFields(profile, values);
   const hasChanges = Object.keys(changes).length > 0;
   const problems = findProfileProblems(values);
 
   function getFieldError(field: ProfileTextField): string | undefined {
     const problem = problems[field];
     if (isSubmitted && problem) return t(`profile.form.problems.${problem}`, limits);
-    return getRefusedField(mutation.error) === field ? formatError(t, mutation.error) : undefined;
+    if (getRefusedField(mutation.error) === field) return formatError(t, mutation.error);
+    const refusal = field in draft ? undefined : refusedEdit?.refusal;
+    return refusal?.details.parameter === field ? formatRefusal(t, refusal) : undefined;
   }
 
   /** Sends directly when it can, so that refused text is still in the form. Else it queues. */
   async function sendChanges(): Promise<void> {
-    if (isOnline && !hasUnsentEdit) {
+    if (isOnline && !pendingEdit) {
       try {
         return await mutation.mutateAsync(changes);
       } catch (error) {
         if (!isRetryable(error)) throw error;
       }
     }
-    outbox.enqueue('profile', changes);
+    outbox.enqueue('profile', { ...pendingEdit?.payload, ...changes });
+    if (pendingEdit) outbox.discard(pendingEdit.clientId);
+  }
+
+  function discardDraft(): void {
+    setDraft({});
+    if (refusedEdit) outbox.discard(refusedEdit.clientId);
   }
 
   return {
     values,
     hasChanges,
+    discardDraft,
     isSaving: mutation.isPending,
     errors: { displayName: getFieldError('displayName'), bio: getFieldError('bio') },
 
@@ -80,7 +95,7 @@ export function useProfileForm() {
         if (!getRefusedField(error)) showError(error);
         return false;
       }
-      setDraft({});
+      discardDraft();
       return true;
     },
   };

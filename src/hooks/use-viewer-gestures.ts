@@ -7,6 +7,7 @@ import { getSwipeDirection } from '@/utils/swipe';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
+const AXIS_LOCK_DISTANCE = 6;
 const SETTLE = { duration: 220 };
 const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 
@@ -38,7 +39,7 @@ export function useViewerGestures({
   const zoom = useSharedValue(NO_ZOOM);
   const stripOffset = useSharedValue(-index * width);
   const dismissOffset = useSharedValue(0);
-  const dragMode = useSharedValue<'pan' | 'page' | 'dismiss'>('page');
+  const dragMode = useSharedValue<'undecided' | 'pan' | 'page' | 'dismiss'>('undecided');
 
   useEffect(() => {
     zoom.set(NO_ZOOM);
@@ -80,15 +81,18 @@ export function useViewerGestures({
 
   const drag = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY }) => {
-      if (zoom.get().scale > 1) dragMode.set('pan');
-      else dragMode.set(Math.abs(velocityX) >= Math.abs(velocityY) ? 'page' : 'dismiss');
-    })
+    .onStart(() => dragMode.set(zoom.get().scale > 1 ? 'pan' : 'undecided'))
     .onChange(({ changeX, changeY, translationX, translationY }) => {
+      if (
+        dragMode.get() === 'undecided' &&
+        Math.hypot(translationX, translationY) > AXIS_LOCK_DISTANCE
+      ) {
+        dragMode.set(Math.abs(translationX) > Math.abs(translationY) ? 'page' : 'dismiss');
+      }
       const { scale, x, y } = zoom.get();
       if (dragMode.get() === 'pan') zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }));
       else if (dragMode.get() === 'page') stripOffset.set(translationX - index * width);
-      else dismissOffset.set(translationY);
+      else if (dragMode.get() === 'dismiss') dismissOffset.set(translationY);
     })
     .onEnd(({ translationX, translationY, velocityX, velocityY }) => {
       const step = dragMode.get() === 'page' ? getSwipeDirection(translationX, velocityX) : 0;

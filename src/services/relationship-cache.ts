@@ -1,15 +1,33 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { removeCachedConversation } from './chat-cache';
+import { chatKeys } from './chat-keys';
+import type { PointHistoryPage } from './generated/api';
 import { removeCachedMember } from './member-cache';
 import { favoritesQueryKey, getMemberQueryKey } from './members.service';
+import { patchQueryData } from './patch-query-data';
+import { viewersQueryKey } from './viewers.service';
+import { walletQueryKey } from './wallet.service';
+
+type PagedData<Item> = InfiniteData<{ items: Item[] }>;
+
+const POINT_HISTORY_QUERY_KEY = [...walletQueryKey, 'history'];
 
 /** The queries whose items or counts depend on which members are visible. */
 const MEMBER_LIST_QUERY_KEYS = [
   ['discover'],
-  ['viewers'],
-  ['conversations'],
   ['feed'],
+  viewersQueryKey,
+  chatKeys.all,
   favoritesQueryKey,
+  POINT_HISTORY_QUERY_KEY,
+];
+
+/** The queries that list only favorites. */
+const FAVORITE_LIST_QUERY_KEYS = [
+  favoritesQueryKey,
+  chatKeys.list('favorites'),
+  chatKeys.onlineFavorites,
+  [...viewersQueryKey, 'list', 'favorites'],
 ];
 
 /** Puts `item` first in a cached paged list, or takes it out. Idempotent. */
@@ -19,25 +37,40 @@ export function setCachedListItem<Item extends { id: string }>(
   item: Item,
   isListed: boolean,
 ): void {
-  const state = queryClient.getQueryState<InfiniteData<{ items: Item[] }>>(queryKey);
-  if (!state?.data) return;
-  const wasListed = state.data.pages.some(({ items }) => items.some(({ id }) => id === item.id));
-  if (wasListed === isListed) return;
-
-  const pages = state.data.pages.map((page, pageIndex) => {
-    const items = page.items.filter(({ id }) => id !== item.id);
-    return { ...page, items: isListed && pageIndex === 0 ? [item, ...items] : items };
+  patchQueryData<PagedData<Item>>(queryClient, queryKey, (data) => {
+    const wasListed = data.pages.some(({ items }) => items.some(({ id }) => id === item.id));
+    if (wasListed === isListed) return data;
+    const pages = data.pages.map((page, pageIndex) => {
+      const items = page.items.filter(({ id }) => id !== item.id);
+      return { ...page, items: isListed && pageIndex === 0 ? [item, ...items] : items };
+    });
+    return { ...data, pages };
   });
-  queryClient.setQueryData(queryKey, { ...state.data, pages }, { updatedAt: state.dataUpdatedAt });
+}
+
+/** A point entry names a gift's recipient without his id, so every name goes until the next read. */
+function removeGiftRecipientNames(queryClient: QueryClient): void {
+  patchQueryData<InfiniteData<PointHistoryPage>>(queryClient, POINT_HISTORY_QUERY_KEY, (data) => ({
+    ...data,
+    pages: data.pages.map((page) => ({
+      ...page,
+      entries: page.entries.map((entry) => ({ ...entry, recipientName: null })),
+    })),
+  }));
 }
 
 /** Removes the member from every cached list, and turns his profile into the unavailable state. */
 export function markMemberUnavailable(queryClient: QueryClient, memberId: string): void {
   removeCachedConversation(queryClient, memberId);
   removeCachedMember(queryClient, memberId);
+  removeGiftRecipientNames(queryClient);
   queryClient.setQueryData(getMemberQueryKey(memberId), null);
 }
 
 export function invalidateMemberLists(queryClient: QueryClient): void {
   for (const queryKey of MEMBER_LIST_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+}
+
+export function invalidateFavoriteLists(queryClient: QueryClient): void {
+  for (const queryKey of FAVORITE_LIST_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
 }

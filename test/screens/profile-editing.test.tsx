@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../support/actions';
 import { buildMe, buildPhoto } from '../support/factories';
 import { Refusal } from '../support/fake-api';
@@ -40,6 +40,26 @@ describe('EditProfile', () => {
     ]);
   });
 
+  test('merges an offline edit into the one that is still queued', async () => {
+    const { store, outbox } = await renderApp({ route, isOnline: false });
+    act(() => void outbox.enqueue('profile', { bio: 'Olá' }));
+    await saveField('Name', 'Bru');
+    expect(store.getState().outbox.entries).toMatchObject([
+      { payload: { bio: 'Olá', displayName: 'Bru' } },
+    ]);
+  });
+
+  test('reopens with the text of a queued edit that was refused', async () => {
+    const refusal = new Refusal(400, 'text_not_allowed', { parameter: 'bio' });
+    const { outbox } = await renderApp({
+      route: ['Tabs', { screen: 'Me' }],
+      responses: { 'PATCH /me/profile': refusal },
+    });
+    await act(async () => void outbox.enqueue('profile', { bio: 'refused text' }));
+    fireEvent.press((await screen.findAllByRole('button', { name: 'Review' }))[0]);
+    expect(await screen.findByLabelText('About you')).toHaveDisplayValue('refused text');
+  });
+
   test('asks before it discards typed text', async () => {
     await renderApp({ route });
     fireEvent.changeText(screen.getByLabelText('About you'), 'Olá');
@@ -60,6 +80,7 @@ describe('the photo editor', () => {
       compress: async (photo) => photo,
       appendToForm: async () => undefined,
       remove: jest.fn(),
+      removeAll: jest.fn(),
     };
   }
 
@@ -71,6 +92,13 @@ describe('the photo editor', () => {
     await pressButton('Add a photo');
     await screen.findByText('You can have up to 6 photos. Remove one first.');
     await waitFor(() => expect(screen.getAllByText('In review')).toHaveLength(5));
+  });
+
+  test('deletes the copy of a picked photo that does not fit', async () => {
+    const photoFiles = createPhotoFiles(6);
+    await renderApp({ route, adapters: { photoFiles } });
+    await pressButton('Add a photo');
+    expect(photoFiles.remove.mock.calls).toEqual([['file:///5.jpg']]);
   });
 
   test('retries a failed upload', async () => {

@@ -40,7 +40,9 @@ test('a refused entry releases those behind it', async () => {
   outbox.enqueue('profile', { bio: 'Hello' });
   outbox.enqueue('notifications', { feed: true });
   await reconnect(outbox);
-  expect(getEntryKinds(store)).toEqual([]);
+  expect(store.getState().outbox.entries).toMatchObject([
+    { refusal: { code: 'text_not_allowed' } },
+  ]);
 });
 
 test('an entry that meets a 503 stays first in the queue', async () => {

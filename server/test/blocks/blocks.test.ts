@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { users } from '../../src/database/schema/accounts.js';
 import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { sendText } from '../chat/support.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer, START_TIME, type TestMember } from '../support/test-server.js';
 
@@ -42,15 +43,6 @@ describe.each([
     expect(await getAnswer(requester, `/photos/${photo.id}`)).toEqual(expected);
   });
 
-  test('the other is published as unavailable', () => {
-    const { requester, target } = getPair();
-    expect(server.busMessages).toContainEqual({
-      type: 'deliver',
-      memberIds: [requester.id],
-      event: { type: 'member.unavailable', memberId: target.id },
-    });
-  });
-
   test("unblocking restores the other's profile", async () => {
     const { requester, target } = getPair();
     await blocker.api.delete(`/blocks/${blocked.id}`).expect(204);
@@ -73,9 +65,28 @@ test('a member cannot remove the block against him', async () => {
   expect((await blocked.api.get(`/members/${blocker.id}`)).status).toBe(404);
 });
 
+function createUnavailableMessage(receiver: TestMember, member: TestMember) {
+  const event = { type: 'member.unavailable', memberId: member.id };
+  return { type: 'deliver', memberIds: [receiver.id], event };
+}
+
+test('without a conversation, a block is published to the blocker alone', () => {
+  expect(server.busMessages).toEqual([createUnavailableMessage(blocker, blocked)]);
+});
+
+test('a block of a chat partner is published to both members', async () => {
+  const partner = await server.createMember();
+  await sendText(server, partner, blocker, 'Hello');
+  await blocker.api.put(`/blocks/${partner.id}`);
+  expect(server.busMessages.slice(-2)).toEqual([
+    createUnavailableMessage(blocker, partner),
+    createUnavailableMessage(partner, blocker),
+  ]);
+});
+
 test('a repeated block publishes nothing more', async () => {
   await blocker.api.put(`/blocks/${blocked.id}`).expect(204);
-  expect(server.busMessages).toHaveLength(2);
+  expect(server.busMessages).toHaveLength(1);
 });
 
 test('a block in return outlasts the first block', async () => {

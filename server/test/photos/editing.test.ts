@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { users } from '../../src/database/schema/accounts.js';
 import { createPhoto, listMediaFiles, uploadPhoto } from '../support/photos.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
@@ -63,6 +63,12 @@ describe('removal', () => {
       expect.stringContaining(secondId),
       expect.stringContaining(secondId),
     ]);
+  });
+
+  test('keeps the row when the files cannot be erased', async () => {
+    vi.spyOn(server.context.mediaStore, 'remove').mockRejectedValueOnce(new Error('EIO'));
+    await deletePhoto(firstId);
+    expect(await getOwnPhotoIds()).toEqual([firstId, secondId]);
   });
 
   test('of the main photo promotes the next', async () => {

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { playHaptic } from '@/utils/haptics';
 import { findNearestSlot, getSlotOrigin, type SlotSize } from '@/utils/photo-grid';
 
-const DRAG_DELAY_MS = 250;
+export const DRAG_DELAY_MS = 250;
 const SETTLE = { duration: 180 };
 
 interface DraggableSlotProps extends PropsWithChildren {

@@ -16,6 +16,7 @@ import type { PhotoUpload } from '@/hooks/use-photo-uploads';
 import type { OwnPhoto } from '@/services/generated/api';
 import { mergeClasses } from '@/utils/class-names';
 import { joinDetails } from '@/utils/text';
+import { DRAG_DELAY_MS } from './DraggableSlot';
 
 const SLOT_CLASSES = 'flex-1 overflow-hidden rounded-tile bg-card';
 const stateIcons = { pending: Clock, hidden: EyeOff };
@@ -36,6 +37,9 @@ export function OwnPhotoSlot({
     <Touchable
       label={joinDetails(t('profile.photos.numbered', { number: index + 1 }), stateLabel)}
       accessibilityHint={t('profile.photos.optionsHint')}
+      // With a long-press handler, the release that ends a drag does not count as a press.
+      onLongPress={() => undefined}
+      delayLongPress={DRAG_DELAY_MS}
       onPress={onPress}
       className={mergeClasses(SLOT_CLASSES, 'justify-end')}
     >

@@ -6,7 +6,7 @@ import type { OutboxKind } from '@/store/outbox/handlers';
 /** The offline banner, which says so when a change of this kind is waiting to be sent. */
 export function UnsentChangesBanner({ kind, className }: { kind: OutboxKind; className?: string }) {
   const { t } = useTranslation();
-  const hasUnsentChange = useOutboxEntries(kind).length > 0;
+  const hasUnsentChange = useOutboxEntries(kind).some(({ refusal }) => !refusal);
   return (
     <OfflineBanner
       message={hasUnsentChange ? t('common.notSavedYet') : undefined}

@@ -81,6 +81,8 @@ export const profile = {
     preview: 'Preview',
     optionalTitle: 'More about you',
     optionalDescription: 'All optional. Share only what you want others to see.',
+    refused: 'Your profile change wasn’t saved',
+    review: 'Review',
     checkName: 'Check your name above.',
     checkBio: 'Check “About you” above.',
     saved: 'Your profile is saved.',

@@ -29,10 +29,14 @@ export function EditProfileScreen() {
   const hasHiddenPhoto = useMe().photos.some(({ state }) => state === 'hidden');
   const form = useProfileForm();
   const [isSaved, setIsSaved] = useState(false);
-  useDiscardGuard(form.hasChanges, {
-    title: t('profile.edit.discardTitle'),
-    message: t('profile.edit.discardMessage'),
-  });
+  useDiscardGuard(
+    form.hasChanges,
+    {
+      title: t('profile.edit.discardTitle'),
+      message: t('profile.edit.discardMessage'),
+    },
+    form.discardDraft,
+  );
 
   // Leaves after a render, when the guard has seen that no change is left.
   useEffect(() => {

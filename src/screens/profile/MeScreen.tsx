@@ -7,6 +7,7 @@ import { ScrollBody } from '@/components/containers/ScrollBody';
 import { PointsShortcuts, PremiumShortcut } from '@/components/profile/MeCards';
 import { MeMenu } from '@/components/profile/MeMenu';
 import { MeSummary } from '@/components/profile/MeSummary';
+import { RefusedEditNotice } from '@/components/profile/RefusedEditNotice';
 import { UnsentChangesBanner } from '@/components/profile/UnsentChangesBanner';
 import { IconButton } from '@/components/ui/IconButton';
 
@@ -24,6 +25,7 @@ export function MeScreen() {
       </TabHeader>
       <ScrollBody className="gap-3.5">
         <UnsentChangesBanner kind="profile" />
+        <RefusedEditNotice />
         <MeSummary />
         <PointsShortcuts />
         <PremiumShortcut />

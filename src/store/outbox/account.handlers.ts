@@ -20,6 +20,7 @@ export async function cacheMe(queryClient: QueryClient, me: Me): Promise<void> {
 }
 
 const profile: OutboxHandler<ProfileUpdate> = {
+  isKeptWhenRefused: true,
   applyToMe: (me, changes) => ({ ...me, profile: { ...me.profile, ...changes } }),
   send: async ({ apiClient, queryClient }, changes) =>
     cacheMe(queryClient, await updateProfile(apiClient, changes)),

@@ -9,6 +9,7 @@ import {
   setFavorite,
 } from '@/services/members.service';
 import {
+  invalidateFavoriteLists,
   invalidateMemberLists,
   markMemberUnavailable,
   setCachedListItem,
@@ -42,7 +43,7 @@ const favorite: OutboxHandler<FavoriteChange> = {
       if (!hasErrorCode(error, 'member_unavailable')) throw error;
       markMemberUnavailable(queryClient, member.id);
     }
-    void queryClient.invalidateQueries({ queryKey: favoritesQueryKey });
+    invalidateFavoriteLists(queryClient);
     void queryClient.invalidateQueries({ queryKey: getMemberQueryKey(member.id) });
   },
 };

@@ -1,7 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
 import type { Context } from '../../context.js';
+import type { Transaction } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
+import { participants } from '../../database/schema/chat.js';
 import { profiles } from '../../database/schema/profiles.js';
 import { blocks } from '../../database/schema/relationships.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
@@ -10,9 +12,20 @@ import { createPage, createPageClauses } from '../../http/recency-page.js';
 import { syncPairViewVisibility } from '../../rules/view-visibility.js';
 import { isVisibleTo } from '../../rules/visibility.js';
 
-function publishUnavailable(context: Context, receiverId: string, memberId: string): void {
-  const event = { type: 'member.unavailable', memberId } as const;
-  context.eventBus.publish({ type: 'deliver', memberIds: [receiverId], event });
+/**
+ * The blocked member gets `member.unavailable` only as a chat partner, as he would for a
+ * suspension or a deletion. In any other case the event would tell him who blocked him.
+ */
+async function listEventReceivers(
+  transaction: Transaction,
+  blockerId: string,
+  blockedId: string,
+): Promise<string[]> {
+  const conversationCount = await transaction.$count(
+    participants,
+    and(eq(participants.userId, blockedId), eq(participants.otherMemberId, blockerId)),
+  );
+  return conversationCount > 0 ? [blockerId, blockedId] : [blockerId];
 }
 
 /**
@@ -25,22 +38,24 @@ export async function blockMember(
   blockedId: string,
 ): Promise<void> {
   if (blockedId === blockerId) throw createParameterError('memberId', 'must be another member');
-  const wasVisible = await runTransaction(context.database, async (transaction) => {
+  const receiverIds = await runTransaction(context.database, async (transaction) => {
     await lockMembers(transaction, blockerId, blockedId);
     const isTarget = eq(users.id, blockedId);
-    if ((await transaction.$count(users, isTarget)) === 0) return false;
+    if ((await transaction.$count(users, isTarget)) === 0) return [];
     const visibleCount = await transaction.$count(users, and(isTarget, isVisibleTo(blockerId)));
     await transaction
       .insert(blocks)
       .values({ blockerId, blockedId, createdAt: context.clock.now() })
       .onDuplicateKeyUpdate({ set: { blockerId } });
     await syncPairViewVisibility(transaction, blockerId, blockedId);
-    return visibleCount > 0;
+    // An event about a member who was already unavailable could only mean a block.
+    return visibleCount > 0 ? listEventReceivers(transaction, blockerId, blockedId) : [];
   });
-  // An event about a member who was already unavailable could only mean a block.
-  if (!wasVisible) return;
-  publishUnavailable(context, blockerId, blockedId);
-  publishUnavailable(context, blockedId, blockerId);
+  for (const receiverId of receiverIds) {
+    const memberId = receiverId === blockerId ? blockedId : blockerId;
+    const event = { type: 'member.unavailable', memberId } as const;
+    context.eventBus.publish({ type: 'deliver', memberIds: [receiverId], event });
+  }
 }
 
 export async function unblockMember(

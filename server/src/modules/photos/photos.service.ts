@@ -74,6 +74,7 @@ export async function removeProfilePhoto(
     }
     await transaction.delete(photos).where(eq(photos.id, photoId));
     await saveOrder(transaction, session.memberId, remainingIds);
+    // Before the commit, so that an interruption leaves no file without a row to find it by.
+    await removePhotoFiles(context, photoId);
   });
-  await removePhotoFiles(context, photoId);
 }
