@@ -105,6 +105,18 @@ CREATE TABLE `feed_posts` (
 	CONSTRAINT `feed_posts_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `feed_rows` (
+	`is_city_only` boolean NOT NULL,
+	`cell_key` int NOT NULL,
+	`latitude_e_2` smallint NOT NULL,
+	`longitude_e_2` smallint NOT NULL,
+	`post_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`user_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`created_at` datetime(3) NOT NULL,
+	CONSTRAINT `feed_rows_position` PRIMARY KEY(`is_city_only`,`cell_key`,`latitude_e_2`,`longitude_e_2`,`post_id`),
+	CONSTRAINT `feed_rows_post` UNIQUE(`post_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `gift_sends` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`gift_id` char(36) character set ascii collate ascii_bin NOT NULL,
@@ -346,6 +358,7 @@ ALTER TABLE `participants` ADD CONSTRAINT `participants_other_member_id_users_id
 ALTER TABLE `participants` ADD CONSTRAINT `participants_conversation_id_conversations_id_fk` FOREIGN KEY (`conversation_id`) REFERENCES `conversations`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `feed_posts` ADD CONSTRAINT `feed_posts_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `feed_posts` ADD CONSTRAINT `feed_posts_photo_id_photos_id_fk` FOREIGN KEY (`photo_id`) REFERENCES `photos`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `feed_rows` ADD CONSTRAINT `feed_rows_post_id_feed_posts_id_fk` FOREIGN KEY (`post_id`) REFERENCES `feed_posts`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `gift_sends` ADD CONSTRAINT `gift_sends_gift_id_gifts_id_fk` FOREIGN KEY (`gift_id`) REFERENCES `gifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `gift_sends` ADD CONSTRAINT `gift_sends_from_id_users_id_fk` FOREIGN KEY (`from_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `gift_sends` ADD CONSTRAINT `gift_sends_to_id_users_id_fk` FOREIGN KEY (`to_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,8 +390,10 @@ CREATE INDEX `users_email_hash` ON `users` (`email_hash`);--> statement-breakpoi
 CREATE INDEX `purchases_member` ON `purchases` (`user_id`);--> statement-breakpoint
 CREATE INDEX `conversations_starter` ON `conversations` (`starter_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `participants_recent` ON `participants` (`user_id`,`last_message_at`);--> statement-breakpoint
-CREATE INDEX `feed_posts_author` ON `feed_posts` (`user_id`,`created_at`,`id`,`is_deleted`,`photo_id`);--> statement-breakpoint
-CREATE INDEX `feed_posts_created_at` ON `feed_posts` (`created_at`,`id`,`user_id`,`is_deleted`,`photo_id`);--> statement-breakpoint
+CREATE INDEX `feed_posts_author` ON `feed_posts` (`user_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `feed_posts_created_at` ON `feed_posts` (`created_at`);--> statement-breakpoint
+CREATE INDEX `feed_rows_author` ON `feed_rows` (`user_id`);--> statement-breakpoint
+CREATE INDEX `feed_rows_recent` ON `feed_rows` (`created_at`,`post_id`);--> statement-breakpoint
 CREATE INDEX `accepted_invites_inviter` ON `accepted_invites` (`inviter_id`,`accepted_at`);--> statement-breakpoint
 CREATE INDEX `moderation_actions_member` ON `moderation_actions` (`member_id`,`kind`);--> statement-breakpoint
 CREATE INDEX `reports_queue` ON `reports` (`state`,`priority`,`created_at`,`id`);--> statement-breakpoint

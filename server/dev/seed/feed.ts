@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../../src/context.js';
 import { feedPosts } from '../../src/database/schema/feed.js';
+import { runTransaction } from '../../src/database/transaction.js';
 import { listProfilePhotos } from '../../src/modules/photos/photo-storage.js';
+import { insertPosts } from '../../src/rules/feed-rows.js';
 import { addDuration, MINUTE_MS } from '../../src/utils/time.js';
 import { getCyclicItem } from './portrait-pool.js';
 
@@ -49,7 +51,8 @@ export async function seedPosts(context: Context, authorIds: string[]): Promise<
     });
   }
   await context.database.delete(feedPosts).where(inArray(feedPosts.userId, authorIds));
-  await context.database
-    .insert(feedPosts)
-    .values(posts.filter(({ kind, text, photoId }) => kind === 'joined' || text || photoId));
+  const filledPosts = posts.filter(
+    ({ kind, text, photoId }) => kind === 'joined' || text || photoId,
+  );
+  await runTransaction(context.database, (transaction) => insertPosts(transaction, filledPosts));
 }

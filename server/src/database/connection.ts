@@ -17,11 +17,18 @@ export function connectDatabase(databaseUrl: string): Database {
     // Drizzle's wrapping error has the caller's stack; the driver need not capture one per query.
     trace: false,
   });
+  // Once per connection, which saves every transaction a round trip. If this statement fails, the
+  // connection is closed, and the query that waits for it reports the outage.
+  pool.pool.on('connection', (connection) => {
+    connection.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED', (error) => {
+      if (error) connection.destroy();
+    });
+  });
   return drizzle(pool, { casing: 'snake_case' });
 }
 
 /** Runs a SELECT that is written as SQL text. Dates arrive as strings and booleans as numbers. */
-export async function selectRows<Row>(database: Database, query: SQL): Promise<Row[]> {
+export async function selectRows<Row>(database: Queryable, query: SQL): Promise<Row[]> {
   const [rows] = await database.execute(query);
   return rows as unknown as Row[];
 }

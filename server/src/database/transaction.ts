@@ -40,7 +40,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
-      return await database.transaction(work, { isolationLevel: 'read committed' });
+      return await database.transaction(work);
     } catch (error) {
       const isDeadlock = getDatabaseErrorCode(error) === 'ER_LOCK_DEADLOCK';
       if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;

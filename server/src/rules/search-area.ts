@@ -3,8 +3,8 @@ import { limits } from '../limits.js';
 import { coverRing, type Ring } from './cell-key.js';
 import { EARTH_RADIUS_KM, RADIANS_PER_E2, type Cell } from './distance.js';
 
-// These conditions on `search_rows` hold only numbers that the server computed. They are plain text
-// because Drizzle takes longer to render them from column objects than MySQL takes to run them.
+// These conditions apply to a table with the columns of `createPositionColumns`. They hold only numbers
+// that the server computed, and are plain text because Drizzle renders column objects slowly.
 
 /** With an exponent, MySQL reads a DOUBLE; a plain literal would be a slower DECIMAL. */
 function formatDouble(value: number): string {
@@ -14,14 +14,14 @@ function formatDouble(value: number): string {
 function formatRankDistance({ latitudeE2, longitudeE2 }: Cell): string {
   const halfRadians = formatDouble(RADIANS_PER_E2 / 2);
   const originCosine = formatDouble(Math.cos(latitudeE2 * RADIANS_PER_E2));
-  const haversine = `pow(sin((search_rows.latitude_e_2 - (${latitudeE2})) * ${halfRadians}), 2)
-    + ${originCosine} * cos(search_rows.latitude_e_2 * ${formatDouble(RADIANS_PER_E2)})
-    * pow(sin((search_rows.longitude_e_2 - (${longitudeE2})) * ${halfRadians}), 2)`;
+  const haversine = `pow(sin((latitude_e_2 - (${latitudeE2})) * ${halfRadians}), 2)
+    + ${originCosine} * cos(latitude_e_2 * ${formatDouble(RADIANS_PER_E2)})
+    * pow(sin((longitude_e_2 - (${longitudeE2})) * ${halfRadians}), 2)`;
   return `greatest(if(is_city_only, ${limits.cityOnlyMinDistanceKm}, 1),
     ceil(${2 * EARTH_RADIUS_KM} * asin(sqrt(least(1, ${haversine})))))`;
 }
 
-/** A search row's rank distance: `calculateDistanceKm`, but at least 5 km for City only. */
+/** A row's rank distance: `calculateDistanceKm`, but at least 5 km for City only. */
 export function getRankDistanceKm(origin: Cell): SQL {
   return sql.raw(formatRankDistance(origin));
 }

@@ -8,6 +8,7 @@ import { privacySettings, profiles } from '../database/schema/profiles.js';
 import { searchRows } from '../database/schema/search.js';
 import { lockMembers } from '../database/transaction.js';
 import { getCellKey } from './cell-key.js';
+import { syncFeedRows } from './feed-rows.js';
 
 /** Sets one bit per value, at the value's index in `allValues`. */
 export function encodeMask<Value>(allValues: readonly Value[], values: readonly Value[]): bigint {
@@ -55,12 +56,7 @@ async function getPromotionEnd(
   return latest?.endsAt;
 }
 
-/**
- * Rebuilds the member's search row, or removes it when he is not listed by place. Call it in every
- * transaction that changes his status, profile, main photo, privacy settings, location or promotions.
- */
-export async function syncSearchRow(transaction: Transaction, memberId: string): Promise<void> {
-  await lockMembers(transaction, memberId);
+async function rebuildSearchRow(transaction: Transaction, memberId: string): Promise<void> {
   const [member] = await transaction
     .select({
       user: users,
@@ -83,4 +79,15 @@ export async function syncSearchRow(transaction: Transaction, memberId: string):
     boostEndsAt: await getPromotionEnd(transaction, memberId, 'boost'),
     spotlightEndsAt: await getPromotionEnd(transaction, memberId, 'spotlight'),
   });
+}
+
+/**
+ * Rebuilds the member's search row and feed rows, or removes them when he is not listed by place.
+ * Call it in every transaction that changes his status, profile, main photo, privacy settings,
+ * location or promotions.
+ */
+export async function syncSearchRow(transaction: Transaction, memberId: string): Promise<void> {
+  await lockMembers(transaction, memberId);
+  await rebuildSearchRow(transaction, memberId);
+  await syncFeedRows(transaction, memberId);
 }

@@ -36,6 +36,7 @@ const deletionExceptions = {
 
 const exportExceptions = {
   conversations: 'counters; `participants` gives his side',
+  feed_rows: 'a copy of his posts and location',
   pending_erasures: 'no row exists while he can sign in',
   report_photos: 'would reveal a report about him',
   search_rows: 'a copy of his profile and location',

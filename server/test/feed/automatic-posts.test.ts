@@ -58,6 +58,19 @@ test("setup's photos do not reveal a member who joined unannounced", async () =>
   expect(await getKinds()).toEqual([]);
 });
 
+test("setup's photos do not reveal a member who deleted his joined post", async () => {
+  const owner = await server.createMember({ joinedDaysAgo: 0 });
+  await runTransaction(server.context.database, (transaction) =>
+    createJoinedPost(transaction, owner.id, server.clock.now()),
+  );
+  const [joinedPost] = await getPosts(owner);
+  await owner.api.delete(`/feed/posts/${joinedPost.id}`).expect(204);
+
+  await addApprovedPhoto(owner);
+
+  expect(await getKinds()).toEqual([]);
+});
+
 test('a photo uploaded hours after the last gets its own post', async () => {
   const owner = await server.createMember();
   await addApprovedPhoto(owner);

@@ -1,12 +1,13 @@
-import { boolean, index, mysqlEnum, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
+import { boolean, index, mysqlEnum, mysqlTable, primaryKey, varchar } from 'drizzle-orm/mysql-core';
 import { limits } from '../../limits.js';
 import { instantColumn, uuidColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
 import { photos } from './photos.js';
+import { createPositionColumns } from './search.js';
 
 export const postKinds = ['status', 'photo', 'joined'] as const;
 
-/** A post stores no position: it is wherever its author's search row is now. */
+/** A post stores no position: it is wherever its author is now. */
 export const feedPosts = mysqlTable(
   'feed_posts',
   {
@@ -22,9 +23,30 @@ export const feedPosts = mysqlTable(
     isDeleted: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },
-  // Both indexes cover the feed's search, which reads no table rows.
-  ({ id, userId, photoId, isDeleted, createdAt }) => [
-    index('feed_posts_author').on(userId, createdAt, id, isDeleted, photoId),
-    index('feed_posts_created_at').on(createdAt, id, userId, isDeleted, photoId),
+  ({ userId, createdAt }) => [
+    index('feed_posts_author').on(userId, createdAt),
+    index('feed_posts_created_at').on(createdAt),
+  ],
+);
+
+/** One row per post of a listed member, at his current position. See `syncFeedRows`. */
+export const feedRows = mysqlTable(
+  'feed_rows',
+  {
+    ...createPositionColumns(),
+    postId: uuidColumn()
+      .notNull()
+      .unique('feed_rows_post')
+      .references(() => feedPosts.id, { onDelete: 'cascade' }),
+    userId: uuidColumn().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'feed_rows_position',
+      columns: [table.isCityOnly, table.cellKey, table.latitudeE2, table.longitudeE2, table.postId],
+    }),
+    index('feed_rows_author').on(table.userId),
+    index('feed_rows_recent').on(table.createdAt, table.postId),
   ],
 );

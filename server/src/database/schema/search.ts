@@ -13,16 +13,21 @@ import {
 import { catalog } from '../../catalog.js';
 import { instantColumn, uuidColumn } from '../columns.js';
 
+/** The leading primary key columns of a table that `isWithinRing` can search. */
+export const createPositionColumns = () => ({
+  /** First in the key, so that a search within 5 km skips the crowd at a city's center. */
+  isCityOnly: boolean().notNull(),
+  cellKey: int().notNull(),
+  /** In the primary key only so that every secondary index holds the position. */
+  latitudeE2: smallint().notNull(),
+  longitudeE2: smallint().notNull(),
+});
+
 /** One row per member who is listed by place, clustered by position. See `syncSearchRow`. */
 export const searchRows = mysqlTable(
   'search_rows',
   {
-    /** First in the key, so that a search within 5 km skips the crowd at a city's center. */
-    isCityOnly: boolean().notNull(),
-    cellKey: int().notNull(),
-    /** In the primary key only so that every secondary index holds the position. */
-    latitudeE2: smallint().notNull(),
-    longitudeE2: smallint().notNull(),
+    ...createPositionColumns(),
     userId: uuidColumn().notNull().unique('search_rows_user'),
     showInExplore: boolean().notNull(),
     hasPhoto: boolean().notNull(),

@@ -1,10 +1,11 @@
-import { and, asc, between, eq, ne, or, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../database/connection.js';
+import { and, asc, between, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { messages } from '../../database/schema/chat.js';
 import { gifts, giftSends } from '../../database/schema/gifts.js';
 import { photos } from '../../database/schema/photos.js';
 import { createParameterError } from '../../http/api-error.js';
+import { memoizeByObject } from '../../utils/memoize.js';
 import type { Message, MessagePage, MessageQuery } from './chat.schemas.js';
 import { requireParticipant } from './participants.js';
 
@@ -12,14 +13,13 @@ const PAGE_SIZE = 50;
 
 export type MessageKey = Pick<Message, 'conversationId' | 'sequence'>;
 
-async function selectMessages(
-  database: Queryable,
-  readerId: string,
-  condition: SQL | undefined,
-): Promise<Message[]> {
+function prepareMessageQuery(database: Database, condition: SQL | undefined) {
   // The sender still sees a hidden photo: its removal would tell him who reported it.
-  const isPhotoShown = or(ne(photos.state, 'hidden'), eq(photos.userId, readerId));
-  const rows = await database
+  const isPhotoShown = or(
+    ne(photos.state, 'hidden'),
+    eq(photos.userId, sql.placeholder('readerId')),
+  );
+  return database
     .select({
       message: messages,
       isSenderDeleted: eq(users.status, 'deleted').mapWith(Boolean),
@@ -38,9 +38,28 @@ async function selectMessages(
     .leftJoin(giftSends, eq(giftSends.id, messages.giftSendId))
     .leftJoin(gifts, eq(gifts.id, giftSends.giftId))
     .where(condition)
-    .orderBy(asc(messages.sequence));
+    .orderBy(asc(messages.sequence))
+    .prepare();
+}
 
-  // Only text outlives its sender's account, also before the erasure job has run.
+const getMessageQueries = memoizeByObject((database: Database) => ({
+  byKeys: prepareMessageQuery(
+    database,
+    sql`(${messages.conversationId}, ${messages.sequence}) in (${sql.placeholder('keys')})`,
+  ),
+  byRange: prepareMessageQuery(
+    database,
+    and(
+      eq(messages.conversationId, sql.placeholder('conversationId')),
+      between(messages.sequence, sql.placeholder('first'), sql.placeholder('last')),
+    ),
+  ),
+}));
+
+type MessageRows = Awaited<ReturnType<ReturnType<typeof prepareMessageQuery>['execute']>>;
+
+/** Only text outlives its sender's account, also before the erasure job has run. */
+function createMessages(rows: MessageRows): Message[] {
   return rows.map(({ message, isSenderDeleted, photo, gift, giftNote }) => {
     const { photoId, giftSendId, sentAt, ...fields } = message;
     return {
@@ -54,19 +73,19 @@ async function selectMessages(
 
 /** Loads messages by primary key, without an access check. */
 export async function getMessages(
-  database: Queryable,
+  database: Database,
   readerId: string,
   keys: MessageKey[],
 ): Promise<Message[]> {
   if (keys.length === 0) return [];
-  const conditions = keys.map(({ conversationId, sequence }) =>
-    and(eq(messages.conversationId, conversationId), eq(messages.sequence, sequence)),
+  const keyPairs = keys.map(({ conversationId, sequence }) => [conversationId, sequence]);
+  return createMessages(
+    await getMessageQueries(database).byKeys.execute({ readerId, keys: keyPairs }),
   );
-  return selectMessages(database, readerId, or(...conditions));
 }
 
 async function getSequence(
-  database: Queryable,
+  database: Database,
   conversationId: string,
   parameter: keyof MessageQuery,
   messageId: string,
@@ -81,7 +100,7 @@ async function getSequence(
 
 /** Lists the newest page, the page that precedes `before`, or the page that follows `after`. */
 export async function listMessages(
-  database: Queryable,
+  database: Database,
   memberId: string,
   conversationId: string,
   { after, before }: MessageQuery,
@@ -96,10 +115,11 @@ export async function listMessages(
   // Sequences have no gaps, so a page is a key range and costs the same under any join plan.
   const first = after ? oldest : Math.max(oldest, newest - PAGE_SIZE + 1);
   const last = Math.min(newest, first + PAGE_SIZE - 1);
-  const items = await selectMessages(
-    database,
-    memberId,
-    and(eq(messages.conversationId, conversationId), between(messages.sequence, first, last)),
-  );
-  return { items, hasMore: newest - oldest >= PAGE_SIZE };
+  const rows = await getMessageQueries(database).byRange.execute({
+    readerId: memberId,
+    conversationId,
+    first,
+    last,
+  });
+  return { items: createMessages(rows), hasMore: newest - oldest >= PAGE_SIZE };
 }

@@ -1,11 +1,11 @@
-import { and, eq, gt, lt, ne } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import type { Transaction } from '../../database/connection.js';
+import type { Database } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
-import { conversations, messages, participants } from '../../database/schema/chat.js';
+import { conversations, participants } from '../../database/schema/chat.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import type { MessageKey } from './messages.service.js';
-import { findParticipant, isReadableBy, matchesPair, type Participant } from './participants.js';
+import { findParticipant, isReadableBy, type Participant } from './participants.js';
 
 type ReceiptState = 'delivered' | 'read';
 
@@ -23,15 +23,35 @@ function publishReceipt(
   });
 }
 
-function countUnread(transaction: Transaction, participant: Participant, readSequence: number) {
-  return transaction.$count(
-    messages,
-    and(
-      eq(messages.conversationId, participant.conversationId),
-      gt(messages.sequence, Math.max(readSequence, participant.clearedSequence)),
-      ne(messages.senderId, participant.userId),
-    ),
-  );
+async function markDelivered(
+  database: Database,
+  { userId, otherMemberId }: Participant,
+  sequence: number,
+): Promise<boolean> {
+  const [{ affectedRows }] = await database.execute(sql`
+    update participants set delivered_sequence = ${sequence}
+    where user_id = ${userId} and other_member_id = ${otherMemberId} and delivered_sequence < ${sequence}`);
+  return affectedRows > 0;
+}
+
+/** The lock keeps a concurrent send from changing the unread messages while they are counted. */
+function markRead(
+  database: Database,
+  participant: Participant,
+  sequence: number,
+): Promise<boolean> {
+  const { userId, otherMemberId } = participant;
+  return runTransaction(database, async (transaction) => {
+    await lockMembers(transaction, userId);
+    const [{ affectedRows }] = await transaction.execute(sql`
+      update participants
+      set read_sequence = ${sequence}, delivered_sequence = greatest(delivered_sequence, ${sequence}),
+        unread_count = (select count(*) from messages
+          where messages.conversation_id = ${participant.conversationId} and sequence > ${sequence}
+            and sequence > participants.cleared_sequence and sender_id <> ${userId})
+      where user_id = ${userId} and other_member_id = ${otherMemberId} and read_sequence < ${sequence}`);
+    return affectedRows > 0;
+  });
 }
 
 /** Ignores a receipt that is repeated, or that names no message which the member may read. */
@@ -41,23 +61,11 @@ export async function recordReceipt(
   state: ReceiptState,
   { conversationId, sequence }: MessageKey,
 ): Promise<void> {
-  const updatedParticipant = await runTransaction(context.database, async (transaction) => {
-    await lockMembers(transaction, memberId);
-    const participant = await findParticipant(transaction, memberId, conversationId);
-    if (!participant || sequence <= participant[`${state}Sequence`]) return undefined;
-    if (sequence > participant.lastSequence) return undefined;
-
-    const readChanges = state === 'read' && {
-      readSequence: sequence,
-      unreadCount: await countUnread(transaction, participant, sequence),
-    };
-    await transaction
-      .update(participants)
-      .set({ deliveredSequence: Math.max(participant.deliveredSequence, sequence), ...readChanges })
-      .where(matchesPair(memberId, participant.otherMemberId));
-    return participant;
-  });
-  if (updatedParticipant) publishReceipt(context, state, updatedParticipant, sequence);
+  const participant = await findParticipant(context.database, memberId, conversationId);
+  if (!participant || sequence > participant.lastSequence) return;
+  const markReceipt = state === 'read' ? markRead : markDelivered;
+  if (await markReceipt(context.database, participant, sequence))
+    publishReceipt(context, state, participant, sequence);
 }
 
 /** Marks as delivered the messages that arrived while the member had no socket. */

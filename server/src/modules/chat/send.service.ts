@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import type { Transaction } from '../../database/connection.js';
-import { conversations, messages, participants } from '../../database/schema/chat.js';
+import type { Database, Transaction } from '../../database/connection.js';
+import { conversations, participants } from '../../database/schema/chat.js';
 import { photos } from '../../database/schema/photos.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError, createParameterError } from '../../http/api-error.js';
 import { notifyMembers } from '../../rules/notifications.js';
-import { createUnavailableError, requireVisibleMember } from '../../rules/visibility.js';
+import { createUnavailableError } from '../../rules/visibility.js';
+import { memoizeByObject } from '../../utils/memoize.js';
 import type { Message } from './chat.schemas.js';
 import { getMessages, type MessageKey } from './messages.service.js';
-import { matchesPair } from './participants.js';
 import { isSenderAdmitted, requireRemainingStart } from './send-rules.js';
+import { appendMessage, readSendState } from './send.queries.js';
 
 export interface Sender {
   memberId: string;
@@ -36,45 +37,22 @@ export interface StoredMessage extends MessageKey {
   isDuplicate: boolean;
 }
 
-async function findByClientId(transaction: Transaction, senderId: string, clientId: string) {
-  const [message] = await transaction
-    .select({ conversationId: messages.conversationId, sequence: messages.sequence })
-    .from(messages)
-    .where(and(eq(messages.senderId, senderId), eq(messages.clientId, clientId)));
-  return message;
-}
-
-/** Reserves the next sequence of the pair's conversation, which a first message starts. */
-async function reserveSequence(
+async function startConversation(
   transaction: Transaction,
   sender: Sender,
   recipientId: string,
   now: Date,
-): Promise<MessageKey> {
-  const [conversation] = await transaction
-    .select({ id: conversations.id, lastSequence: conversations.lastSequence })
-    .from(participants)
-    .innerJoin(conversations, eq(conversations.id, participants.conversationId))
-    .where(matchesPair(sender.memberId, recipientId));
-  if (conversation) {
-    const sequence = conversation.lastSequence + 1;
-    await transaction
-      .update(conversations)
-      .set({ lastSequence: sequence })
-      .where(eq(conversations.id, conversation.id));
-    return { conversationId: conversation.id, sequence };
-  }
-
+): Promise<string> {
   if (!sender.isPremium) await requireRemainingStart(transaction, sender.memberId, now);
   const conversationId = randomUUID();
   await transaction
     .insert(conversations)
-    .values({ id: conversationId, starterId: sender.memberId, lastSequence: 1, createdAt: now });
+    .values({ id: conversationId, starterId: sender.memberId, lastSequence: 0, createdAt: now });
   await transaction.insert(participants).values([
     { conversationId, userId: sender.memberId, otherMemberId: recipientId, lastMessageAt: now },
     { conversationId, userId: recipientId, otherMemberId: sender.memberId, lastMessageAt: now },
   ]);
-  return { conversationId, sequence: 1 };
+  return conversationId;
 }
 
 /** Lets the recipient read the photo. An upload is sent once. */
@@ -112,31 +90,33 @@ export async function storeMessage(
 ): Promise<StoredMessage> {
   const senderId = sender.memberId;
   await lockMembers(transaction, senderId, recipientId);
-  const duplicate = await findByClientId(transaction, senderId, clientId);
+  const { duplicate, ...pair } = await readSendState(transaction, senderId, recipientId, clientId);
   if (duplicate) return { ...duplicate, senderId, recipientId, isDuplicate: true };
 
   const now = context.clock.now();
   if (recipientId === senderId) throw createParameterError('recipientId', 'equals the sender');
-  await requireVisibleMember(transaction, senderId, recipientId);
-  if (!(await isSenderAdmitted(transaction, { senderId, recipientId }, now))) {
+  if (!pair.isRecipientVisible) throw createUnavailableError();
+  if (
+    pair.hasRestriction &&
+    !(await isSenderAdmitted(transaction, { senderId, recipientId }, now))
+  ) {
     throw new ApiError('messages_restricted', "the recipient's messageFrom excludes the sender");
   }
   if (content.kind === 'photo') {
     await sharePhoto(transaction, content.photoId, senderId, recipientId);
   }
 
-  const key = await reserveSequence(transaction, sender, recipientId, now);
-  await transaction
-    .insert(messages)
-    .values({ ...key, ...content, id: randomUUID(), senderId, clientId, sentAt: now });
-  await transaction
-    .update(participants)
-    .set({ lastMessageAt: now, sentSequence: key.sequence })
-    .where(matchesPair(senderId, recipientId));
-  await transaction
-    .update(participants)
-    .set({ lastMessageAt: now, unreadCount: sql`${participants.unreadCount} + 1` })
-    .where(matchesPair(recipientId, senderId));
+  const conversationId =
+    pair.conversationId ?? (await startConversation(transaction, sender, recipientId, now));
+  const key = { conversationId, sequence: pair.lastSequence + 1 };
+  await appendMessage(transaction, {
+    ...key,
+    ...content,
+    id: randomUUID(),
+    senderId,
+    clientId,
+    sentAt: now,
+  });
   return { ...key, senderId, recipientId, isDuplicate: false };
 }
 
@@ -174,16 +154,26 @@ export async function sendMessage(
   return publishMessage(context, stored);
 }
 
+const getRecipientQuery = memoizeByObject((database: Database) =>
+  database
+    .select({ otherMemberId: participants.otherMemberId })
+    .from(participants)
+    .where(
+      and(
+        eq(participants.conversationId, sql.placeholder('conversationId')),
+        eq(participants.userId, sql.placeholder('senderId')),
+      ),
+    )
+    .prepare(),
+);
+
 /** Ignores blocks, so that `storeMessage` can still acknowledge a known `clientId`. */
 export async function getRecipientId(
   { database }: Context,
   senderId: string,
   conversationId: string,
 ): Promise<string> {
-  const [participant] = await database
-    .select({ otherMemberId: participants.otherMemberId })
-    .from(participants)
-    .where(and(eq(participants.conversationId, conversationId), eq(participants.userId, senderId)));
+  const [participant] = await getRecipientQuery(database).execute({ conversationId, senderId });
   if (!participant) throw createUnavailableError();
   return participant.otherMemberId;
 }

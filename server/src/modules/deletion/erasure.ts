@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { sessions } from '../../database/schema/accounts.js';
 import { subscriptions } from '../../database/schema/billing.js';
 import { messages } from '../../database/schema/chat.js';
-import { feedPosts } from '../../database/schema/feed.js';
+import { feedPosts, feedRows } from '../../database/schema/feed.js';
 import { giftSends } from '../../database/schema/gifts.js';
 import { inviteCodes } from '../../database/schema/invites.js';
 import { locationSettings } from '../../database/schema/locations.js';
@@ -23,6 +23,7 @@ export const erasedColumns = [
   profiles.userId,
   privacySettings.userId,
   notificationSettings.userId,
+  feedRows.userId,
   feedPosts.userId,
   profileViews.viewerId,
   profileViews.viewedId,

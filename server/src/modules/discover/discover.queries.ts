@@ -90,12 +90,12 @@ export async function selectMatches(
     sql`
     select search_rows.user_id as id, ${getRankDistanceKm(search.origin)} as distanceKm,
       search_rows.last_active_at as lastActiveAt, search_rows.birth_date as birthDate,
-      search_rows.latitude_e_2 as latitudeE2, search_rows.longitude_e_2 as longitudeE2,
+      latitude_e_2 as latitudeE2, longitude_e_2 as longitudeE2,
       display_name as displayName, main_photo_id as photoId, main_photo_thumbhash as thumbhash,
-      city_name as cityName, favorite_id as favoriteId
+      if(is_city_only, (select city_name from location_settings l where l.user_id = search_rows.user_id), null) as cityName,
+      favorite_id as favoriteId
     from search_rows force index (${sql.raw(index)})
     straight_join profiles on profiles.user_id = search_rows.user_id
-    left join location_settings on is_city_only and location_settings.user_id = search_rows.user_id
     left join favorites on favorites.user_id = ${search.requesterId} and favorite_id = search_rows.user_id
     where ${matchesSearch(search, area)} and ${range.after ? followsKey(search, range.after) : true}
     order by distanceKm, search_rows.last_active_at desc, search_rows.user_id

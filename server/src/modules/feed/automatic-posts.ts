@@ -4,6 +4,7 @@ import type { Transaction } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { feedPosts } from '../../database/schema/feed.js';
 import { lockMembers } from '../../database/transaction.js';
+import { insertPosts } from '../../rules/feed-rows.js';
 import { addDuration, HOUR_MS } from '../../utils/time.js';
 
 const PHOTO_BATCH_MS = HOUR_MS;
@@ -20,22 +21,27 @@ export async function createJoinedPost(
   memberId: string,
   createdAt: Date,
 ): Promise<void> {
-  await transaction
-    .insert(feedPosts)
-    .values({ id: randomUUID(), userId: memberId, kind: 'joined', createdAt });
+  await insertPosts(transaction, [
+    { id: randomUUID(), userId: memberId, kind: 'joined', createdAt },
+  ]);
 }
 
 async function canPostPhoto(transaction: Transaction, photo: UploadedPhoto): Promise<boolean> {
   const [owner] = await transaction.select().from(users).where(eq(users.id, photo.userId));
   if (!owner?.setupCompletedAt) return false;
   const posts = await transaction
-    .select({ kind: feedPosts.kind, createdAt: feedPosts.createdAt })
+    .select({
+      kind: feedPosts.kind,
+      createdAt: feedPosts.createdAt,
+      isDeleted: feedPosts.isDeleted,
+    })
     .from(feedPosts)
     .where(eq(feedPosts.userId, photo.userId));
 
-  // A photo from setup would announce a member who chose to join unannounced.
+  // A photo from setup would announce a member who joined unannounced or deleted that post.
   const isFromSetup = photo.createdAt <= owner.setupCompletedAt;
-  if (isFromSetup && !posts.some(({ kind }) => kind === 'joined')) return false;
+  const isAnnounced = posts.some(({ kind, isDeleted }) => kind === 'joined' && !isDeleted);
+  if (isFromSetup && !isAnnounced) return false;
 
   const batchStart = addDuration(photo.createdAt, -PHOTO_BATCH_MS);
   return !posts.some(({ kind, createdAt }) => kind === 'photo' && createdAt >= batchStart);
@@ -52,14 +58,8 @@ export async function createPhotoPost(
 ): Promise<boolean> {
   await lockMembers(transaction, photo.userId);
   if (!(await canPostPhoto(transaction, photo))) return false;
-  await transaction
-    .insert(feedPosts)
-    .values({
-      id: randomUUID(),
-      userId: photo.userId,
-      kind: 'photo',
-      photoId: photo.id,
-      createdAt,
-    });
+  await insertPosts(transaction, [
+    { id: randomUUID(), userId: photo.userId, kind: 'photo', photoId: photo.id, createdAt },
+  ]);
   return true;
 }

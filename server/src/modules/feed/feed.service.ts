@@ -12,7 +12,7 @@ import {
   findNearbyPostKeys,
   findOwnPostKeys,
   newestPostFirst,
-  postKeyColumns,
+  type KeyColumns,
   type PostKey,
 } from './feed.queries.js';
 import {
@@ -66,17 +66,12 @@ export async function getFeedPage(
   { radiusKm, cursor }: FeedQuery,
 ): Promise<FeedPage> {
   const loadedAt = context.clock.now();
-  const { condition, limit } = createPageClauses(
-    context.keys,
-    postKeyColumns,
-    cursor,
-    FEED_PAGE_SIZE,
-  );
   const search = {
     ...createSearchArea(reader, radiusKm),
     createdAfter: getRetentionThreshold(loadedAt),
-    pageCondition: condition,
-    limit,
+    createPageCondition: (columns: KeyColumns) =>
+      createPageClauses(context.keys, columns, cursor).condition,
+    limit: FEED_PAGE_SIZE + 1,
   };
   const [nearbyKeys, ownKeys] = await Promise.all([
     findNearbyPostKeys(context.database, search),

@@ -5,6 +5,7 @@ import { feedPosts } from '../../database/schema/feed.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError, createParameterError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
+import { insertPosts } from '../../rules/feed-rows.js';
 import { requireVisibleMember } from '../../rules/visibility.js';
 import { requireAllowedText } from '../../rules/word-filter.js';
 import { addDuration, DAY_MS } from '../../utils/time.js';
@@ -51,7 +52,7 @@ export async function createStatusPost(
     await requireVisibleMember(transaction, userId, userId);
     requireAllowedText('text', text);
     await requireStatusAllowance(transaction, userId, createdAt);
-    await transaction.insert(feedPosts).values({ id, userId, kind: 'status', text, createdAt });
+    await insertPosts(transaction, [{ id, userId, kind: 'status', text, createdAt }]);
     return true;
   });
   if (isCreated) await announcePost(context, userId);
