@@ -31,6 +31,11 @@ test('chats with demo data', async ({ openApp, backend }) => {
   await captureScreen(page, 'chats-delete');
   await pressButton(page, 'Cancel');
 
+  await pressButton(page, /Sent a gift/);
+  await getText(page, /sent a gift:/).waitFor();
+  await captureScreen(page, 'conversation-gift');
+  await pressButton(page, 'Back');
+
   await firstRow.click();
   await sendText(page, 'Perfect. See you there');
   await getText(page, /· Sent$/).waitFor();
@@ -52,6 +57,7 @@ test('chats with demo data', async ({ openApp, backend }) => {
   await getButton(page, 'Tap to see photo').waitFor();
   await captureScreen(page, 'conversation-photo-blurred');
   await pressButton(page, 'Tap to see photo');
+  await getButton(page, 'Open photo').locator('img[src^="blob:"]').last().waitFor();
   await page.context().setOffline(true);
   await sendText(page, 'Honestly? It suits you');
   await captureScreen(page, 'conversation-offline');
