@@ -58,7 +58,7 @@ test('the server recovers by itself, and the same tokens still work', async () =
   await server.api.post('/auth/refresh').send({ refreshToken: member.refreshToken }).expect(200);
 });
 
-test.each([/set transaction/, /insert into `point_entries`/, /commit$/])(
+test.each([/begin$/, /insert into `point_entries`/, /commit$/])(
   'a gift that is cut at %s leaves nothing, and its retry charges once',
   async (statementPattern) => {
     const { deployment, database, proxy, member, api } = await startServerBehindDatabaseProxy();
