@@ -6,6 +6,7 @@ import { createApiClient } from '@/services/api-client';
 import { createQueryClient, createQueryPersistence } from '@/services/query-client';
 import { createSessionRevoker } from '@/services/session-revoker';
 import { createSocketClient } from '@/services/socket-client';
+import { trackSystemPrompts } from '@/services/system-prompts';
 import { createTokenStore } from '@/services/token-store';
 import { createOutbox, type Outbox } from '@/store/outbox/outbox';
 import { createSessionManager, type SessionManager } from '@/store/session-manager';
@@ -28,6 +29,7 @@ export function createDependencies(adapters: Adapters) {
     store,
     tokenStore,
     sessionRevoker,
+    photoFiles,
     queryClient,
     queryPersistence,
     outbox,
@@ -36,6 +38,7 @@ export function createDependencies(adapters: Adapters) {
 
   return {
     ...adapters,
+    ...trackSystemPrompts(adapters),
     store,
     tokenStore,
     apiClient,

@@ -19,6 +19,9 @@ function describeConnectionError(error: unknown): string {
   if (code.includes('ACCESS_DENIED')) {
     return `MySQL denied access to the user "${username}". Create a user as the README shows, and ${fix}.`;
   }
+  if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED') {
+    return `A password for ${host} needs TLS. Add the ssl option to DATABASE_URL, as docs/operations.md shows.`;
+  }
   throw error;
 }
 

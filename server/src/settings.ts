@@ -1,8 +1,21 @@
 import './load-environment.js';
 import { z } from 'zod';
 
+const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
+
+/**
+ * Without TLS, MySQL's password exchange needs the server's public key. mysql2 refuses to fetch it by
+ * default because a network attacker could replace it, which cannot happen on loopback.
+ */
+function allowLoopbackKeyRetrieval(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (LOOPBACK_HOSTS.includes(url.hostname))
+    url.searchParams.set('allowPublicKeyRetrieval', 'true');
+  return url.href;
+}
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  DATABASE_URL: z.url({ protocol: /^mysql$/ }).transform(allowLoopbackKeyRetrieval),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   TOKEN_SECRET: z.string().min(32),

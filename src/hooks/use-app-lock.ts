@@ -5,6 +5,9 @@ import { useDependencies } from '@/context/dependencies';
 import { MINUTE_MS } from '@/utils/format-time';
 import { useAppSelector } from './use-store';
 
+/** How long a picker or system prompt may keep the app in the background without locking it. */
+const SYSTEM_PROMPT_DELAY_MINUTES = 2;
+
 /** A negative duration means that the phone's clock was set back, which must not avoid the lock. */
 function hasExceededDelay(backgroundDurationMs: number, delayMinutes: number): boolean {
   return backgroundDurationMs < 0 || backgroundDurationMs >= delayMinutes * MINUTE_MS;
@@ -16,13 +19,13 @@ function hasExceededDelay(backgroundDurationMs: number, delayMinutes: number): b
  */
 export function useAppLock() {
   const { t } = useTranslation();
-  const { deviceAuthentication } = useDependencies();
+  const { deviceAuthentication, isSystemPromptOpen } = useDependencies();
   const isEnabled = useAppSelector((state) => state.preferences.isAppLockEnabled);
   const delayMinutes = useAppSelector((state) => state.preferences.appLockDelayMinutes);
   const [isLocked, setIsLocked] = useState(isEnabled);
   if (isLocked && !isEnabled) setIsLocked(false);
   const [isActive, setIsActive] = useState(true);
-  const backgroundStartMs = useRef<number>(undefined);
+  const background = useRef<{ startMs: number; delayMinutes: number }>(undefined);
   const isAuthenticating = useRef(false);
 
   async function unlockApp(): Promise<void> {
@@ -43,13 +46,20 @@ export function useAppLock() {
     setIsActive(state === 'active');
     // Android's passcode prompt sends the app to the background, which must not lock it again.
     if (state === 'background' && isEnabled && !isAuthenticating.current) {
-      backgroundStartMs.current = Date.now();
+      const minDelayMinutes = isSystemPromptOpen() ? SYSTEM_PROMPT_DELAY_MINUTES : 0;
+      background.current = {
+        startMs: Date.now(),
+        delayMinutes: Math.max(delayMinutes, minDelayMinutes),
+      };
     }
-    if (state !== 'active' || backgroundStartMs.current === undefined) return;
+    if (state !== 'active' || !background.current) return;
 
-    const durationMs = Date.now() - backgroundStartMs.current;
-    backgroundStartMs.current = undefined;
-    if (isEnabled && (isLocked || hasExceededDelay(durationMs, delayMinutes))) {
+    const isOverdue = hasExceededDelay(
+      Date.now() - background.current.startMs,
+      background.current.delayMinutes,
+    );
+    background.current = undefined;
+    if (isEnabled && (isLocked || isOverdue)) {
       setIsLocked(true);
       void unlockApp();
     }

@@ -1,5 +1,5 @@
-import '@formatjs/intl-pluralrules/polyfill';
-import '@formatjs/intl-pluralrules/locale-data/en';
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import { en } from './en/translation';
 

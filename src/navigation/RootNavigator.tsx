@@ -3,6 +3,7 @@ import { PortalHost } from '@rn-primitives/portal';
 import { MemberEffects } from '@/components/session/MemberEffects';
 import { ConfirmProvider } from '@/context/confirm';
 import { useDependencies } from '@/context/dependencies';
+import { OverlayLayers } from '@/context/overlay-layers';
 import { useTheme } from '@/context/theme';
 import { TOAST_PORTAL_HOST } from '@/context/toast';
 import { useIsMember } from '@/hooks/use-account-stage';
@@ -34,11 +35,18 @@ export function RootNavigator() {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ formatter: () => i18n.t('common.appName') }}
     >
-      <ConfirmProvider>
-        <Screens />
-        <PortalHost />
-        <PortalHost name={TOAST_PORTAL_HOST} />
-      </ConfirmProvider>
+      <OverlayLayers
+        overlays={
+          <>
+            <PortalHost />
+            <PortalHost name={TOAST_PORTAL_HOST} />
+          </>
+        }
+      >
+        <ConfirmProvider>
+          <Screens />
+        </ConfirmProvider>
+      </OverlayLayers>
     </NavigationContainer>
   );
 }

@@ -34,7 +34,8 @@ export function TabBarItem({ name, icon, isActive, width, badgeCount, onPress }:
         onPress={onPress}
         className="flex-1 flex-row items-center justify-center gap-1.5"
       >
-        <View>
+        {/* A row, because a column would limit the badge to the icon's width. */}
+        <View className="flex-row">
           <Icon
             icon={icon}
             size={21}

@@ -42,7 +42,8 @@ import { Tabs } from './tabs';
 
 /** A screen declares its own parameters with `StaticScreenProps`; the route types follow from this. */
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere goes back, which would take the drags of sliders and carousels.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: {
       if: useIsSignedOut,

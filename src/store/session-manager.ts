@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
+import type { PhotoFiles } from '@/adapters/photo-files';
 import type { Tokens } from '@/services/generated/api';
 import type { QueryPersistence } from '@/services/query-client';
 import type { SessionRevoker } from '@/services/session-revoker';
@@ -12,6 +13,7 @@ interface SessionParts {
   store: AppStore;
   tokenStore: TokenStore;
   sessionRevoker: SessionRevoker;
+  photoFiles: PhotoFiles;
   queryClient: QueryClient;
   queryPersistence: QueryPersistence;
   outbox: Outbox;
@@ -23,6 +25,7 @@ export function createSessionManager({
   store,
   tokenStore,
   sessionRevoker,
+  photoFiles,
   queryClient,
   queryPersistence,
   outbox,
@@ -39,6 +42,7 @@ export function createSessionManager({
 
   function clearAccountState(): void {
     outbox.discardAll();
+    photoFiles.removeAll();
     store.dispatch(accountCleared());
   }
 

@@ -31,7 +31,7 @@ export function formatDuration(t: TFunction, seconds: number): string {
   return t('common.time.hoursAndMinutes', { hours, minutes });
 }
 
-/** "6:04 pm" or "18:04", by the device's locale; in `timeZone` when one is given. */
+/** "6:04 pm" or "18:04", by the device's locale. */
 export function formatClockTime(instant: Instant, timeZone?: string): string {
   return new Date(instant)
     .toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit', timeZone })
@@ -64,4 +64,14 @@ export function formatRecentTime(instant: Instant): string {
   return isToday(date)
     ? formatClockTime(date)
     : date.toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
+}
+
+/** The clock time in `timeZone`, or null when the phone's time zone data lacks that name. */
+export function formatZonedTime(instant: Instant, timeZone: string): string | null {
+  try {
+    return formatClockTime(instant, timeZone);
+  } catch (error) {
+    if (error instanceof RangeError) return null;
+    throw error;
+  }
 }

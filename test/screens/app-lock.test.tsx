@@ -93,3 +93,14 @@ test('the app opens when the phone no longer has a passcode', async () => {
   await leaveApp();
   expect(isLocked()).toBe(false);
 });
+
+test.each([
+  [1, false],
+  [3, true],
+])('a return after %i min behind a system prompt locks: %s', async (minutes, expected) => {
+  const deviceAuthentication = await renderAppLock();
+  deviceAuthentication.authenticate.mockReturnValueOnce(new Promise(() => undefined));
+  fireEvent.press(screen.getByRole('switch', { name: 'Lock Lapel' }));
+  await leaveApp(minutes * MINUTE_MS);
+  expect(isLocked()).toBe(expected);
+});

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { routes } from '../../src/routes.js';
-import { parseSettings } from '../../src/settings.js';
+import { parseDatabaseUrl, parseSettings } from '../../src/settings.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -40,4 +40,12 @@ test('production settings have no default secret', () => {
 
 test('the health check answers when the database does', async () => {
   expect((await server.api.get('/health')).body).toEqual({ status: 'ok' });
+});
+
+test.each([
+  ['127.0.0.1', 'true'],
+  ['database.example.com', null],
+])('MySQL public key retrieval for host %s is %s', (host, expected) => {
+  const url = parseDatabaseUrl({ DATABASE_URL: `mysql://lapel:password@${host}/lapel` });
+  expect(new URL(url).searchParams.get('allowPublicKeyRetrieval')).toBe(expected);
 });

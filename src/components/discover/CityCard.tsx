@@ -7,13 +7,13 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-now';
 import type { City } from '@/services/generated/api';
-import { formatClockTime } from '@/utils/format-time';
+import { formatZonedTime } from '@/utils/format-time';
 import { joinDetails } from '@/utils/text';
 
 export function CityCard({ city }: { city: City }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const localTime = formatClockTime(useNow(), city.timeZone);
+  const localTime = formatZonedTime(useNow(), city.timeZone);
   return (
     <View className="flex-row overflow-hidden rounded-card bg-primary-tint">
       <View className="flex-1 items-start py-3.5 pl-4">

@@ -45,6 +45,7 @@ export function FreeFilters({ mode, criteria, onChange }: FreeFiltersProps) {
       >
         <Slider
           label={distanceTitle}
+          valueText={t('discover.filters.within', { radiusKm })}
           minimum={0}
           maximum={radiusSteps.length - 1}
           value={radiusSteps.indexOf(radiusKm)}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { City } from '@/services/generated/api';
 import { formatCityArea, getFlagEmoji } from '@/utils/format-city';
-import { formatClockTime } from '@/utils/format-time';
+import { formatZonedTime } from '@/utils/format-time';
 
 export function CityRow({ city, now, onPress }: { city: City; now: number; onPress(): void }) {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function CityRow({ city, now, onPress }: { city: City; now: number; onPre
       </View>
       {city.isCriminalizing && <Icon icon={TriangleAlert} size={16} color="premium" />}
       <Text variant="small" className="text-muted-foreground">
-        {formatClockTime(now, city.timeZone)}
+        {formatZonedTime(now, city.timeZone)}
       </Text>
     </Touchable>
   );

@@ -119,6 +119,7 @@ function HeightField({ form }: FieldsProps) {
     >
       <Slider
         label={title}
+        valueText={formatHeight(t, heightCm)}
         minimum={limits.heightMinCm}
         maximum={limits.heightMaxCm}
         value={heightCm}

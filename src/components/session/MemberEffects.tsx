@@ -5,6 +5,7 @@ import { useMemberRemoval } from '@/hooks/use-member-removal';
 import { usePositionSync } from '@/hooks/use-position-sync';
 import { usePurchaseDelivery } from '@/hooks/use-purchase-delivery';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { useRefusedEditToast } from '@/hooks/use-refused-edit';
 import { useServerEvent } from '@/hooks/use-server-event';
 import { useSocketConnection } from '@/hooks/use-socket-connection';
 import { meQueryKey } from '@/services/me.service';
@@ -17,6 +18,7 @@ export function MemberEffects() {
   useMemberRemoval();
   usePositionSync();
   usePushNotifications();
+  useRefusedEditToast();
   useBonusClaims();
   usePurchaseDelivery();
   return <NoticeDialog />;

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { mergeClasses } from '@/utils/class-names';
 import { Text } from './Text';
 
@@ -8,11 +10,14 @@ export function FieldError({
   message?: string | null;
   className?: string;
 }) {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Text
       role="alert"
-      aria-live="polite"
       variant="caption"
       className={mergeClasses('font-medium text-destructive', className)}
     >

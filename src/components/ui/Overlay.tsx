@@ -4,6 +4,7 @@ import { useId, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useHideScreensBehind } from '@/context/overlay-layers';
 import { useBackButton } from '@/hooks/use-back-button';
 
 interface OverlayProps extends PropsWithChildren {
@@ -17,6 +18,7 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
   const name = useId();
   const isFocused = useIsFocused();
   useBackButton(onClose, isFocused);
+  useHideScreensBehind(isFocused);
 
   return (
     <Portal name={name}>

@@ -16,10 +16,9 @@ interface SliderProps<Value> {
   onChange(value: Value): void;
 }
 
-function useSliderProps<Value>({ label, minimum, maximum, onChange }: SliderProps<Value>) {
+function useSliderProps<Value>({ minimum, maximum, onChange }: SliderProps<Value>) {
   const { colors } = useTheme();
   return {
-    'aria-label': label,
     minimumValue: minimum,
     maximumValue: maximum,
     step: 1,
@@ -35,11 +34,26 @@ function useSliderProps<Value>({ label, minimum, maximum, onChange }: SliderProp
   };
 }
 
-/** Chooses one integer. */
-export function Slider(props: SliderProps<number>) {
+/** Chooses one integer. `valueText` is the value as a screen reader says it. */
+export function Slider({ valueText, ...props }: SliderProps<number> & { valueText: string }) {
   const { colors } = useTheme();
+  const { label, minimum, maximum, value, onChange } = props;
   return (
-    <View style={{ paddingHorizontal: THUMB_SIZE / 2 }}>
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onChange(
+          nativeEvent.actionName === 'increment'
+            ? Math.min(maximum, value + 1)
+            : Math.max(minimum, value - 1),
+        )
+      }
+      style={{ paddingHorizontal: THUMB_SIZE / 2 }}
+    >
       <NativeSlider
         {...useSliderProps(props)}
         value={props.value}
@@ -57,6 +71,7 @@ export function RangeSlider(props: SliderProps<[number, number]>) {
     <View style={{ paddingHorizontal: THUMB_SIZE / 2 }}>
       <NativeRangeSlider
         {...useSliderProps(props)}
+        aria-label={props.label}
         range={props.value}
         inboundColor={colors.primary}
         outboundColor={colors['primary-tint']}

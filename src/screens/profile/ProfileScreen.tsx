@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { MemberProfileView } from '@/components/profile/MemberProfileView';
 import { OwnProfileView } from '@/components/profile/OwnProfileView';
@@ -18,9 +18,6 @@ export function ProfileScreen({ route }: ProfileScreenProps) {
   const getNeighborId = (step: number) => (index < 0 ? undefined : memberIds[index + step]);
   usePrefetchMemberProfile(getNeighborId(-1));
   usePrefetchMemberProfile(getNeighborId(1));
-
-  // From iOS 26 a swipe anywhere goes back, which would take the swipes of photos and profiles.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   function showNeighbor(step: number) {
     const neighborId = getNeighborId(step);
