@@ -47,16 +47,14 @@ export async function getViewerOverview(
   const scope = { memberId: requester.memberId, now };
   const localDays = CHART_DAY_OFFSETS.map((dayOffset) => getLocalDay(now, timeZone, dayOffset));
 
-  const [state, freeViews] = await Promise.all([
-    getListState(database, scope),
-    findFreeViews(database, scope),
-  ]);
-  const [viewerCount, countSinceSeen, days, freeViewers] = await Promise.all([
+  const [viewerCount, days, freeViewers, state] = await Promise.all([
     countViewers(database, scope),
-    state.seenAt && countViewers(database, scope, gt(profileViews.viewedAt, state.seenAt)),
     countViewsByDay(database, scope, localDays),
-    loadViewers(context, requester, now, freeViews),
+    findFreeViews(database, scope).then((views) => loadViewers(context, requester, now, views)),
+    getListState(database, scope),
   ]);
+  const countSinceSeen =
+    state.seenAt && (await countViewers(database, scope, gt(profileViews.viewedAt, state.seenAt)));
   const newCount = countSinceSeen ?? viewerCount;
   return { ...state, viewerCount, newCount, days, freeViewers, serverTime: now };
 }
