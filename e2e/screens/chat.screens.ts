@@ -124,8 +124,8 @@ test('new and refused conversations', async ({ openApp, backend }) => {
   await captureScreen(page, 'conversation-failed');
 
   await backend.requestAs(restrictedMember, 'PUT', `/blocks/${member.id}`);
-  await getText(page, 'This chat is unavailable').waitFor();
   await pressButton(page, 'Try again');
+  await getText(page, 'This chat is unavailable').waitFor();
   await captureScreen(page, 'conversation-unavailable');
   await sendTextsAs(page, backend, [premiumMember, member], ['It is! Good eye']);
   await backend.requestAs(premiumMember, 'DELETE', '/me');

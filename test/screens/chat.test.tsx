@@ -1,7 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as TextBubbleModule from '@/components/chat/TextBubble';
-import { buildConversation, buildMessage, rafael } from '../support/chat';
+import { getCachedHistory } from '@/services/message-history';
+import { buildConversation, buildMessage, CONVERSATION_ID, rafael } from '../support/chat';
 import { buildMe, buildMember, buildPhoto, MEMBER_ID } from '../support/factories';
 import { chatsRoute, conversationRoute, renderChat, sendText } from '../support/render-chat';
 
@@ -48,6 +49,31 @@ describe('Chats', () => {
     });
     await act(async () => navigationRef.navigate(...chatsRoute, { pop: true }));
     expect(await screen.findByText('Message 1')).toBeVisible();
+  });
+
+  test('deletes a conversation after a confirmation', async () => {
+    const items = [buildConversation()];
+    await renderChat(chatsRoute, {
+      responses: {
+        'GET /conversations': () => ({ items: [...items], nextCursor: null }),
+        [`DELETE /conversations/${CONVERSATION_ID}`]: () => void items.pop(),
+      },
+    });
+    fireEvent(await screen.findByRole('button', { name: /^Rafael, / }), 'longPress');
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete chat' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+    expect(await screen.findByText('No chats yet')).toBeVisible();
+  });
+
+  test('a reconnection erases the messages of a chat that was hidden meanwhile', async () => {
+    const items = [buildConversation()];
+    const { queryClient, emitEvent } = await renderChat(chatsRoute, {
+      responses: { 'GET /conversations': () => ({ items: [...items], nextCursor: null }) },
+    });
+    await waitFor(() => expect(getCachedHistory(queryClient, rafael.id)).toHaveLength(1));
+    items.pop();
+    await emitEvent({ type: 'ready' });
+    await waitFor(() => expect(getCachedHistory(queryClient, rafael.id)).toEqual([]));
   });
 
   test('drops a conversation at once when a block is queued', async () => {
