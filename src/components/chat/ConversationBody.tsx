@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { QueryFallback } from '@/components/containers/QueryFallback';
 import { BubblesSkeleton } from '@/components/skeleton/BubblesSkeleton';
-import { Banner } from '@/components/ui/Notice';
+import { Banner } from '@/components/ui/Banner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useBottomGap } from '@/hooks/use-insets';
 import { useMe } from '@/hooks/use-me';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { useSearchCriteria } from '@/hooks/use-discover';
 import { useMe } from '@/hooks/use-me';
 import { catalog } from '@/services/generated/constants';
@@ -47,12 +47,7 @@ export function FilterChips({ mode }: { mode: DiscoverMode }) {
   ].filter(({ name }) => !activeFilters.some((filter) => filter.name === name));
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 -my-1"
-      contentContainerClassName="gap-2 px-4 py-1"
-    >
+    <ChipScroller>
       {appliedFilters.map(({ name, label, remainder }) => (
         <Chip
           key={name}
@@ -74,6 +69,6 @@ export function FilterChips({ mode }: { mode: DiscoverMode }) {
       {shortcuts.map(({ name, label, result }) => (
         <Chip key={name} label={label} onPress={() => setCriteria(result)} />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }

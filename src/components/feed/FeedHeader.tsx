@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/member/Avatar';
-import { Banner } from '@/components/ui/Notice';
+import { Banner } from '@/components/ui/Banner';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';

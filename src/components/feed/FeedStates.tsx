@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Text } from '@/components/ui/Text';
+import { ListEndNote } from '@/components/ui/ListEndNote';
 import { floatingShadow } from '@/constants/palette';
 import { limits } from '@/services/generated/constants';
 
@@ -47,10 +47,8 @@ export function EmptyFeed({ onCompose, ...props }: RadiusProps & { onCompose(): 
 export function FeedEnd(props: RadiusProps) {
   const { t } = useTranslation();
   return (
-    <View className="items-center pt-3">
-      <Text variant="caption" className="text-center text-muted-foreground">
-        {t('feed.end', { days: limits.postRetentionDays })}
-      </Text>
+    <View className="items-center">
+      <ListEndNote>{t('feed.end', { days: limits.postRetentionDays })}</ListEndNote>
       <WidenRadiusButton {...props} />
     </View>
   );

@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash from 'lucide-react-native/icons/trash';
-import User from 'lucide-react-native/icons/user';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useConfirm } from '@/context/confirm';
@@ -48,7 +48,7 @@ export function PostMenu({ post, onClose }: { post: FeedPost | null; onClose(): 
   const actions: SheetAction[] = [
     {
       label: t('feed.actions.viewProfile'),
-      icon: User,
+      icon: UserRound,
       onPress: () => navigate('Profile', { memberId }),
     },
     {

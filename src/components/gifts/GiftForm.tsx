@@ -4,7 +4,7 @@ import { QueryFallback } from '@/components/containers/QueryFallback';
 import { ScrollBody } from '@/components/containers/ScrollBody';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeButton } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { TextField } from '@/components/ui/TextField';
 import { useGiftCatalog, useSendGift } from '@/hooks/use-gifts';
@@ -90,11 +90,9 @@ export function GiftForm({ draft, onChange, onPickRecipient, onSent }: GiftFormP
       />
       {recipient && recipient.id === lockedRecipientId && (
         <Notice illustration="crown" message={t('gifts.lock.message')}>
-          <Button
-            size="small"
+          <NoticeButton
             label={t('gifts.lock.action')}
             onPress={() => navigation.navigate('Premium')}
-            className="mt-2"
           />
         </Notice>
       )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeLink } from '@/components/ui/Notice';
 import type { City } from '@/services/generated/api';
 
 /** Warns about a city in a criminalizing country. For any other it says nothing, never "safe". */
@@ -16,11 +15,8 @@ export function CountryNotice({ city, className }: { city: City | undefined; cla
       message={t('location.country.message')}
       className={className}
     >
-      <Button
-        variant="premium"
-        size="small"
+      <NoticeLink
         label={t('location.country.safetyTips')}
-        className="-mb-2 px-0"
         onPress={() => navigation.navigate('Safety')}
       />
     </Notice>

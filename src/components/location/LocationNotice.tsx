@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { NoticeLink } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMe } from '@/hooks/use-me';
@@ -24,13 +24,7 @@ export function LocationNotice({ className }: { className?: string }) {
   if (location.mode === 'off' && location.protectedCountryName) {
     return (
       <ProtectedCountryNotice className={className}>
-        <Button
-          variant="premium"
-          size="small"
-          label={t('location.notice.settings')}
-          className="-mb-2 px-0"
-          onPress={openSettings}
-        />
+        <NoticeLink label={t('location.notice.settings')} onPress={openSettings} />
       </ProtectedCountryNotice>
     );
   }

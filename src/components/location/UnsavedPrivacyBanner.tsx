@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Notice';
+import { Banner } from '@/components/ui/Banner';
 import { useHasPassed } from '@/hooks/use-has-passed';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useOutboxEntries } from '@/hooks/use-outbox';

@@ -6,6 +6,9 @@ import { fixedColors, placeholderGradients } from '@/constants/palette';
 import type { MemberSummary } from '@/services/generated/api';
 import type { PhotoSize } from '@/services/photo-source';
 
+/** Keeps the face in view when a photo is cropped. */
+export const FACE_POSITION = { top: '25%', left: '50%' };
+
 /** A silhouette that fills its parent. `seed` picks the colors. */
 export function PhotoPlaceholder({ seed }: { seed: number }) {
   const colors =
@@ -44,7 +47,7 @@ export function MemberPhoto({
     <AuthorizedImage
       photo={member.photo}
       size={size}
-      contentPosition={{ top: '25%', left: '50%' }}
+      contentPosition={FACE_POSITION}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -14,7 +14,7 @@ import { OnlineDot } from './Avatar';
 import { MemberPhoto } from './MemberPhoto';
 import { NameAndAge } from './NameAndAge';
 
-const promotionIcons = { boost: Zap, spotlight: Sparkles };
+export const promotionIcons = { boost: Zap, spotlight: Sparkles };
 
 /** Darkens the bottom of a photo, so that white text on it stays readable. */
 export function CaptionScrim() {

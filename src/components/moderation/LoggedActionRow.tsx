@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { IconRow } from '@/components/safety/IconRow';
+import { IconRow } from '@/components/ui/IconRow';
 import type { LoggedAction } from '@/services/generated/api';
 import { formatStoredName } from '@/utils/format-moderation';
 import { formatTimeAgo } from '@/utils/format-time';

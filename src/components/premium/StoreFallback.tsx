@@ -4,8 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeButton } from '@/components/ui/Notice';
 
 interface StoreFallbackProps {
   query: UseQueryResult<unknown[]>;
@@ -28,12 +27,7 @@ export function StoreFallback({ query, skeleton }: StoreFallbackProps) {
   if (query.isFetching) return skeleton;
   return (
     <Notice icon={CloudOff} message={t('premium.store.loadFailed')}>
-      <Button
-        size="small"
-        label={t('common.retry')}
-        onPress={() => query.refetch()}
-        className="mt-2"
-      />
+      <NoticeButton label={t('common.retry')} onPress={() => query.refetch()} />
     </Notice>
   );
 }

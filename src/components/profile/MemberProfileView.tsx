@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { StackHeader } from '@/components/containers/Header';
+import { hasQueryFailed } from '@/components/containers/QueryFallback';
 import { Screen } from '@/components/containers/Screen';
 import { ScrollBody } from '@/components/containers/ScrollBody';
 import { ProfileDetailsSkeleton } from '@/components/skeleton/ProfileDetailsSkeleton';
-import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeButton } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useMe } from '@/hooks/use-me';
 import { useMemberProfile } from '@/hooks/use-member-profile';
@@ -28,30 +28,21 @@ import { UnavailableProfile } from './UnavailableProfile';
 
 type ProfileQuery = ReturnType<typeof useMemberProfile>['query'];
 
-function hasFailed(query: ProfileQuery): boolean {
-  return query.isPaused || (query.isError && !query.isFetching);
-}
-
 /** Takes the space of the details while only the summary from a list is known. */
 function DetailsFallback({ query }: { query: ProfileQuery }) {
   const { t } = useTranslation();
-  if (!hasFailed(query)) return <ProfileDetailsSkeleton />;
+  if (!hasQueryFailed(query)) return <ProfileDetailsSkeleton />;
   if (query.isPaused) return <Notice icon={WifiOff} message={t('profile.detail.offline')} />;
   return (
     <Notice icon={CloudAlert} message={formatError(t, query.error)}>
-      <Button
-        label={t('common.retry')}
-        size="small"
-        className="mt-2"
-        onPress={() => query.refetch()}
-      />
+      <NoticeButton label={t('common.retry')} onPress={() => query.refetch()} />
     </Notice>
   );
 }
 
 /** A profile that no cached list holds: nothing can be shown before the response. */
 function UncachedProfile({ query }: { query: ProfileQuery }) {
-  if (hasFailed(query)) {
+  if (hasQueryFailed(query)) {
     return (
       <Screen>
         <StackHeader />

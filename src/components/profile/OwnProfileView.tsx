@@ -1,7 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
-import { Banner, Notice } from '@/components/ui/Notice';
+import { Banner } from '@/components/ui/Banner';
+import { Notice } from '@/components/ui/Notice';
 import { useMe } from '@/hooks/use-me';
 import type { ProfileFields } from '@/services/generated/api';
 import { formatNameAndAge } from '@/utils/format-member';

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Expand from 'lucide-react-native/icons/expand';
 import Star from 'lucide-react-native/icons/star';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 
@@ -46,7 +46,7 @@ export function PhotoActionSheet({
     ...moves
       .filter(({ isOffered }) => canMove && isOffered)
       .map(({ label, icon, toIndex }) => ({ label, icon, onPress: () => onMove(toIndex) })),
-    { label: t('profile.photos.remove'), icon: Trash2, isDestructive: true, onPress: onRemove },
+    { label: t('profile.photos.remove'), icon: Trash, isDestructive: true, onPress: onRemove },
   ];
   return (
     <ActionSheet

@@ -3,14 +3,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MemberPhoto } from '@/components/member/MemberPhoto';
+import { FACE_POSITION, MemberPhoto } from '@/components/member/MemberPhoto';
 import { AuthorizedImage } from '@/components/ui/AuthorizedImage';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PhotoReference } from '@/services/generated/api';
 import { PhotoViewer } from './PhotoViewer';
 
 const HEADER_HEIGHT = 60;
-const FACE_POSITION = { top: '25%', left: '50%' };
 
 export interface PhotoCarouselProps {
   memberId: string;

@@ -2,9 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { fixedColors } from '@/constants/palette';
+import { useDismissKeyboard } from '@/hooks/use-dismiss-keyboard';
 import { useBottomGap } from '@/hooks/use-insets';
 import { useViewerGestures } from '@/hooks/use-viewer-gestures';
 import type { PhotoReference } from '@/services/generated/api';
@@ -132,7 +133,7 @@ function ViewerContent({ photos, initialIndex = 0, onClose }: PhotoViewerProps) 
 /** Shows photos full screen, with zoom. Render it only while it is open. */
 export function PhotoViewer(props: PhotoViewerProps) {
   const { t } = useTranslation();
-  useEffect(() => Keyboard.dismiss(), []);
+  useDismissKeyboard();
   return (
     <Overlay label={t('profile.photos.title')} onClose={props.onClose}>
       <ViewerContent {...props} />

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeButton } from '@/components/ui/Notice';
 import { useEditRefusal } from '@/hooks/use-refused-edit';
 import { formatRefusal } from '@/utils/format-error';
 
@@ -17,10 +16,8 @@ export function RefusedEditNotice() {
       title={t('profile.edit.refused')}
       message={formatRefusal(t, refusal)}
     >
-      <Button
+      <NoticeButton
         label={t('profile.edit.review')}
-        size="small"
-        className="mt-2"
         onPress={() => navigation.navigate('EditProfile')}
       />
     </Notice>

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/member/Avatar';
+import { promotionIcons } from '@/components/member/MemberTile';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -18,8 +17,6 @@ import { CountdownRing, RING_SIZE } from './CountdownRing';
 import { ObstacleNotice } from './ObstacleNotice';
 
 const AVATAR_SIZE = RING_SIZE - 32;
-
-const icons = { boost: Zap, spotlight: Sparkles };
 
 export function ActivePromotionCard({ promotion }: { promotion: ActivePromotion }) {
   const { t } = useTranslation();
@@ -47,7 +44,7 @@ export function ActivePromotionCard({ promotion }: { promotion: ActivePromotion 
         {formatCountdown(remainingMs)}
       </Text>
       <View className="mb-3 flex-row items-center gap-1.5">
-        <Icon icon={icons[kind]} size={16} color="accent" />
+        <Icon icon={promotionIcons[kind]} size={16} color="accent" />
         <Text role="heading" variant="label" className="text-accent">
           {t(`promote.${kind}.active`)}
         </Text>

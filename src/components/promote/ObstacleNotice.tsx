@@ -1,22 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeLink } from '@/components/ui/Notice';
 
 /** Says which setting hides a promotion, and leads to it. */
 export function ObstacleNotice({ message }: { message: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Notice icon={EyeOff} message={message} className="self-stretch rounded-tile pb-1 pt-3">
-      <Button
-        variant="premium"
-        size="small"
-        label={t('promote.openPrivacy')}
-        onPress={() => navigation.navigate('Privacy')}
-        className="px-0"
-      />
+    <Notice icon={EyeOff} message={message} className="self-stretch rounded-tile py-3">
+      <NoticeLink label={t('promote.openPrivacy')} onPress={() => navigation.navigate('Privacy')} />
     </Notice>
   );
 }

@@ -4,10 +4,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
+import { IconRow } from '@/components/ui/IconRow';
 import { Touchable } from '@/components/ui/Touchable';
 import type { RecentConversation } from '@/services/generated/api';
 import { formatClockTime, formatDay } from '@/utils/format-time';
-import { IconRow } from './IconRow';
 
 function formatOwnMessage(t: TFunction, message: RecentConversation['ownLastMessage']): string {
   if (!message) return t('safety.recent.noOwnMessage');

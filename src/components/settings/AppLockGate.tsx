@@ -1,19 +1,20 @@
-import { useEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Illustration } from '@/components/ui/Illustration';
+import { HeroIllustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { AppCoverContext } from '@/context/app-cover';
 import { useAppLock } from '@/hooks/use-app-lock';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useDismissKeyboard } from '@/hooks/use-dismiss-keyboard';
 import { useBottomGap } from '@/hooks/use-insets';
 
 function UnlockPrompt({ onUnlock }: { onUnlock(): void }) {
   const { t } = useTranslation();
   const bottomGap = useBottomGap();
   useBackButton(BackHandler.exitApp);
-  useEffect(() => Keyboard.dismiss(), []);
+  useDismissKeyboard();
   return (
     <>
       <Text role="heading" variant="heading" className="absolute top-1/2 mt-24">
@@ -39,9 +40,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
           testID="app-cover"
           className="absolute inset-0 items-center justify-center bg-background"
         >
-          <View className="size-36 items-center justify-center rounded-full bg-primary-tint">
-            <Illustration name="lock" size={88} />
-          </View>
+          <HeroIllustration name="lock" />
           {isLocked && <UnlockPrompt onUnlock={unlockApp} />}
         </View>
       )}

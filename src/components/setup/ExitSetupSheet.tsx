@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useEffect } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ActionSheet } from '@/components/ui/ActionSheet';
+import { useDismissKeyboard } from '@/hooks/use-dismiss-keyboard';
 import { useSignOut } from '@/hooks/use-sign-out';
 
 export function ExitSetupSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signOut = useSignOut();
-  useEffect(() => Keyboard.dismiss(), []);
+  useDismissKeyboard();
   return (
     <ActionSheet
       title={t('setup.exit.title')}
@@ -24,7 +23,7 @@ export function ExitSetupSheet({ onClose }: { onClose(): void }) {
           onPress: signOut,
         },
         {
-          icon: Trash2,
+          icon: Trash,
           label: t('setup.exit.deleteAccount'),
           isDestructive: true,
           onPress: () => navigation.navigate('DeleteAccount'),

@@ -1,6 +1,7 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
 import type { IllustrationName } from '@/constants/illustrations';
+import { useDismissKeyboard } from '@/hooks/use-dismiss-keyboard';
 import { Illustration } from './Illustration';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -19,7 +20,7 @@ export function Dialog({
   onClose,
   children,
 }: PropsWithChildren<DialogContent & { onClose(): void }>) {
-  useEffect(() => Keyboard.dismiss(), []);
+  useDismissKeyboard();
   return (
     <Overlay label={title} onClose={onClose}>
       <View className="flex-1 items-center justify-center px-6 py-12" pointerEvents="box-none">

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { IllustrationName } from '@/constants/illustrations';
 import { mergeClasses } from '@/utils/class-names';
-import { Illustration } from './Illustration';
+import { HeroIllustration } from './Illustration';
 import { Text } from './Text';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -16,9 +16,7 @@ interface EmptyStateProps extends PropsWithChildren {
 export function EmptyState({ illustration, title, message, className, children }: EmptyStateProps) {
   return (
     <View className={mergeClasses('grow items-center justify-center px-6 py-10', className)}>
-      <View className="size-36 items-center justify-center rounded-full bg-primary-tint">
-        <Illustration name={illustration} size={88} />
-      </View>
+      <HeroIllustration name={illustration} />
       <Text role="heading" variant="heading" className="mt-5 text-center">
         {title}
       </Text>

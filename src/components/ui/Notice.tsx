@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { IllustrationName } from '@/constants/illustrations';
 import { mergeClasses } from '@/utils/class-names';
+import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Illustration } from './Illustration';
@@ -52,28 +53,27 @@ export function Notice({
   );
 }
 
-/** A one-line status strip. */
-export function Banner({
-  icon,
-  message,
-  className,
-}: {
-  icon: LucideIcon;
-  message: string;
-  className?: string;
-}) {
+interface NoticeActionProps {
+  label: string;
+  onPress(): void;
+}
+
+/** The action that resolves a notice. */
+export function NoticeButton(props: NoticeActionProps) {
+  return <Button size="small" className="mt-2" {...props} />;
+}
+
+/** A secondary action of a notice, shown as text. Pass the notice's `tone`. */
+export function NoticeLink({
+  tone = 'premium',
+  ...props
+}: NoticeActionProps & Pick<NoticeProps, 'tone'>) {
   return (
-    <View
-      role="status"
-      className={mergeClasses(
-        'min-h-9 flex-row items-center justify-center gap-2 rounded-bubble bg-premium-tint px-3 py-1.5',
-        className,
-      )}
-    >
-      <Icon icon={icon} size={16} color="premium" />
-      <Text variant="caption" className="shrink font-semibold text-premium">
-        {message}
-      </Text>
-    </View>
+    <Button
+      size="small"
+      variant={tone === 'premium' ? 'premium' : 'ghost'}
+      className="-mb-2 px-0"
+      {...props}
+    />
   );
 }

@@ -1,8 +1,8 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { Banner } from '@/components/ui/Notice';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { RadioChips } from '@/components/ui/RadioChips';
 import { useNow } from '@/hooks/use-now';
 import { limits } from '@/services/generated/constants';
 import type { Overview, ViewerFilter } from '@/services/viewers.service';
@@ -32,29 +32,17 @@ interface FullListHeaderProps {
 export function FullListHeader({ overview, filter, onFilterChange }: FullListHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View className="gap-3 pt-1">
+    <View className="gap-3 py-1">
       <ViewerSummary overview={overview} />
       {overview.access === 'unlocked' && overview.openUntil && (
         <UnlockBanner openUntil={overview.openUntil} />
       )}
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        showsHorizontalScrollIndicator={false}
-        className="-mx-4 -mt-1"
-        contentContainerClassName="gap-2 px-4 py-1"
-      >
-        {FILTERS.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            aria-checked={option === filter}
-            variant={option === filter ? 'selected' : 'plain'}
-            label={t(`viewers.filters.${option}`)}
-            onPress={() => onFilterChange(option)}
-          />
-        ))}
-      </ScrollView>
+      <RadioChips
+        options={FILTERS}
+        getLabel={(option) => t(`viewers.filters.${option}`)}
+        value={filter}
+        onChange={onFilterChange}
+      />
     </View>
   );
 }

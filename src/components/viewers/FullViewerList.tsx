@@ -5,6 +5,7 @@ import { PagedList } from '@/components/containers/PagedList';
 import { RowsSkeleton } from '@/components/skeleton/RowsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListEndNote } from '@/components/ui/ListEndNote';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/use-now';
 import { useFullViewerList } from '@/hooks/use-viewers';
@@ -101,11 +102,7 @@ export function FullViewerList({
           )}
         </EmptyState>
       }
-      end={
-        <Text variant="caption" className="pt-4 text-center text-muted-foreground">
-          {t('viewers.end', { days: limits.viewRetentionDays })}
-        </Text>
-      }
+      end={<ListEndNote>{t('viewers.end', { days: limits.viewRetentionDays })}</ListEndNote>}
     />
   );
 }

@@ -59,7 +59,7 @@ export const discover = {
     title: 'Meet men anywhere',
     message: 'Look around before a trip, or just because. Your own location stays as it is.',
     search: 'Search any city',
-    changeCity: 'Change city',
+
     distancesFromCenter: 'distances from the center',
   },
 } as const;

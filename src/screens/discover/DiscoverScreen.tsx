@@ -2,7 +2,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Screen } from '@/components/containers/Screen';
-import { CityCard } from '@/components/discover/CityCard';
+import { ExploreCityCard } from '@/components/discover/ExploreCityCard';
 import { DiscoverHeader } from '@/components/discover/DiscoverHeader';
 import { ExploreIntro } from '@/components/discover/ExploreIntro';
 import { FilterSheet } from '@/components/discover/FilterSheet';
@@ -59,7 +59,7 @@ export function DiscoverScreen() {
               isActive={mode === 'explore'}
               intro={
                 <>
-                  <CityCard city={city} />
+                  <ExploreCityCard city={city} />
                   <CountryNotice city={city} />
                 </>
               }

@@ -11,7 +11,7 @@ import { RowsSkeleton } from '@/components/skeleton/RowsSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { ListEndNote } from '@/components/ui/ListEndNote';
 import { useToast } from '@/context/toast';
 import { useFavorites, useToggleFavorite } from '@/hooks/use-favorites';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -71,11 +71,7 @@ export function FavoritesScreen() {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderRow(item)}
         skeleton={<RowsSkeleton />}
-        end={
-          <Text variant="caption" className="py-4 text-center text-muted-foreground">
-            {t('profile.favorites.private')}
-          </Text>
-        }
+        end={<ListEndNote>{t('profile.favorites.private')}</ListEndNote>}
         empty={
           <EmptyState
             illustration="star"

@@ -8,7 +8,7 @@ import { LegalSections } from '@/components/safety/LegalSections';
 import { DocumentSkeleton } from '@/components/skeleton/DocumentSkeleton';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeLink } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useAccountDeletion } from '@/hooks/use-account-deletion';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -58,11 +58,8 @@ export function DeleteAccountScreen() {
               title={t('safety.deletion.premiumTitle')}
               message={t('safety.deletion.premiumMessage')}
             >
-              <Button
-                variant="premium"
-                size="small"
+              <NoticeLink
                 label={t('safety.deletion.managePremium')}
-                className="px-0"
                 onPress={() => navigation.navigate('Premium')}
               />
             </Notice>

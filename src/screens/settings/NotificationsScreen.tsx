@@ -4,9 +4,8 @@ import { StackHeader } from '@/components/containers/Header';
 import { Screen } from '@/components/containers/Screen';
 import { ScrollBody } from '@/components/containers/ScrollBody';
 import { NotificationPreview } from '@/components/settings/NotificationPreview';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeButton } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -24,9 +23,7 @@ function PermissionNotice() {
   return (
     <Notice icon={BellOff} message={t(`settings.notifications.permission.${status}.message`)}>
       {status !== 'unavailable' && (
-        <Button
-          size="small"
-          className="mt-2"
+        <NoticeButton
           label={t(`settings.notifications.permission.${status}.action`)}
           onPress={request}
         />

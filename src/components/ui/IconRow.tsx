@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface IconRowProps extends PropsWithChildren {
   icon: LucideIcon;
