@@ -1,7 +1,8 @@
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
+import { MINUTE_MS } from '@/constants/durations';
 
-const MAX_POSITION_AGE_MS = 2 * 60 * 1000;
+const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 
 /** `askable`: the system prompt can be shown. `blocked`: only the phone's settings can grant it. */
 export type LocationPermission = 'granted' | 'askable' | 'blocked';

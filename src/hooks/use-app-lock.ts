@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, type AppStateStatus } from 'react-native';
+import { MINUTE_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
-import { MINUTE_MS } from '@/utils/format-time';
 import { useAppSelector } from './use-store';
 
 /** How long a picker or system prompt may keep the app in the background without locking it. */

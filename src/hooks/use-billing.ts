@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { HOUR_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
 import { getSubscription, listPointPacks } from '@/services/billing.service';
-import { HOUR_MS } from '@/utils/format-time';
 
 export const subscriptionQueryKey = ['subscription'];
 

@@ -5,6 +5,7 @@ import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
 import type { BlockedMember, MemberSummary } from '@/services/generated/api';
 import { blocksQueryKey, listBlockedMembers } from '@/services/members.service';
+import { cursorPaging } from '@/services/paging';
 import { useIsOnline } from './use-is-online';
 
 type BlockTarget = Pick<MemberSummary, 'id' | 'displayName'>;
@@ -13,10 +14,8 @@ export function useBlockedMembers() {
   const { apiClient } = useDependencies();
   const query = useInfiniteQuery({
     queryKey: blocksQueryKey,
-    queryFn: ({ pageParam, signal }) =>
-      listBlockedMembers(apiClient, pageParam ?? undefined, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam, signal }) => listBlockedMembers(apiClient, pageParam, signal),
+    ...cursorPaging,
     meta: { isPersisted: true },
   });
   return { query, blockedMembers: query.data?.pages.flatMap((page) => page.items) };

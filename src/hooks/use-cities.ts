@@ -1,9 +1,9 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { DAY_MS, MINUTE_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
 import { getCity, searchCities } from '@/services/location.service';
-import { HOUR_MS, MINUTE_MS } from '@/utils/format-time';
 
-const CITY_STALE_TIME_MS = 24 * HOUR_MS;
+const CITY_STALE_TIME_MS = DAY_MS;
 const SEARCH_CACHE_TIME_MS = 5 * MINUTE_MS;
 
 export function useCity(cityId: number | null | undefined) {

@@ -5,15 +5,15 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { MINUTE_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
-import { countMatches, searchMembers } from '@/services/discover.service';
+import { countMatches, discoverQueryKey, searchMembers } from '@/services/discover.service';
 import type { DiscoverRequest } from '@/services/generated/api';
 import { meQueryKey } from '@/services/me.service';
-import { keepFirstPage } from '@/services/query-client';
+import { cursorPaging, keepFirstPage } from '@/services/paging';
 import { hasErrorCode } from '@/services/request-error';
 import { criteriaChanged, type DiscoverMode, type SearchCriteria } from '@/store/discover.slice';
 import { pickFreeFilters } from '@/utils/filters';
-import { MINUTE_MS } from '@/utils/format-time';
 import { useDebouncedValue } from './use-debounced-value';
 import { useMe } from './use-me';
 import { useAppDispatch, useAppSelector } from './use-store';
@@ -56,12 +56,12 @@ export function useMemberSearch(mode: DiscoverMode, isActive: boolean) {
   const queryClient = useQueryClient();
   const [criteria] = useSearchCriteria(mode);
   const request = useSearchRequest(mode, criteria);
-  const queryKey = ['discover', 'search', request];
+  const queryKey = [...discoverQueryKey, 'search', request];
 
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
-      searchMembers(apiClient, { ...request, cursor: pageParam ?? undefined }, signal).catch(
+      searchMembers(apiClient, { ...request, cursor: pageParam }, signal).catch(
         async (error: unknown) => {
           // Premium ended on the server. Reloading the account repeats the search without its filters.
           if (hasErrorCode(error, 'premium_required'))
@@ -69,8 +69,7 @@ export function useMemberSearch(mode: DiscoverMode, isActive: boolean) {
           throw error;
         },
       ),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     enabled: isActive,
     staleTime: GRID_STALE_TIME_MS,
     meta: { isPersisted: true },
@@ -89,7 +88,7 @@ export function useMatchCount(mode: DiscoverMode, criteria: SearchCriteria) {
   const { apiClient } = useDependencies();
   const request = useSearchRequest(mode, useDebouncedValue(criteria, COUNT_DEBOUNCE_MS));
   return useQuery({
-    queryKey: ['discover', 'count', request],
+    queryKey: [...discoverQueryKey, 'count', request],
     queryFn: ({ signal }) => countMatches(apiClient, request, signal),
     enabled: mode === 'nearby' || request.cityId !== undefined,
     placeholderData: keepPreviousData,

@@ -2,14 +2,14 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/context/dependencies';
 import type { MemberSummary } from '@/services/generated/api';
 import { favoritesQueryKey, listFavorites } from '@/services/members.service';
+import { cursorPaging } from '@/services/paging';
 
 export function useFavorites() {
   const { apiClient } = useDependencies();
   const query = useInfiniteQuery({
     queryKey: favoritesQueryKey,
-    queryFn: ({ pageParam, signal }) => listFavorites(apiClient, pageParam ?? undefined, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam, signal }) => listFavorites(apiClient, pageParam, signal),
+    ...cursorPaging,
     meta: { isPersisted: true },
   });
   return { query, favorites: query.data?.pages.flatMap((page) => page.items) };

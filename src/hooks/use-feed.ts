@@ -1,18 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { MINUTE_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
 import {
   deletePost,
   feedPagesQueryKey,
+  feedQueryKey,
   getFeedPage,
   getFeedUpdates,
   updateCachedPosts,
 } from '@/services/feed.service';
-import { keepFirstPage } from '@/services/query-client';
+import { cursorPaging, keepFirstPage } from '@/services/paging';
 import { createFeedItems } from '@/utils/feed-items';
-import { MINUTE_MS } from '@/utils/format-time';
-import { createOwnStatus } from '@/utils/own-post';
+import { createOwnStatus } from '@/utils/own-profile';
 import { useErrorToast } from './use-error-toast';
 import { useMe } from './use-me';
 import { useOutboxEntries } from './use-outbox';
@@ -31,8 +32,7 @@ export function useFeed(radiusKm: number) {
     queryKey,
     queryFn: ({ pageParam, signal }) =>
       getFeedPage(apiClient, { radiusKm, cursor: pageParam }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     staleTime: FEED_STALE_TIME_MS,
     refetchOnMount: 'always',
     meta: { isPersisted: true },
@@ -61,7 +61,7 @@ export function useHasNewPosts(radiusKm: number, loadedAt: string | undefined): 
   const { apiClient } = useDependencies();
   const isFocused = useIsFocused();
   const { data, refetch } = useQuery({
-    queryKey: ['feed', 'updates', radiusKm, loadedAt],
+    queryKey: [...feedQueryKey, 'updates', radiusKm, loadedAt],
     queryFn: loadedAt
       ? ({ signal }) => getFeedUpdates(apiClient, { radiusKm, since: loadedAt }, signal)
       : skipToken,

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HOUR_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
 import type { Gift, MemberSummary } from '@/services/generated/api';
 import { listGifts, sendGift } from '@/services/gifts.service';
-import { hasErrorCode } from '@/services/request-error';
-import { HOUR_MS } from '@/utils/format-time';
+import { CODES_LIFTED_BY_PREMIUM, hasErrorCode } from '@/services/request-error';
 import { getGiftIllustration } from '@/utils/gift';
 import { useMe } from './use-me';
 import { useSpendPoints } from './use-spend-points';
@@ -52,8 +52,7 @@ export function useSendGift() {
             note,
           });
         } catch (error) {
-          if (hasErrorCode(error, 'messages_restricted', 'conversation_limit_reached'))
-            setLockedRecipientId(recipient.id);
+          if (hasErrorCode(error, ...CODES_LIFTED_BY_PREMIUM)) setLockedRecipientId(recipient.id);
           throw error;
         }
       },

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { HOUR_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
 import type { LegalSlug } from '@/services/generated/api';
 import { getLegalDocument } from '@/services/safety.service';
-import { HOUR_MS } from '@/utils/format-time';
 
 const LEGAL_STALE_MS = HOUR_MS;
 

@@ -18,6 +18,7 @@ import {
   listQueuedReports,
   listSuspensions,
 } from '@/services/moderation.service';
+import { cursorPaging, updatePages } from '@/services/paging';
 import { useErrorToast } from './use-error-toast';
 
 interface Page<Item> {
@@ -38,8 +39,7 @@ function useModerationList<Item>(
   return useInfiniteQuery({
     queryKey: [...ROOT_KEY, name],
     queryFn: ({ pageParam }) => listItems(apiClient, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     select: (data) => data.pages.flatMap((page) => page.items),
     staleTime: MODERATION_STALE_MS,
   });
@@ -81,11 +81,13 @@ function useDecision<Decision>(
     async onMutate({ id }) {
       await queryClient.cancelQueries({ queryKey });
       const previousQueue = queryClient.getQueryData<InfiniteData<Page<{ id: string }>>>(queryKey);
-      const pages = previousQueue?.pages.map((page) => ({
-        ...page,
-        items: page.items.filter((item) => item.id !== id),
-      }));
-      queryClient.setQueryData(queryKey, previousQueue && { ...previousQueue, pages });
+      queryClient.setQueryData(
+        queryKey,
+        previousQueue &&
+          updatePages(previousQueue, ({ items }) => ({
+            items: items.filter((item) => item.id !== id),
+          })),
+      );
       return previousQueue;
     },
     onError(error, _variables, previousQueue) {

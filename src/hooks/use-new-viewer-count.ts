@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { viewersQueryKey } from '@/services/viewers.service';
+import { fullListQueryKey, viewersQueryKey } from '@/services/viewers.service';
 import { useMe } from './use-me';
 import { useServerEvent } from './use-server-event';
 import { useValueChange } from './use-value-change';
-import { fullListQueryKey, useViewerOverview } from './use-viewers';
+import { useViewerOverview } from './use-viewers';
 
 /** The tab's badge. The tab bar is always mounted, so this also keeps the viewer queries current. */
 export function useNewViewerCount(): number {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { MINUTE_MS } from '@/utils/format-time';
+import { MINUTE_MS } from '@/constants/durations';
 
 /** The current time in milliseconds, updated at each interval. */
 export function useNow(intervalMs = MINUTE_MS): number {

@@ -1,9 +1,8 @@
 import { useMutation, type QueryClient } from '@tanstack/react-query';
 import { useDependencies } from '@/context/dependencies';
 import type { Me, OwnPhoto } from '@/services/generated/api';
-import { meQueryKey } from '@/services/me.service';
+import { cacheMe, meQueryKey } from '@/services/me.service';
 import { deletePhoto, reorderPhotos } from '@/services/photos.service';
-import { cacheMe } from '@/store/outbox/account.handlers';
 import { useErrorToast } from './use-error-toast';
 
 /** Changes to the profile photos run one at a time, in the order in which they were made. */

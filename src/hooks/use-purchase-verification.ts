@@ -6,6 +6,7 @@ import { useToast } from '@/context/toast';
 import { verifyPurchase } from '@/services/billing.service';
 import type { PurchaseResult } from '@/services/generated/api';
 import { meQueryKey } from '@/services/me.service';
+import { walletQueryKey } from '@/services/wallet.service';
 import { playHaptic } from '@/utils/haptics';
 import { subscriptionQueryKey } from './use-billing';
 
@@ -18,7 +19,7 @@ export function usePurchaseVerification() {
 
   async function announceGrant({ creditedPoints }: PurchaseResult) {
     const isPack = creditedPoints > 0;
-    const queryKeys = isPack ? [['wallet']] : [meQueryKey, subscriptionQueryKey];
+    const queryKeys = isPack ? [walletQueryKey] : [meQueryKey, subscriptionQueryKey];
     await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
     playHaptic('success');
     showToast({

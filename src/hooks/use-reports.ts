@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '@/context/dependencies';
+import { cursorPaging } from '@/services/paging';
 import { listRecentConversations } from '@/services/safety.service';
 import type { OutboxPayload } from '@/store/outbox/handlers';
 import { useOutboxEntries } from './use-outbox';
@@ -31,8 +32,7 @@ export function useRecentConversations() {
   return useInfiniteQuery({
     queryKey: ['recent-conversations'],
     queryFn: ({ pageParam }) => listRecentConversations(apiClient, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     select: (data) => data.pages.flatMap((page) => page.items),
     staleTime: 0,
   });

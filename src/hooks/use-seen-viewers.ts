@@ -2,10 +2,9 @@ import { useNavigationState } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '@/context/dependencies';
-import { markViewersSeen, type Overview } from '@/services/viewers.service';
+import { markViewersSeen, overviewQueryKey, type Overview } from '@/services/viewers.service';
 import { useIsOnline } from './use-is-online';
 import { useIsScreenVisible } from './use-is-screen-visible';
-import { overviewQueryKey } from './use-viewers';
 
 /**
  * Clears the badge while the list is on screen, and returns the time after which a view is marked

@@ -2,23 +2,21 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HOUR_MS } from '@/constants/durations';
 import { useDependencies } from '@/context/dependencies';
 import { limits } from '@/services/generated/constants';
+import { cursorPaging } from '@/services/paging';
 import { hasErrorCode } from '@/services/request-error';
 import {
+  fullListQueryKey,
   getViewerOverview,
   listViewers,
+  overviewQueryKey,
   unlockViewers,
-  viewersQueryKey,
   type ViewerFilter,
 } from '@/services/viewers.service';
-import { HOUR_MS } from '@/utils/format-time';
 import { useHasPassed } from './use-has-passed';
 import { useSpendPoints } from './use-spend-points';
-
-export const overviewQueryKey = [...viewersQueryKey, 'overview'];
-/** Only these queries hold viewers from behind the lock. */
-export const fullListQueryKey = [...viewersQueryKey, 'list'];
 
 /** `isOpen` turns false at the end of Premium or an unlock, without a request. */
 export function useViewerOverview(isEnabled = true) {
@@ -39,8 +37,7 @@ export function useFullViewerList(filter: ViewerFilter) {
     queryKey: [...fullListQueryKey, filter],
     queryFn: ({ pageParam, signal }) =>
       listViewers(apiClient, { filter, cursor: pageParam }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     enabled: useIsFocused(),
     meta: { isPersisted: filter === 'all' },
   });

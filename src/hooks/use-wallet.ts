@@ -1,9 +1,11 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useDependencies } from '@/context/dependencies';
+import { cursorPaging } from '@/services/paging';
 import {
   getInviteStatus,
   getPointHistory,
   getWallet,
+  pointHistoryQueryKey,
   walletQueryKey,
 } from '@/services/wallet.service';
 
@@ -24,10 +26,9 @@ export function useBalance(): number | undefined {
 export function usePointHistory() {
   const { apiClient } = useDependencies();
   return useInfiniteQuery({
-    queryKey: [...walletQueryKey, 'history'],
+    queryKey: pointHistoryQueryKey,
     queryFn: ({ pageParam, signal }) => getPointHistory(apiClient, pageParam, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     meta: { isPersisted: true },
   });
 }

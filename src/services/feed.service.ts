@@ -2,9 +2,11 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from './api-client';
 import type { QueryParams } from './api-types';
 import type { FeedPage, FeedPost, NewStatus } from './generated/api';
+import { updatePages } from './paging';
 
+export const feedQueryKey = ['feed'];
 /** Followed by the radius in each query's key. */
-export const feedPagesQueryKey = ['feed', 'pages'];
+export const feedPagesQueryKey = [...feedQueryKey, 'pages'];
 
 export function getFeedPage(
   apiClient: ApiClient,
@@ -38,9 +40,6 @@ export function updateCachedPosts(
   queryClient.setQueriesData<InfiniteData<FeedPage>>(
     { queryKey: feedPagesQueryKey },
     (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) => ({ ...page, posts: update(page.posts, index) })),
-      },
+      data && updatePages(data, (page, pageIndex) => ({ posts: update(page.posts, pageIndex) })),
   );
 }

@@ -1,5 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from './api-client';
+import { discoverQueryKey } from './discover.service';
+import { feedQueryKey } from './feed.service';
 import type { LocationUpdate, Position } from './generated/api';
 
 export async function searchCities(apiClient: ApiClient, text: string, signal?: AbortSignal) {
@@ -20,7 +22,7 @@ export function updatePosition(apiClient: ApiClient, body: Position) {
 
 /** Refetches the lists that are searched from the member's own position. */
 export async function invalidateNearbyQueries(queryClient: QueryClient): Promise<void> {
-  for (const queryKey of [['discover'], ['feed']]) {
+  for (const queryKey of [discoverQueryKey, feedQueryKey]) {
     // Invalidation alone would keep a first load that began at the previous position.
     await queryClient.cancelQueries({ queryKey });
     void queryClient.invalidateQueries({ queryKey });

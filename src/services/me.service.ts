@@ -1,5 +1,6 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from './api-client';
-import type { NotificationSettings, PrivacySettings, ProfileUpdate } from './generated/api';
+import type { Me, NotificationSettings, PrivacySettings, ProfileUpdate } from './generated/api';
 
 export const meQueryKey = ['me'];
 
@@ -20,4 +21,10 @@ export function updateNotificationSettings(
   body: Partial<NotificationSettings>,
 ) {
   return apiClient.request('patch', '/me/notifications', { body });
+}
+
+/** Stores a write's response. A read that began earlier would overwrite it, so it is canceled. */
+export async function cacheMe(queryClient: QueryClient, me: Me): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: meQueryKey });
+  queryClient.setQueryData(meQueryKey, me);
 }

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
+import { DAY_MS } from '@/constants/durations';
+import { keepFirstPage } from './paging';
 import { isRetryable } from './request-error';
 
 declare module '@tanstack/react-query' {
@@ -17,7 +19,7 @@ declare module '@tanstack/react-query' {
 /** Increase it when a persisted response changes shape. The server holds the original data. */
 const CACHE_VERSION = '1';
 const MAX_QUERIES_PER_PREFIX = 20;
-const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 
 export function createQueryClient(beforeMutation: () => Promise<void>): QueryClient {
   return new QueryClient({
@@ -25,22 +27,13 @@ export function createQueryClient(beforeMutation: () => Promise<void>): QueryCli
     defaultOptions: {
       queries: {
         staleTime: 30_000,
-        gcTime: 24 * 60 * 60 * 1000,
+        gcTime: DAY_MS,
         retry: (failureCount, error) => failureCount < 1 && isRetryable(error),
       },
       // The outbox is the only queue: an offline mutation fails at once.
       mutations: { networkMode: 'always' },
     },
   });
-}
-
-export function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
-}
-
-export function keepFirstPage<Data>(data: Data): Data {
-  if (!isInfiniteData(data)) return data;
-  return { ...data, pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
 
 /** Android limits a storage entry to about 2 MB, so each key prefix keeps only its newest queries. */

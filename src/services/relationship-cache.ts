@@ -1,25 +1,26 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { removeCachedConversation } from './chat-cache';
 import { chatKeys } from './chat-keys';
+import { discoverQueryKey } from './discover.service';
+import { feedQueryKey } from './feed.service';
 import type { PointHistoryPage } from './generated/api';
 import { removeCachedMember } from './member-cache';
 import { favoritesQueryKey, getMemberQueryKey } from './members.service';
+import { updatePages } from './paging';
 import { patchQueryData } from './patch-query-data';
-import { viewersQueryKey } from './viewers.service';
-import { walletQueryKey } from './wallet.service';
+import { fullListQueryKey, viewersQueryKey } from './viewers.service';
+import { pointHistoryQueryKey } from './wallet.service';
 
 type PagedData<Item> = InfiniteData<{ items: Item[] }>;
 
-const POINT_HISTORY_QUERY_KEY = [...walletQueryKey, 'history'];
-
 /** The queries whose items or counts depend on which members are visible. */
 const MEMBER_LIST_QUERY_KEYS = [
-  ['discover'],
-  ['feed'],
+  discoverQueryKey,
+  feedQueryKey,
   viewersQueryKey,
   chatKeys.all,
   favoritesQueryKey,
-  POINT_HISTORY_QUERY_KEY,
+  pointHistoryQueryKey,
 ];
 
 /** The queries that list only favorites. */
@@ -27,7 +28,7 @@ const FAVORITE_LIST_QUERY_KEYS = [
   favoritesQueryKey,
   chatKeys.list('favorites'),
   chatKeys.onlineFavorites,
-  [...viewersQueryKey, 'list', 'favorites'],
+  [...fullListQueryKey, 'favorites'],
 ];
 
 /** Puts `item` first in a cached paged list, or takes it out. Idempotent. */
@@ -40,23 +41,20 @@ export function setCachedListItem<Item extends { id: string }>(
   patchQueryData<PagedData<Item>>(queryClient, queryKey, (data) => {
     const wasListed = data.pages.some(({ items }) => items.some(({ id }) => id === item.id));
     if (wasListed === isListed) return data;
-    const pages = data.pages.map((page, pageIndex) => {
+    return updatePages(data, (page, pageIndex) => {
       const items = page.items.filter(({ id }) => id !== item.id);
-      return { ...page, items: isListed && pageIndex === 0 ? [item, ...items] : items };
+      return { items: isListed && pageIndex === 0 ? [item, ...items] : items };
     });
-    return { ...data, pages };
   });
 }
 
 /** A point entry names a gift's recipient without his id, so every name goes until the next read. */
 function removeGiftRecipientNames(queryClient: QueryClient): void {
-  patchQueryData<InfiniteData<PointHistoryPage>>(queryClient, POINT_HISTORY_QUERY_KEY, (data) => ({
-    ...data,
-    pages: data.pages.map((page) => ({
-      ...page,
-      entries: page.entries.map((entry) => ({ ...entry, recipientName: null })),
+  patchQueryData<InfiniteData<PointHistoryPage>>(queryClient, pointHistoryQueryKey, (data) =>
+    updatePages(data, ({ entries }) => ({
+      entries: entries.map((entry) => ({ ...entry, recipientName: null })),
     })),
-  }));
+  );
 }
 
 /** Removes the member from every cached list, and turns his profile into the unavailable state. */

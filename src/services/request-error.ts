@@ -5,6 +5,12 @@ const MAX_AUTOMATIC_RETRY_SECONDS = 60;
 /** The server's codes, plus the two failures in which it gave no answer. */
 export type RequestErrorCode = ErrorCode | 'network_error' | 'timeout';
 
+/** The refusals of a message or gift that do not apply to a Premium member. */
+export const CODES_LIFTED_BY_PREMIUM: RequestErrorCode[] = [
+  'messages_restricted',
+  'conversation_limit_reached',
+];
+
 export class RequestError extends Error {
   constructor(
     readonly code: RequestErrorCode,

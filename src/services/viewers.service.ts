@@ -8,6 +8,9 @@ export type ViewerFilter = NonNullable<ViewerListQuery['filter']>;
 export type Overview = Awaited<ReturnType<typeof getViewerOverview>>;
 
 export const viewersQueryKey = ['viewers'];
+export const overviewQueryKey = [...viewersQueryKey, 'overview'];
+/** Only these queries hold viewers from behind the lock. */
+export const fullListQueryKey = [...viewersQueryKey, 'list'];
 
 export function recordView(apiClient: ApiClient, memberId: string) {
   return apiClient.request('post', '/members/{memberId}/views', { params: { memberId } });

@@ -2,6 +2,7 @@ import { getTimeZone } from '@/utils/device-time';
 import type { ApiClient } from './api-client';
 
 export const walletQueryKey = ['wallet'];
+export const pointHistoryQueryKey = [...walletQueryKey, 'history'];
 
 export function getWallet(apiClient: ApiClient, signal?: AbortSignal) {
   return apiClient.request('get', '/wallet', { query: { timeZone: getTimeZone() }, signal });

@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
+import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import type { Message } from '@/services/generated/api';
 import type { OutboxEntry } from '@/store/outbox/outbox.slice';
-import { formatDay, HOUR_MS, MINUTE_MS } from './format-time';
+import { formatDay } from './format-time';
 
 const collapseLines = (text: string) => text.replace(/\s+/g, ' ');
 

@@ -1,12 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isToday } from 'date-fns/isToday';
 import type { TFunction } from 'i18next';
+import { MINUTE_MS } from '@/constants/durations';
 
 type Instant = Date | string | number;
-
-export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** "4 min ago", "2 h ago", "3 days ago". */
 export function formatMinutesAgo(t: TFunction, minutes: number): string {

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { MINUTE_MS } from '@/constants/durations';
 import type { Conversation, Message } from '@/services/generated/api';
 import type { OutboxEntry } from '@/store/outbox/outbox.slice';
-import { MINUTE_MS } from './format-time';
 
 const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
 

@@ -1,7 +1,7 @@
+import { MINUTE_MS, SECOND_MS } from '@/constants/durations';
 import type { Me } from '@/services/generated/api';
 import { limits } from '@/services/generated/constants';
 import type { PromotionKind } from '@/services/promotions.service';
-import { MINUTE_MS, SECOND_MS } from './format-time';
 
 export const promotionTerms = {
   boost: {

@@ -1,16 +1,13 @@
 import type { Me } from '@/services/generated/api';
+import { findUsablePhoto } from './own-profile';
 
 /** The steps that follow the birth date, in order. */
 export const setupSteps = ['name', 'photos', 'about', 'details', 'location', 'visibility'] as const;
 export type SetupStep = (typeof setupSteps)[number];
 
-export function hasUsablePhoto({ photos }: Pick<Me, 'photos'>): boolean {
-  return photos.some((photo) => photo.state !== 'hidden');
-}
-
 function findFirstUnfinishedStep(me: Me): SetupStep {
   if (!me.profile.displayName) return 'name';
-  if (!hasUsablePhoto(me)) return 'photos';
+  if (!findUsablePhoto(me)) return 'photos';
   return me.location ? 'visibility' : 'location';
 }
 

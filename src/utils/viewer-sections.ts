@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Viewer } from '@/services/generated/api';
 import { formatLocation } from './format-member';
 import { formatClockTime, formatDay, formatTimeAgo } from './format-time';
+import { joinDetails } from './text';
 
 export type ViewerSection = 'today' | 'yesterday' | 'thisWeek' | 'earlier';
 
@@ -39,5 +40,5 @@ export function formatViewerDetails(
     return formatDay(t, viewer.viewedAt, now);
   }
   const visits = viewer.visitCount > 1 && t('viewers.visits', { count: viewer.visitCount });
-  return [formatViewTime(), formatLocation(t, viewer.member), visits].filter(Boolean).join(' · ');
+  return joinDetails(formatViewTime(), formatLocation(t, viewer.member), visits);
 }

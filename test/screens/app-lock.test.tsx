@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '@/constants/durations';
 import { preferencesChanged } from '@/store/preferences.slice';
-import { MINUTE_MS } from '@/utils/format-time';
 import { renderApp } from '../support/render-app';
 
 const appStateListeners = new Set();

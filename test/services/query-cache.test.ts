@@ -1,6 +1,7 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import { removeCachedMember, updateCachedMember } from '@/services/member-cache';
-import { keepFirstPage, serializeRecentQueries } from '@/services/query-client';
+import { keepFirstPage } from '@/services/paging';
+import { serializeRecentQueries } from '@/services/query-client';
 import { buildMember } from '../support/factories';
 
 const [first, second] = [buildMember(), buildMember()];

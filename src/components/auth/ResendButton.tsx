@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { SECOND_MS } from '@/constants/durations';
 import { useToast } from '@/context/toast';
 import { useRequestCode } from '@/hooks/use-auth';
 import { useErrorToast } from '@/hooks/use-error-toast';
 import { useNow } from '@/hooks/use-now';
-import { SECOND_MS } from '@/utils/format-time';
 
 const RESEND_DELAY_SECONDS = 30;
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMe } from '@/hooks/use-me';
 import { useAppSelector } from '@/hooks/use-store';
-import { createOwnSummary } from '@/utils/own-post';
+import { createOwnSummary } from '@/utils/own-profile';
 
 /** The button that opens the composer, and what the member should know before he posts. */
 export function FeedHeader({ onCompose }: { onCompose(): void }) {

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { useMe } from '@/hooks/use-me';
 import { formatNameAndAge } from '@/utils/format-member';
+import { findUsablePhoto } from '@/utils/own-profile';
 
 /** The member's photo and name, with the ways to edit and preview his profile. */
 export function MeSummary() {
@@ -16,7 +17,7 @@ export function MeSummary() {
   const navigation = useNavigation();
   const { id, age, profile, photos } = useMe();
   const isCompact = useIsCompact();
-  const photo = photos.find(({ state }) => state !== 'hidden') ?? null;
+  const photo = findUsablePhoto({ photos });
   return (
     <View className="flex-row items-center gap-4">
       <Avatar member={{ id, photo }} size={isCompact ? 68 : 88} />

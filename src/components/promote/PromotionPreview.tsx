@@ -5,7 +5,7 @@ import { MemberTile } from '@/components/member/MemberTile';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/use-me';
-import { createOwnSummary } from '@/utils/own-post';
+import { createOwnSummary } from '@/utils/own-profile';
 
 const NEIGHBOR_SEEDS = [2, 3];
 

@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { useMe } from '@/hooks/use-me';
 import { useIsUploadingPhotos } from '@/hooks/use-photo-uploads';
-import { hasUsablePhoto } from '@/utils/setup-steps';
+import { findUsablePhoto } from '@/utils/own-profile';
 import { ProfileBonusNotice } from './ProfileBonusNotice';
 import { StepLayout, type StepProps } from './StepLayout';
 
 export function PhotosStep({ onBack, onContinue }: StepProps) {
   const { t } = useTranslation();
-  const hasPhoto = hasUsablePhoto(useMe());
+  const hasPhoto = findUsablePhoto(useMe()) !== null;
   const isUploading = useIsUploadingPhotos();
   const [isSubmitted, setIsSubmitted] = useState(false);
 

@@ -6,26 +6,23 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/use-me';
 import type { OwnLocation } from '@/services/generated/api';
 import { mergeClasses } from '@/utils/class-names';
+import { createOwnSummary, findUsablePhoto } from '@/utils/own-profile';
 
 const EXAMPLE_DISTANCE_KM = 2;
 
 /** The member's own tile as others would see it in the chosen location mode. */
 export function TilePreview({ location: { mode, cityName } }: { location: OwnLocation }) {
   const { t } = useTranslation();
-  const { id, age, profile, photos } = useMe();
+  const me = useMe();
   return (
     <Card className="flex-row items-center gap-4">
       <View className={mergeClasses('w-[116px]', mode === 'off' ? 'opacity-40' : 'opacity-100')}>
         <MemberTile
           member={{
-            id,
-            age,
-            displayName: profile.displayName,
-            photo: photos.find((photo) => photo.state !== 'hidden') ?? null,
+            ...createOwnSummary(me),
+            photo: findUsablePhoto(me),
             distanceKm: mode === 'approximate' ? EXAMPLE_DISTANCE_KM : null,
             cityName: mode === 'city' ? cityName : null,
-            isOnline: false,
-            isFavorite: false,
           }}
         />
       </View>

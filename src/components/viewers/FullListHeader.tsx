@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { RadioChips } from '@/components/ui/RadioChips';
+import { HOUR_MS, SECOND_MS } from '@/constants/durations';
 import { useNow } from '@/hooks/use-now';
 import { limits } from '@/services/generated/constants';
 import type { Overview, ViewerFilter } from '@/services/viewers.service';
-import { formatDuration, HOUR_MS, SECOND_MS } from '@/utils/format-time';
+import { formatDuration } from '@/utils/format-time';
 import { ViewerSummary } from './ViewerSummary';
 
 const FILTERS: ViewerFilter[] = ['all', 'online', 'favorites', 'repeat'];

@@ -1,23 +1,15 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type {
-  Me,
   NotificationSettings,
   PrivacySettings,
   ProfileUpdate,
 } from '@/services/generated/api';
 import {
-  meQueryKey,
+  cacheMe,
   updateNotificationSettings,
   updatePrivacySettings,
   updateProfile,
 } from '@/services/me.service';
 import type { OutboxHandler } from './outbox-handler';
-
-/** Stores a write's response. A read that began earlier would overwrite it, so it is canceled. */
-export async function cacheMe(queryClient: QueryClient, me: Me): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: meQueryKey });
-  queryClient.setQueryData(meQueryKey, me);
-}
 
 const profile: OutboxHandler<ProfileUpdate> = {
   isKeptWhenRefused: true,

@@ -1,7 +1,7 @@
 import { createStatusPost, feedPagesQueryKey, updateCachedPosts } from '@/services/feed.service';
 import type { Me } from '@/services/generated/api';
 import { meQueryKey } from '@/services/me.service';
-import { createOwnStatus } from '@/utils/own-post';
+import { createOwnStatus } from '@/utils/own-profile';
 import type { OutboxHandler } from './outbox-handler';
 
 const post: OutboxHandler<{ text: string }> = {

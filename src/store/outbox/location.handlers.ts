@@ -1,6 +1,6 @@
 import type { LocationUpdate } from '@/services/generated/api';
 import { invalidateNearbyQueries, updateLocation } from '@/services/location.service';
-import { cacheMe } from './account.handlers';
+import { cacheMe } from '@/services/me.service';
 import type { OutboxHandler } from './outbox-handler';
 
 /** `cityName` accompanies `cityId`, to show the new city before the server has confirmed it. */

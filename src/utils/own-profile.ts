@@ -1,6 +1,11 @@
 import type { FeedPost, Me, MemberSummary } from '@/services/generated/api';
 
-/** The member as the author of his own posts. */
+/** The first photo that is approved or in review, which the member sees as the main one. */
+export function findUsablePhoto({ photos }: Pick<Me, 'photos'>) {
+  return photos.find(({ state }) => state !== 'hidden') ?? null;
+}
+
+/** The signed-in member as a list shows any other member. */
 export function createOwnSummary({ id, age, profile, photos }: Me): MemberSummary {
   return {
     id,
