@@ -21,7 +21,7 @@ function getRefusedField(error: unknown): ProfileTextField | undefined {
 }
 
 /**
- * A draft of the member's profile, for the components of ProfileFields.tsx. It starts with the
+ * A draft of the member's profile, for the profile field components. It starts with the
  * text of a queued edit that the server refused.
  */
 export function useProfileForm() {

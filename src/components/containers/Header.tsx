@@ -52,15 +52,3 @@ export function StackHeader({
     </HeaderRow>
   );
 }
-
-/** The large title and explanation that open a form. */
-export function Intro({ title, description }: { title: string; description: string }) {
-  return (
-    <View className="gap-1.5 pt-2">
-      <Text role="heading" variant="title" className="text-accent">
-        {title}
-      </Text>
-      <Text className="text-muted-foreground">{description}</Text>
-    </View>
-  );
-}

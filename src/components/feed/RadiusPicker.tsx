@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
-import { SelectableCard } from '@/components/ui/RadioCard';
+import { SelectableCard } from '@/components/ui/SelectableCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { limits } from '@/services/generated/constants';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
-import { SelectableCard } from '@/components/ui/RadioCard';
+import { SelectableCard } from '@/components/ui/SelectableCard';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Gift } from '@/services/generated/api';

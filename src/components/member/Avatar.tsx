@@ -1,19 +1,7 @@
 import { View } from 'react-native';
-import { useIsOnline } from '@/hooks/use-is-online';
 import type { MemberSummary } from '@/services/generated/api';
-import { mergeClasses } from '@/utils/class-names';
 import { MemberPhoto } from './MemberPhoto';
-
-/** Hidden while this device is offline, because a cached state would be out of date. */
-export function OnlineDot({ className }: { className?: string }) {
-  if (!useIsOnline()) return null;
-  return (
-    <View
-      testID="online-dot"
-      className={mergeClasses('size-[9px] rounded-full bg-online', className)}
-    />
-  );
-}
+import { OnlineDot } from './OnlineDot';
 
 interface AvatarProps {
   member: Pick<MemberSummary, 'id' | 'photo'> & { isOnline?: boolean };

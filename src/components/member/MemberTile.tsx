@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Star from 'lucide-react-native/icons/star';
 import Zap from 'lucide-react-native/icons/zap';
@@ -10,21 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import type { MemberSummary } from '@/services/generated/api';
 import { formatLocation } from '@/utils/format-member';
-import { OnlineDot } from './Avatar';
+import { CaptionScrim } from './CaptionScrim';
 import { MemberPhoto } from './MemberPhoto';
 import { NameAndAge } from './NameAndAge';
+import { OnlineDot } from './OnlineDot';
 
 export const promotionIcons = { boost: Zap, spotlight: Sparkles };
-
-/** Darkens the bottom of a photo, so that white text on it stays readable. */
-export function CaptionScrim() {
-  return (
-    <LinearGradient
-      colors={['rgba(0,0,0,0)', 'rgba(0,0,0,0.6)', 'rgba(0,0,0,0.8)']}
-      style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: '48%' }}
-    />
-  );
-}
 
 interface MemberTileProps {
   member: Omit<MemberSummary, 'inactiveMinutes'>;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { SelectableCard } from '@/components/ui/RadioCard';
+import { SelectableCard } from '@/components/ui/SelectableCard';
 import { Text } from '@/components/ui/Text';
 import type { TermOffer } from '@/utils/term-offers';
 import { joinDetails } from '@/utils/text';

@@ -20,10 +20,12 @@ import { formatError } from '@/utils/format-error';
 import { formatNameAndAge } from '@/utils/format-member';
 import { formatProfileLocation } from '@/utils/format-profile';
 import { PhotoCarousel } from './PhotoCarousel';
-import { ProfileActionBar, ProfileMenu, ProfilePager } from './ProfileActions';
+import { ProfileActionBar } from './ProfileActionBar';
 import { ProfileDetails } from './ProfileDetails';
 import { ProfileHeading } from './ProfileHeading';
 import { ProfileLayout } from './ProfileLayout';
+import { ProfileMenu } from './ProfileMenu';
+import { ProfilePager } from './ProfilePager';
 import { UnavailableProfile } from './UnavailableProfile';
 
 type ProfileQuery = ReturnType<typeof useMemberProfile>['query'];

@@ -6,7 +6,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CaptionScrim } from '@/components/member/MemberTile';
+import { CaptionScrim } from '@/components/member/CaptionScrim';
 import { AuthorizedImage } from '@/components/ui/AuthorizedImage';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PhotoPlaceholder } from '@/components/member/MemberPhoto';
 import { MemberTile } from '@/components/member/MemberTile';
+import { PhotoPlaceholder } from '@/components/member/PhotoPlaceholder';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/use-me';

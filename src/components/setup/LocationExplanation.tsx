@@ -3,7 +3,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { PhotoPlaceholder } from '@/components/member/MemberPhoto';
+import { PhotoPlaceholder } from '@/components/member/PhotoPlaceholder';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NameField } from '@/components/profile/ProfileFields';
+import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
 import { useProfileForm } from '@/hooks/use-profile-form';
 import { ExitSetupSheet } from './ExitSetupSheet';

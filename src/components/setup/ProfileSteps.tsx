@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AboutFields, DetailFields } from '@/components/profile/ProfileFields';
+import { AboutFields } from '@/components/profile/AboutFields';
+import { DetailFields } from '@/components/profile/DetailFields';
 import { Button } from '@/components/ui/Button';
 import { useProfileForm, type ProfileForm } from '@/hooks/use-profile-form';
 import { ProfileBonusNotice } from './ProfileBonusNotice';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Intro } from '@/components/containers/Header';
+import { Intro } from '@/components/containers/Intro';
 import { ScrollBody } from '@/components/containers/ScrollBody';
 import { SetupHeader } from '@/components/containers/SetupHeader';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';

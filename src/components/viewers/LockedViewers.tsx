@@ -5,7 +5,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { PhotoPlaceholder } from '@/components/member/MemberPhoto';
+import { PhotoPlaceholder } from '@/components/member/PhotoPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { floatingShadow } from '@/constants/palette';

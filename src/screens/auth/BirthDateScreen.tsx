@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BirthDateInputs } from '@/components/auth/BirthDateInputs';
-import { Intro } from '@/components/containers/Header';
+import { Intro } from '@/components/containers/Intro';
 import { Screen } from '@/components/containers/Screen';
 import { ScrollBody } from '@/components/containers/ScrollBody';
 import { SetupHeader } from '@/components/containers/SetupHeader';

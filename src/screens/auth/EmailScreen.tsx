@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Intro, StackHeader } from '@/components/containers/Header';
+import { StackHeader } from '@/components/containers/Header';
+import { Intro } from '@/components/containers/Intro';
 import { Screen } from '@/components/containers/Screen';
 import { ScrollBody } from '@/components/containers/ScrollBody';
 import { Button } from '@/components/ui/Button';

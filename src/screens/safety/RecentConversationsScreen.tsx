@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { useNow } from '@/hooks/use-now';
-import { useRecentConversations } from '@/hooks/use-reports';
+import { useRecentConversations } from '@/hooks/use-recent-conversations';
 
 export function RecentConversationsScreen() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Screen } from '@/components/containers/Screen';
 import { ReportForm, type ReportDraft } from '@/components/safety/ReportForm';
 import { ReportReceipt } from '@/components/safety/ReportReceipt';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { useReportSubmission } from '@/hooks/use-reports';
+import { useReportSubmission } from '@/hooks/use-report-submission';
 import { getReportSubject, type ReportParams } from '@/utils/report-subject';
 
 export function ReportScreen({ route }: StaticScreenProps<ReportParams>) {

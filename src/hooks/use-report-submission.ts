@@ -1,8 +1,5 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDependencies } from '@/context/dependencies';
-import { cursorPaging } from '@/services/paging';
-import { listRecentConversations } from '@/services/safety.service';
 import type { OutboxPayload } from '@/store/outbox/handlers';
 import { useOutboxEntries } from './use-outbox';
 
@@ -25,15 +22,4 @@ export function useReportSubmission() {
     status: clientId ? submittedStatus : 'draft',
     submit: (report: OutboxPayload<'report'>) => setClientId(outbox.enqueue('report', report)),
   } as const;
-}
-
-export function useRecentConversations() {
-  const { apiClient } = useDependencies();
-  return useInfiniteQuery({
-    queryKey: ['recent-conversations'],
-    queryFn: ({ pageParam }) => listRecentConversations(apiClient, pageParam),
-    ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
-    staleTime: 0,
-  });
 }

@@ -1,91 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Section } from '@/components/ui/Section';
 import { Slider } from '@/components/ui/Slider';
-import { TextField } from '@/components/ui/TextField';
 import type { ProfileForm } from '@/hooks/use-profile-form';
 import { catalog, limits } from '@/services/generated/constants';
 import { formatHeight } from '@/utils/format-member';
 import { ChipPicker } from './ChipPicker';
 
 const INITIAL_HEIGHT_CM = 178;
-const FIRST_INTEREST_INDEX = catalog.tags.indexOf('coffee');
-const SUGGESTED_TAGS = ['coffee', 'travel', 'gym', 'film', 'cooking', 'hiking', 'dogs'] as const;
 const SUGGESTED_LANGUAGES = ['en', 'es', 'pt', 'fr'] as const;
 
-interface FieldsProps {
-  form: ProfileForm;
-}
-
-export function NameField({
-  form,
-  ...props
-}: FieldsProps & Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'>) {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      label={t('profile.form.name')}
-      hint={t('profile.form.nameHint')}
-      value={form.values.displayName}
-      error={form.errors.displayName}
-      lengthLimit={limits.displayNameMaxLength}
-      autoCapitalize="words"
-      autoComplete="off"
-      autoCorrect={false}
-      returnKeyType="done"
-      onChangeText={(displayName) => form.update({ displayName })}
-      {...props}
-    />
-  );
-}
-
-/** Bio, looking for and tags. */
-export function AboutFields({ form }: FieldsProps) {
-  const { t } = useTranslation();
-  return (
-    <View className="gap-6">
-      <TextField
-        multiline
-        label={t('profile.form.bio')}
-        placeholder={t('profile.form.bioPlaceholder')}
-        value={form.values.bio}
-        error={form.errors.bio}
-        lengthLimit={limits.bioMaxLength}
-        onChangeText={(bio) => form.update({ bio })}
-      />
-      <Section title={t('profile.form.lookingFor')}>
-        <ChipGroup
-          options={catalog.lookingFor}
-          getLabel={(value) => t(`catalog.lookingFor.${value}`)}
-          selected={form.values.lookingFor}
-          onChange={(lookingFor) => form.update({ lookingFor })}
-        />
-      </Section>
-      <ChipPicker
-        title={t('profile.form.tags')}
-        moreLabel={t('profile.form.allTags')}
-        suggestions={SUGGESTED_TAGS}
-        groups={[
-          {
-            title: t('profile.form.community'),
-            options: catalog.tags.slice(0, FIRST_INTEREST_INDEX),
-          },
-          { title: t('profile.form.interests'), options: catalog.tags.slice(FIRST_INTEREST_INDEX) },
-        ]}
-        getLabel={(tag) => t(`catalog.tags.${tag}`)}
-        selected={form.values.tags}
-        maxCount={limits.tagMaxCount}
-        onChange={(tags) => form.update({ tags })}
-      />
-    </View>
-  );
-}
-
-function HeightField({ form }: FieldsProps) {
+function HeightField({ form }: { form: ProfileForm }) {
   const { t } = useTranslation();
   const title = t('profile.form.height');
   const { heightCm } = form.values;
@@ -157,7 +86,7 @@ function OptionalChoice<Value extends string>({
 }
 
 /** The optional fields: height, body type, position, relationship and languages. */
-export function DetailFields({ form }: FieldsProps) {
+export function DetailFields({ form }: { form: ProfileForm }) {
   const { t } = useTranslation();
   return (
     <View className="gap-6">
