@@ -7,7 +7,7 @@ const MAX_BLUR_INTENSITY = 1;
 export interface DeviceAuthentication {
   /** Whether the phone has a passcode or biometrics to check against. */
   isAvailable(): Promise<boolean>;
-  /** Asks for biometrics, with the phone's passcode as the fallback. Resolves to whether he passed. */
+  /** Asks for biometrics, with the phone's passcode as the fallback. Resolves to whether it succeeded. */
   authenticate(promptMessage: string): Promise<boolean>;
   /** The system can take its snapshot before the app has drawn its own cover. */
   setAppSwitcherProtected(isProtected: boolean): Promise<void>;

@@ -32,7 +32,7 @@ export function useAppLock() {
     if (isAuthenticating.current) return;
     isAuthenticating.current = true;
     try {
-      // Removing the phone's passcode requires it, and must not shut him out for good.
+      // Removing the phone's passcode requires it, and must not lock the app permanently.
       const isAllowed =
         !(await deviceAuthentication.isAvailable()) ||
         (await deviceAuthentication.authenticate(t('settings.appLock.unlockPrompt')));

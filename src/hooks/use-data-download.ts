@@ -29,7 +29,7 @@ export function useDataDownload() {
     isPending,
     error,
     isReady: data !== undefined,
-    /** Downloads once. The share sheet does not open if he has left the screen by then. */
+    /** Downloads once. The share sheet does not open if the screen has closed by then. */
     saveArchive: () => (data ? shareArchive(data) : mutate(undefined, { onSuccess: shareArchive })),
   };
 }

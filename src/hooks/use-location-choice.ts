@@ -14,8 +14,8 @@ export const locationModes: LocationMode[] = ['approximate', 'city', 'off'];
 
 /**
  * `prepareUpdate(mode)` asks for what the mode needs: the acknowledgement of a criminalizing
- * country, the permission, and a position. It resolves to null if he declines, if there is no
- * position, or if he has chosen another mode in the meantime.
+ * country, the permission, and a position. It resolves to null if the member declines, if there is no
+ * position, or if another mode was chosen in the meantime.
  */
 export function useLocationChoice() {
   const { t } = useTranslation();

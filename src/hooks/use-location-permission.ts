@@ -6,7 +6,7 @@ import { readRoundedPosition } from '@/services/position';
 
 const permissionQueryKey = ['location-permission'];
 
-/** `denied`: he refused the prompt. `blocked`: it cannot be shown. `unavailable`: there is no fix. */
+/** `denied`: the prompt was refused. `blocked`: it cannot be shown. `unavailable`: there is no fix. */
 export type PositionFailure = 'denied' | 'blocked' | 'unavailable';
 
 /** Undefined until it is known. It is read again at each return from the phone's settings. */

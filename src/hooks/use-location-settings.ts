@@ -10,7 +10,7 @@ export function useLocationSettings() {
   const { location } = useMe();
   const { prepareUpdate, isLocating } = useLocationChoice();
 
-  /** Replaces unsent changes: sending them first would list him in a mode that he has left. */
+  /** Replaces unsent changes: sending them first would briefly apply a mode that was replaced. */
   function queueChange(change: LocationChange) {
     let unsentChange: Partial<LocationChange> = {};
     for (const entry of store.getState().outbox.entries) {
@@ -28,7 +28,7 @@ export function useLocationSettings() {
       const update = await prepareUpdate(mode);
       if (update) queueChange(update);
     },
-    /** A chosen city does not follow his position, so it ends mode `approximate`. */
+    /** A chosen city does not follow the position, so it ends mode `approximate`. */
     changeCity(city: City) {
       const mode = location?.mode === 'off' ? 'off' : 'city';
       queueChange({ mode, cityId: city.id, cityName: city.name });

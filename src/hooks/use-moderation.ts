@@ -26,10 +26,10 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-const ROOT_KEY = ['moderation'];
+const moderationQueryKey = ['moderation'];
 
 /** Other moderators work on the same queues. */
-const MODERATION_STALE_MS = 0;
+const MODERATION_STALE_TIME_MS = 0;
 
 function useModerationList<Item>(
   name: string,
@@ -37,11 +37,11 @@ function useModerationList<Item>(
 ) {
   const { apiClient } = useDependencies();
   return useInfiniteQuery({
-    queryKey: [...ROOT_KEY, name],
+    queryKey: [...moderationQueryKey, name],
     queryFn: ({ pageParam }) => listItems(apiClient, pageParam),
     ...cursorPaging,
     select: (data) => data.pages.flatMap((page) => page.items),
-    staleTime: MODERATION_STALE_MS,
+    staleTime: MODERATION_STALE_TIME_MS,
   });
 }
 
@@ -58,9 +58,9 @@ export function useActionLog(memberId?: string) {
 export function useQueueCounts() {
   const { apiClient } = useDependencies();
   return useQuery({
-    queryKey: [...ROOT_KEY, 'counts'],
+    queryKey: [...moderationQueryKey, 'counts'],
     queryFn: () => getQueueCounts(apiClient),
-    staleTime: MODERATION_STALE_MS,
+    staleTime: MODERATION_STALE_TIME_MS,
   });
 }
 
@@ -72,10 +72,10 @@ function useDecision<Decision>(
   const { apiClient } = useDependencies();
   const queryClient = useQueryClient();
   const showError = useErrorToast();
-  const queryKey = [...ROOT_KEY, queueName];
+  const queryKey = [...moderationQueryKey, queueName];
 
   return useMutation({
-    mutationKey: ROOT_KEY,
+    mutationKey: moderationQueryKey,
     mutationFn: ({ id, decision }: { id: string; decision: Decision }) =>
       sendDecision(apiClient, id, decision),
     async onMutate({ id }) {
@@ -95,8 +95,8 @@ function useDecision<Decision>(
       showError(error);
     },
     onSettled() {
-      const isLastDecision = queryClient.isMutating({ mutationKey: ROOT_KEY }) === 1;
-      if (isLastDecision) void queryClient.invalidateQueries({ queryKey: ROOT_KEY });
+      const isLastDecision = queryClient.isMutating({ mutationKey: moderationQueryKey }) === 1;
+      if (isLastDecision) void queryClient.invalidateQueries({ queryKey: moderationQueryKey });
     },
   });
 }
@@ -110,6 +110,6 @@ export function useLiftSuspension() {
   return useMutation({
     mutationFn: (memberId: string) => liftSuspension(apiClient, memberId),
     onError: useErrorToast(),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ROOT_KEY }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: moderationQueryKey }),
   });
 }

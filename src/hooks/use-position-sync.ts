@@ -4,7 +4,7 @@ import { invalidateNearbyQueries } from '@/services/location.service';
 import { useOnForeground } from './use-on-foreground';
 import { useRefreshPosition } from './use-refresh-position';
 
-/** Sends the position at each return to the foreground, and refetches the lists if he has moved. */
+/** Sends the position at each return to the foreground, and refetches the lists in a new cell. */
 export function usePositionSync(): void {
   const queryClient = useQueryClient();
   const refreshPosition = useRefreshPosition();

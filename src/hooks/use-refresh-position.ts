@@ -30,7 +30,7 @@ export function useRefreshPosition(): () => Promise<Position | null> {
     if (!(await isSharingPosition())) return null;
     if ((await geolocation.getPermission()) !== 'granted') return null;
     const position = await readRoundedPosition(geolocation);
-    // A fix can take seconds, in which he may have changed the mode.
+    // A fix can take seconds, in which the mode may have changed.
     if (!position || !(await isSharingPosition())) return null;
 
     const { location } = await updatePosition(apiClient, position);

@@ -8,7 +8,7 @@ import { useIsScreenVisible } from './use-is-screen-visible';
 
 /**
  * Clears the badge while the list is on screen, and returns the time after which a view is marked
- * "New". That time stays fixed until he switches tabs, so the marks survive opening a profile.
+ * "New". That time stays fixed until the tab changes, so the marks survive opening a profile.
  */
 export function useSeenViewers({ seenAt, newCount, serverTime }: Overview): number {
   const { apiClient } = useDependencies();

@@ -20,7 +20,7 @@ export function useSetupStep() {
   useEffect(() => {
     if (!savedStep) dispatch(setupChanged({ step }));
   }, [dispatch, savedStep, step]);
-  // The stored account can predate his last step, if the app was closed right after it.
+  // The stored account can predate the last step, if the app was closed right after it.
   useEffect(() => void queryClient.invalidateQueries({ queryKey: meQueryKey }), [queryClient]);
 
   function moveBy(offset: number) {

@@ -3,7 +3,7 @@ import type { ApiClient } from './api-client';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-interface PhotoUpload {
+interface UploadOptions {
   /** A file from `photoFiles.compress`. */
   uri: string;
   purpose: 'profile' | 'chat';
@@ -14,7 +14,7 @@ interface PhotoUpload {
 
 export async function uploadPhoto(
   { apiClient, photoFiles }: { apiClient: ApiClient; photoFiles: PhotoFiles },
-  { uri, purpose, onProgress, signal }: PhotoUpload,
+  { uri, purpose, onProgress, signal }: UploadOptions,
 ) {
   const body = new FormData();
   body.append('purpose', purpose);

@@ -9,7 +9,7 @@ import type { Outbox } from './outbox/outbox';
 import { accountCleared, sessionExpired, signedIn } from './session.slice';
 import type { AppStore } from './store';
 
-interface SessionParts {
+interface SessionServices {
   store: AppStore;
   tokenStore: TokenStore;
   sessionRevoker: SessionRevoker;
@@ -29,7 +29,7 @@ export function createSessionManager({
   queryClient,
   queryPersistence,
   outbox,
-}: SessionParts) {
+}: SessionServices) {
   async function clearTokensAndCaches(): Promise<void> {
     queryClient.clear();
     await Promise.all([

@@ -3,7 +3,7 @@ import type { SetupStep } from '@/utils/setup-steps';
 
 /** What the server does not hold until setup is complete. */
 interface SetupState {
-  /** The step that he last opened on this device. */
+  /** The step that was last open on this device. */
   step: SetupStep | null;
   announceJoin: boolean;
   inviteCode: string;

@@ -21,7 +21,11 @@ export function formatInlineTimeAgo(t: TFunction, instant: string, now: number):
 }
 
 /** "Joined 2 days ago · 1 earlier warning". */
-export function formatHistory(t: TFunction, member: ModeratedMember, now: number): string {
+export function formatModerationHistory(
+  t: TFunction,
+  member: ModeratedMember,
+  now: number,
+): string {
   const { status, joinedAt, warningCount, hiddenPhotoCount, suspensionCount, reportCount } = member;
   return joinDetails(
     status === 'suspended' && t('moderation.member.suspended'),

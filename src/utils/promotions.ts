@@ -17,7 +17,10 @@ export const promotionTerms = {
 } as const;
 
 /** The setting that keeps a promotion from being seen. The server refuses it for the same reasons. */
-export function findObstacle(me: Me, kind: PromotionKind): 'locationOff' | 'exploreOff' | null {
+export function findHidingSetting(
+  me: Me,
+  kind: PromotionKind,
+): 'locationOff' | 'exploreOff' | null {
   if (me.location?.mode === 'off') return 'locationOff';
   return kind === 'spotlight' && !me.privacy.showInExplore ? 'exploreOff' : null;
 }

@@ -13,7 +13,7 @@ function findFirstUnfinishedStep(me: Me): SetupStep {
 
 /**
  * The step to show: `savedStep`, unless an earlier required one is unfinished. On a device without
- * a saved step, the account decides, and the optional steps are offered until he has a location.
+ * a saved step, the account decides, and the optional steps are offered until it has a location.
  */
 export function resolveSetupStep(me: Me, savedStep: SetupStep | null): SetupStep {
   const unfinishedStep = findFirstUnfinishedStep(me);

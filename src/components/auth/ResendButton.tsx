@@ -12,18 +12,20 @@ const RESEND_DELAY_SECONDS = 30;
 interface ResendButtonProps {
   email: string;
   /** Skips the countdown, because the current code can no longer work. */
-  isCodeSpent: boolean;
+  isCodeUnusable: boolean;
   onSent(): void;
 }
 
-export function ResendButton({ email, isCodeSpent, onSent }: ResendButtonProps) {
+export function ResendButton({ email, isCodeUnusable, onSent }: ResendButtonProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const showError = useErrorToast();
   const requestCode = useRequestCode();
   const now = useNow(SECOND_MS);
   const [sentAt, setSentAt] = useState(now);
-  const seconds = isCodeSpent ? 0 : RESEND_DELAY_SECONDS - Math.round((now - sentAt) / SECOND_MS);
+  const seconds = isCodeUnusable
+    ? 0
+    : RESEND_DELAY_SECONDS - Math.round((now - sentAt) / SECOND_MS);
 
   function handleSent() {
     setSentAt(now);

@@ -28,7 +28,7 @@ function TagFilter({ filters: { tags = [], tagMatch = 'any' }, onChange }: Advan
   const { t } = useTranslation();
   const ownTags = useMe().profile.tags;
   const [isExpanded, setIsExpanded] = useState(false);
-  // His own tags come first, as the likeliest things to look for.
+  // The member's own tags come first, as the likeliest filters.
   const suggestedTags = [...new Set([...ownTags, ...catalog.tags])].slice(0, SUGGESTED_TAG_COUNT);
   const matchToggle = (
     <SegmentedControl

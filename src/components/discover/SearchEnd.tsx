@@ -14,7 +14,7 @@ interface SearchEndProps {
   isEmpty: boolean;
 }
 
-/** The ways on from an empty or finished list. The radius widens only when he asks. */
+/** The next steps after an empty or finished list. The radius widens only on request. */
 export function SearchEnd({ request, widerSearch, isEmpty }: SearchEndProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

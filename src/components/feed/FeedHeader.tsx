@@ -10,7 +10,7 @@ import { useMe } from '@/hooks/use-me';
 import { useAppSelector } from '@/hooks/use-store';
 import { createOwnSummary } from '@/utils/own-profile';
 
-/** The button that opens the composer, and what the member should know before he posts. */
+/** The button that opens the composer, and the offline and location banners. */
 export function FeedHeader({ onCompose }: { onCompose(): void }) {
   const { t } = useTranslation();
   const me = useMe();

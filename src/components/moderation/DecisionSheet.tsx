@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { reportReasons } from '@/constants/report-reasons';
 import type { QueuedReport, ReportDecision } from '@/services/generated/api';
-import { formatHistory } from '@/utils/format-moderation';
+import { formatModerationHistory } from '@/utils/format-moderation';
 import { EvidencePhotos } from './EvidencePhotos';
 import { ModeratedMemberRow } from './ModeratedMemberRow';
 
@@ -22,7 +22,7 @@ interface DecisionSheetProps extends DecisionDraft {
   onClose(): void;
 }
 
-/** Confirms an action against a member, with the reason that he will see. */
+/** Confirms an action against a member, with the reason that the member is shown. */
 export function DecisionSheet({ report, kind, now, onDecide, onClose }: DecisionSheetProps) {
   const { t } = useTranslation();
   const hideablePhotos = report.photos.filter((candidate) => candidate.canHide);
@@ -46,7 +46,10 @@ export function DecisionSheet({ report, kind, now, onDecide, onClose }: Decision
         />
       }
     >
-      <ModeratedMemberRow member={report.member} subtitle={formatHistory(t, report.member, now)} />
+      <ModeratedMemberRow
+        member={report.member}
+        subtitle={formatModerationHistory(t, report.member, now)}
+      />
       {kind === 'hidePhoto' && (
         <Section title={t('moderation.decision.whichPhoto')}>
           <EvidencePhotos

@@ -14,7 +14,7 @@ import { reportReasons } from '@/constants/report-reasons';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import type { PhotoDecision, QueuedPhoto } from '@/services/generated/api';
-import { formatHistory } from '@/utils/format-moderation';
+import { formatModerationHistory } from '@/utils/format-moderation';
 import { ModeratedMemberRow } from './ModeratedMemberRow';
 
 const reasonIcons = {
@@ -50,7 +50,10 @@ export function PhotoReview({ photo, onDecide }: PhotoReviewProps) {
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <ModeratedMemberRow member={photo.member} subtitle={formatHistory(t, photo.member, now)} />
+      <ModeratedMemberRow
+        member={photo.member}
+        subtitle={formatModerationHistory(t, photo.member, now)}
+      />
       <View className="flex-row gap-2">
         <Button
           variant="destructiveOutline"

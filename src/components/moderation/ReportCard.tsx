@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { QueuedReport, ReportDecision } from '@/services/generated/api';
 import {
-  formatHistory,
+  formatModerationHistory,
   formatInlineTimeAgo,
   formatModeratedMember,
 } from '@/utils/format-moderation';
@@ -63,7 +63,7 @@ export function ReportCard({ report, now, isExpanded, onExpand, onAction }: Repo
           <ReportEvidence key={report.id} report={report} />
           <View className="flex-row items-center">
             <Text variant="small" className="flex-1 text-muted-foreground">
-              {formatHistory(t, member, now)}
+              {formatModerationHistory(t, member, now)}
             </Text>
             <Button
               variant="ghost"

@@ -44,7 +44,7 @@ const skeleton = (
   </Skeleton>
 );
 
-/** The Premium screen of a subscriber. He is offered Manage, never a second term. */
+/** The Premium screen of a subscriber. It offers Manage, never a second term. */
 export function PremiumPlan() {
   const { t } = useTranslation();
   const { billing } = useDependencies();

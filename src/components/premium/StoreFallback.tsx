@@ -11,7 +11,7 @@ interface StoreFallbackProps {
   skeleton: ReactNode;
 }
 
-/** Takes the place of the prices while they load, cannot load, or the store offers none. */
+/** Replaces the prices while they load, cannot load, or the store offers none. */
 export function StoreFallback({ query, skeleton }: StoreFallbackProps) {
   const { t } = useTranslation();
   if (query.data) {

@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { fixedColors } from '@/constants/palette';
 import { useDismissKeyboard } from '@/hooks/use-dismiss-keyboard';
 import { useBottomGap } from '@/hooks/use-insets';
-import { useViewerGestures } from '@/hooks/use-viewer-gestures';
+import { usePhotoGestures } from '@/hooks/use-photo-gestures';
 import type { PhotoReference } from '@/services/generated/api';
 
 interface PhotoViewerProps {
@@ -71,7 +71,7 @@ function ViewerContent({ photos, initialIndex = 0, onClose }: PhotoViewerProps) 
   const [index, setIndex] = useState(initialIndex);
   const [aspectRatios, setAspectRatios] = useState<Record<number, number>>({});
   const pager = { index, photoCount: photos.length, onIndexChange: setIndex };
-  const { gesture, stripStyle, zoomStyle, backdropStyle } = useViewerGestures({
+  const { gesture, stripStyle, zoomStyle, backdropStyle } = usePhotoGestures({
     ...pager,
     aspectRatio: aspectRatios[index],
     onDismiss: onClose,

@@ -13,9 +13,9 @@ import { useNow } from '@/hooks/use-now';
 import type { ActivePromotion } from '@/services/generated/api';
 import { formatDuration } from '@/utils/format-time';
 import { createOwnSummary } from '@/utils/own-profile';
-import { findObstacle, formatCountdown } from '@/utils/promotions';
+import { findHidingSetting, formatCountdown } from '@/utils/promotions';
 import { CountdownRing, RING_SIZE } from './CountdownRing';
-import { ObstacleNotice } from './ObstacleNotice';
+import { HidingSettingNotice } from './HidingSettingNotice';
 
 const AVATAR_SIZE = RING_SIZE - 32;
 
@@ -27,7 +27,7 @@ export function ActivePromotionCard({ promotion }: { promotion: ActivePromotion 
   const { kind, startsAt, endsAt, viewerCount } = promotion;
   const durationMs = Date.parse(endsAt) - Date.parse(startsAt);
   const remainingMs = Math.min(Math.max(Date.parse(endsAt) - now, 0), durationMs);
-  const obstacle = findObstacle(me, kind);
+  const hidingSetting = findHidingSetting(me, kind);
 
   return (
     <Card className="items-center pb-5 pt-6">
@@ -50,8 +50,8 @@ export function ActivePromotionCard({ promotion }: { promotion: ActivePromotion 
           {t(`promote.${kind}.active`)}
         </Text>
       </View>
-      {obstacle ? (
-        <ObstacleNotice message={t(`promote.hiddenWhileActive.${obstacle}`)} />
+      {hidingSetting ? (
+        <HidingSettingNotice message={t(`promote.hiddenWhileActive.${hidingSetting}`)} />
       ) : (
         <Text className="text-center text-[14px] text-muted-foreground">
           {t(`promote.${kind}.effect`)}

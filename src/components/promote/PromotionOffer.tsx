@@ -7,12 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/use-me';
 import { useStartPromotion } from '@/hooks/use-promotions';
 import type { PromotionKind } from '@/services/promotions.service';
-import { findObstacle, promotionTerms } from '@/utils/promotions';
-import { ObstacleNotice } from './ObstacleNotice';
+import { findHidingSetting, promotionTerms } from '@/utils/promotions';
+import { HidingSettingNotice } from './HidingSettingNotice';
 
 export function PromotionOffer({ kind }: { kind: PromotionKind }) {
   const { t } = useTranslation();
-  const obstacle = findObstacle(useMe(), kind);
+  const hidingSetting = findHidingSetting(useMe(), kind);
   const { buyPromotion, isPending } = useStartPromotion(kind);
   const { cost, illustration } = promotionTerms[kind];
 
@@ -29,8 +29,8 @@ export function PromotionOffer({ kind }: { kind: PromotionKind }) {
           </Text>
         </View>
       </View>
-      {obstacle ? (
-        <ObstacleNotice message={t(`promote.obstacles.${obstacle}`)} />
+      {hidingSetting ? (
+        <HidingSettingNotice message={t(`promote.hidingSettings.${hidingSetting}`)} />
       ) : (
         <Button
           variant={kind === 'boost' ? 'primary' : 'outline'}

@@ -9,7 +9,7 @@ import { createOwnSummary } from '@/utils/own-profile';
 
 const NEIGHBOR_SEEDS = [2, 3];
 
-/** The first row of a grid as other members would see it, with his own tile in front. */
+/** The first row of a grid as other members would see it, with the member's tile first. */
 export function PromotionPreview() {
   const { t } = useTranslation();
   const member = createOwnSummary(useMe());

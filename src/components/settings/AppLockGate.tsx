@@ -27,7 +27,7 @@ function UnlockPrompt({ onUnlock }: { onUnlock(): void }) {
   );
 }
 
-/** The screens stay mounted under the cover, so that unlocking returns to where he was. */
+/** The screens stay mounted under the cover, so that unlocking returns to the same screen. */
 export function AppLockGate({ children }: PropsWithChildren) {
   const { isLocked, isCovered, unlockApp } = useAppLock();
   return (

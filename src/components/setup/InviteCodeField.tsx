@@ -10,7 +10,7 @@ interface InviteCodeFieldProps {
   onChange(value: string): void;
 }
 
-/** A link until he asks for the field, since most members have no code. */
+/** A link that opens the field, since most members have no code. */
 export function InviteCodeField({ value, error, onChange }: InviteCodeFieldProps) {
   const { t } = useTranslation();
   const [wasEmptyAtMount] = useState(value === '');

@@ -6,8 +6,8 @@ import { useProfileForm, type ProfileForm } from '@/hooks/use-profile-form';
 import { ProfileBonusNotice } from './ProfileBonusNotice';
 import { StepLayout, type StepProps } from './StepLayout';
 
-/** Going back saves too, so nothing that he typed is lost. */
-function saveBefore(form: ProfileForm, navigate: () => void) {
+/** Going back saves too, so no typed text is lost. */
+function createSaveHandler(form: ProfileForm, navigate: () => void) {
   return async () => {
     if (await form.save()) navigate();
   };
@@ -20,11 +20,11 @@ export function AboutStep({ onBack, onContinue }: StepProps) {
     <Button
       label={t('common.continue')}
       isLoading={form.isSaving}
-      onPress={saveBefore(form, onContinue)}
+      onPress={createSaveHandler(form, onContinue)}
     />
   );
   return (
-    <StepLayout step="about" onBack={saveBefore(form, onBack)} footer={footer}>
+    <StepLayout step="about" onBack={createSaveHandler(form, onBack)} footer={footer}>
       <AboutFields form={form} />
       <ProfileBonusNotice />
     </StepLayout>
@@ -41,11 +41,11 @@ export function DetailsStep({ onBack, onContinue }: StepProps) {
       label={isEmpty ? t('setup.details.skip') : t('common.continue')}
       variant={isEmpty ? 'tinted' : 'primary'}
       isLoading={form.isSaving}
-      onPress={saveBefore(form, onContinue)}
+      onPress={createSaveHandler(form, onContinue)}
     />
   );
   return (
-    <StepLayout step="details" onBack={saveBefore(form, onBack)} footer={footer}>
+    <StepLayout step="details" onBack={createSaveHandler(form, onBack)} footer={footer}>
       <DetailFields form={form} />
     </StepLayout>
   );

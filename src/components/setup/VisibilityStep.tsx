@@ -75,7 +75,7 @@ export function VisibilityStep({ onBack }: StepProps) {
           dispatch(setupChanged({ inviteCode: value }));
         }}
       />
-      {/* Not a footer: on a small screen he must scroll past every choice before he is listed. */}
+      {/* Not a footer: on a small screen every choice must scroll into view before this button. */}
       <View className="grow justify-end gap-2">
         {!isInviteError && <FieldError message={errorMessage} className="text-center" />}
         <Button

@@ -12,7 +12,7 @@ import { limits } from '@/services/generated/constants';
 
 const SUGGESTED_PHOTO_COUNT = 3;
 
-/** What would get this member's profile seen, leaving out what he has already done. */
+/** Suggests the ways to more profile views that the member has not used yet. */
 export function VisibilityTips() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ export const promote = {
   viewers_other: '{{count, number}} men have viewed you since it began.',
   seeViewers: 'See who',
   photoPending: 'You have no approved photo yet, so men would see a placeholder.',
-  obstacles: {
+  hidingSettings: {
     locationOff: 'With your location off, no one would see this.',
     exploreOff: 'You’re hidden from Explore, so no one would see it.',
   },

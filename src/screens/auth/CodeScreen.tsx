@@ -23,7 +23,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
   const error = hasErrorCode(verifyCode.error, 'birth_date_required', 'account_suspended')
     ? null
     : verifyCode.error;
-  const isCodeSpent =
+  const isCodeUnusable =
     hasErrorCode(error, 'code_expired', 'code_attempts_exhausted') ||
     (hasErrorCode(error, 'code_incorrect') && error.details.attemptsLeft === 0);
 
@@ -56,7 +56,7 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
         footer={
           <Button
             label={t(isRetryable(error) ? 'common.retry' : 'common.continue')}
-            disabled={code.length < limits.signInCodeLength || isCodeSpent}
+            disabled={code.length < limits.signInCodeLength || isCodeUnusable}
             isLoading={verifyCode.isPending}
             onPress={() => submitCode(code)}
           />
@@ -71,13 +71,13 @@ export function CodeScreen({ route }: StaticScreenProps<{ email: string }>) {
         {error && (
           <FieldError
             message={
-              isCodeSpent && hasErrorCode(error, 'code_incorrect')
+              isCodeUnusable && hasErrorCode(error, 'code_incorrect')
                 ? t('errors.code_attempts_exhausted')
                 : formatError(t, error)
             }
           />
         )}
-        <ResendButton email={email} isCodeSpent={isCodeSpent} onSent={() => changeCode('')} />
+        <ResendButton email={email} isCodeUnusable={isCodeUnusable} onSent={() => changeCode('')} />
       </ScrollBody>
     </Screen>
   );

@@ -15,7 +15,7 @@ export function PremiumScreen() {
   const navigation = useNavigation();
   const { isPremium } = useMe();
 
-  // Once Premium starts, by a purchase or a restore, he returns to what he was doing.
+  // Once Premium starts, by a purchase or a restore, the previous screen returns.
   const wasPremium = useRef(isPremium);
   useEffect(() => {
     if (isPremium && !wasPremium.current && navigation.isFocused()) navigation.goBack();

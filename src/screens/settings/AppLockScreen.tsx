@@ -21,7 +21,7 @@ export function AppLockScreen() {
   const showToast = useToast();
   const { deviceAuthentication } = useDependencies();
   const { preferences, changePreferences } = usePreferences();
-  // A query, so that it is read again when he returns from setting a passcode.
+  // A query, so that it is read again on return from setting a passcode.
   const { data: isAvailable = true } = useQuery({
     queryKey: ['device-authentication'],
     queryFn: () => deviceAuthentication.isAvailable(),

@@ -16,7 +16,7 @@ import { useOutboxEntries } from '@/hooks/use-outbox';
 
 const notificationKinds = ['messages', 'gifts', 'viewers', 'feed'] as const;
 
-function PermissionNotice() {
+function NotificationPermissionNotice() {
   const { t } = useTranslation();
   const { status, request } = useNotificationPermission();
   if (status === undefined || status === 'granted') return null;
@@ -42,7 +42,7 @@ export function NotificationsScreen() {
     <Screen>
       <StackHeader title={t('settings.notifications.title')} />
       <ScrollBody>
-        <PermissionNotice />
+        <NotificationPermissionNotice />
         <Section title={t('settings.notifications.sectionTitle')}>
           <Card className="py-2">
             {notificationKinds.map((kind) => (

@@ -13,7 +13,7 @@ const NO_ZOOM = { scale: 1, x: 0, y: 0 };
 
 type Zoom = typeof NO_ZOOM;
 
-interface ViewerGestureOptions {
+interface PhotoGestureOptions {
   index: number;
   photoCount: number;
   /** Width over height of the current photo, once it has loaded. */
@@ -26,13 +26,13 @@ interface ViewerGestureOptions {
  * A pinch or double tap zooms, and a drag then pans. Without zoom, a horizontal drag changes the
  * photo and a vertical one dismisses.
  */
-export function useViewerGestures({
+export function usePhotoGestures({
   index,
   photoCount,
   aspectRatio,
   onIndexChange,
   onDismiss,
-}: ViewerGestureOptions) {
+}: PhotoGestureOptions) {
   const { width, height } = useWindowDimensions();
   const photoWidth = Math.min(width, height * (aspectRatio ?? Infinity));
   const photoHeight = Math.min(height, width / (aspectRatio ?? 0));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, NoticeLink } from '@/components/ui/Notice';
 
 /** Says which setting hides a promotion, and leads to it. */
-export function ObstacleNotice({ message }: { message: string }) {
+export function HidingSettingNotice({ message }: { message: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
