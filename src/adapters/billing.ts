@@ -17,7 +17,7 @@ export interface StorePurchase {
   receipt: string;
 }
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | { status: 'purchased'; purchase: StorePurchase }
   /** `pending`: the payment awaits approval, and arrives later through `onUpdate` or `restore`. */
   | { status: 'pending' | 'canceled' | 'failed' };

@@ -8,7 +8,7 @@ const SPAN_DEGREES = 0.22;
 /** A hex alpha channel of 20 %. */
 const FILL_ALPHA = '33';
 
-export interface CityMapProps {
+interface CityMapProps {
   center: { latitude: number; longitude: number };
   /** As `#RRGGBB`. */
   color: string;

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: Uint8Array<ArrayBuffer>;

@@ -21,33 +21,25 @@ export function useBlockedMembers() {
   return { query, blockedMembers: query.data?.pages.flatMap((page) => page.items) };
 }
 
-/** Blocks without asking, for a screen that has asked already. Works offline. */
-export function useQueueBlock(): (member: BlockTarget) => void {
-  const { outbox } = useDependencies();
-  return ({ id, displayName }) => {
-    const member = { id, displayName, blockedAt: new Date().toISOString() };
-    outbox.enqueue('block', { member, isBlocked: true });
-  };
-}
-
 /** Asks first. Resolves to whether the member was blocked. */
 export function useBlockMember(): (member: BlockTarget) => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const queueBlock = useQueueBlock();
+  const { outbox } = useDependencies();
   const isOnline = useIsOnline();
 
-  return async (member) => {
+  return async ({ id, displayName }) => {
     const isConfirmed = await confirm({
       illustration: 'shield',
-      title: t('profile.block.title', { name: member.displayName }),
+      title: t('profile.block.title', { name: displayName }),
       message: t('profile.block.message'),
       confirmLabel: t('profile.block.confirm'),
       isDestructive: true,
     });
     if (!isConfirmed) return false;
-    queueBlock(member);
+    const member = { id, displayName, blockedAt: new Date().toISOString() };
+    outbox.enqueue('block', { member, isBlocked: true });
     showToast({ message: t(isOnline ? 'profile.block.done' : 'profile.block.queued') });
     return true;
   };

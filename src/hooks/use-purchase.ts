@@ -10,8 +10,7 @@ import { useMe } from './use-me';
 import { usePurchaseVerification } from './use-purchase-verification';
 
 /** `unconfirmed`: the store took the payment, and the server has not answered yet. */
-export type PurchaseStatus =
-  'completed' | 'pending' | 'unconfirmed' | 'canceled' | 'failed' | 'offline';
+type PurchaseStatus = 'completed' | 'pending' | 'unconfirmed' | 'canceled' | 'failed' | 'offline';
 
 /** Buys a product. Show `PurchaseDialog` for the mutation, which explains an unfinished purchase. */
 export function usePurchase() {

@@ -25,14 +25,10 @@ export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): erro
   return error instanceof RequestError && codes.includes(error.code);
 }
 
-export function isUnreachable(error: unknown): boolean {
-  return hasErrorCode(error, 'network_error', 'timeout');
-}
-
 /** True when the same request may succeed soon; false for a definite refusal. */
 export function isRetryable(error: unknown): boolean {
   if (hasErrorCode(error, 'rate_limited')) {
     return (error.details.retryAfterSeconds ?? 0) <= MAX_AUTOMATIC_RETRY_SECONDS;
   }
-  return isUnreachable(error) || hasErrorCode(error, 'internal_error', 'service_unavailable');
+  return hasErrorCode(error, 'network_error', 'timeout', 'internal_error', 'service_unavailable');
 }

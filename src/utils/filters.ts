@@ -16,9 +16,9 @@ export const advancedFilterNames = [
   'isNew',
 ] as const;
 
-export type AdvancedFilterName = (typeof advancedFilterNames)[number];
+type AdvancedFilterName = (typeof advancedFilterNames)[number];
 
-export interface ActiveFilter {
+interface ActiveFilter {
   name: string;
   label: string;
   isAdvanced: boolean;

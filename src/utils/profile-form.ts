@@ -3,7 +3,7 @@ import { limits } from '@/services/generated/constants';
 import { countCodePoints } from './text';
 
 export type ProfileTextField = 'displayName' | 'bio';
-export type ProfileProblem = 'nameTooShort' | 'nameTooLong' | 'bioTooLong';
+type ProfileProblem = 'nameTooShort' | 'nameTooLong' | 'bioTooLong';
 
 /** Mirrors the server's length rules, so that an offline edit is checked too. */
 export function findProfileProblems({

@@ -7,7 +7,7 @@ import { joinDetails } from './text';
 
 export type ViewerSection = 'today' | 'yesterday' | 'thisWeek' | 'earlier';
 
-export function getViewerSection({ viewedAt }: Viewer, now: number): ViewerSection {
+function getViewerSection({ viewedAt }: Viewer, now: number): ViewerSection {
   const dayCount = differenceInCalendarDays(now, new Date(viewedAt));
   if (dayCount <= 0) return 'today';
   if (dayCount === 1) return 'yesterday';

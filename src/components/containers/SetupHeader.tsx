@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { StackHeader } from './Header';
 
-export const SETUP_STEP_COUNT = 7;
+const SETUP_STEP_COUNT = 7;
 
 /** The progress header of profile setup. `step` counts from 1, which is the birth date. */
 export function SetupHeader({ step, onBack }: { step: number; onBack?: () => void }) {

@@ -8,22 +8,21 @@ import { NoticeLink } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMe } from '@/hooks/use-me';
-import { mergeClasses } from '@/utils/class-names';
 import { PermissionNotice } from './PermissionNotice';
 import { ProtectedCountryNotice } from './ProtectedCountryNotice';
 
 /** What Nearby says above the grid about the member's own location. Usually nothing. */
-export function LocationNotice({ className }: { className?: string }) {
+export function LocationNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { location } = useMe();
   const openSettings = () => navigation.navigate('Privacy');
 
   if (!location) return null;
-  if (location.mode === 'approximate') return <PermissionNotice className={className} />;
+  if (location.mode === 'approximate') return <PermissionNotice />;
   if (location.mode === 'off' && location.protectedCountryName) {
     return (
-      <ProtectedCountryNotice className={className}>
+      <ProtectedCountryNotice>
         <NoticeLink label={t('location.notice.settings')} onPress={openSettings} />
       </ProtectedCountryNotice>
     );
@@ -36,10 +35,7 @@ export function LocationNotice({ className }: { className?: string }) {
       accessibilityHint={t('location.notice.settings')}
       hitSlop={4}
       onPress={openSettings}
-      className={mergeClasses(
-        'min-h-9 flex-row items-center gap-2 rounded-bubble bg-card px-3 py-1.5',
-        className,
-      )}
+      className="min-h-9 flex-row items-center gap-2 rounded-bubble bg-card px-3 py-1.5"
     >
       <Icon icon={location.mode === 'off' ? MapPinOff : MapPin} size={15} color="primary" />
       <Text variant="small" className="flex-1 font-medium text-muted-foreground">

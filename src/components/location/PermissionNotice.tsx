@@ -7,10 +7,9 @@ import { useIsCompact } from '@/hooks/use-is-compact';
 import { useLocationPermission } from '@/hooks/use-location-permission';
 import { useLocationSettings } from '@/hooks/use-location-settings';
 import { useMe } from '@/hooks/use-me';
-import { mergeClasses } from '@/utils/class-names';
 
 /** Asks for the permission or for a city when mode `approximate` can no longer read a position. */
-export function PermissionNotice({ className }: { className?: string }) {
+export function PermissionNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { location } = useMe();
@@ -24,7 +23,7 @@ export function PermissionNotice({ className }: { className?: string }) {
       illustration={isCompact ? undefined : 'pin'}
       title={t('location.permission.revokedTitle')}
       message={t('location.permission.revokedMessage', { city: location.cityName })}
-      className={mergeClasses('items-start', className)}
+      className="items-start"
     >
       <View className="mt-2 flex-row flex-wrap gap-2">
         <Button

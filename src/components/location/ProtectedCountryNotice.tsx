@@ -4,10 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useMe } from '@/hooks/use-me';
 
 /** Says why the location is off while the member is in a criminalizing country. */
-export function ProtectedCountryNotice({
-  className,
-  children,
-}: PropsWithChildren<{ className?: string }>) {
+export function ProtectedCountryNotice({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const { location } = useMe();
   if (location?.mode !== 'off' || !location.protectedCountryName) return null;
@@ -16,7 +13,6 @@ export function ProtectedCountryNotice({
       illustration="shield"
       title={t('location.protected.title', { country: location.protectedCountryName })}
       message={t('location.protected.message')}
-      className={className}
     >
       {children}
     </Notice>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MemberSummary } from '@/services/generated/api';
-import { mergeClasses } from '@/utils/class-names';
 import { formatNameAndAge } from '@/utils/format-member';
 import { Avatar } from './Avatar';
 import { NameAndAge } from './NameAndAge';
@@ -15,28 +14,19 @@ interface MemberRowProps {
   onPress(): void;
   /** Badges and buttons at the end of the row. */
   trailing?: ReactNode;
-  avatarSize?: number;
-  className?: string;
 }
 
-export function MemberRow({
-  member,
-  subtitle,
-  onPress,
-  trailing,
-  avatarSize,
-  className,
-}: MemberRowProps) {
+export function MemberRow({ member, subtitle, onPress, trailing }: MemberRowProps) {
   const { t } = useTranslation();
   const title = formatNameAndAge(t, member);
   return (
-    <View className={mergeClasses('flex-row items-center gap-2 py-[7px]', className)}>
+    <View className="flex-row items-center gap-2 py-[7px]">
       <Touchable
         label={`${title}, ${subtitle}`}
         onPress={onPress}
         className="min-h-11 flex-1 flex-row items-center gap-3"
       >
-        <Avatar member={member} size={avatarSize} />
+        <Avatar member={member} />
         <View className="flex-1 gap-0.5">
           <NameAndAge member={member} variant="label" />
           <Text variant="caption" numberOfLines={2} className="text-muted-foreground">

@@ -11,7 +11,7 @@ import { PhotoViewer } from './PhotoViewer';
 
 const HEADER_HEIGHT = 60;
 
-export interface PhotoCarouselProps {
+interface PhotoCarouselProps {
   memberId: string;
   photos: PhotoReference[];
   onIndexChange?(index: number): void;

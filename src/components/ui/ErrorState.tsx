@@ -1,17 +1,16 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatError } from '@/utils/format-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-interface ErrorStateProps extends PropsWithChildren {
+interface ErrorStateProps {
   error: unknown;
   onRetry(): void;
 }
 
 /** Shows the offline state in place of the error while there is no network. */
-export function ErrorState({ error, onRetry, children }: ErrorStateProps) {
+export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   if (!useIsOnline()) {
     return (
@@ -19,15 +18,12 @@ export function ErrorState({ error, onRetry, children }: ErrorStateProps) {
         illustration="satellite"
         title={t('common.offline.title')}
         message={t('common.offline.message')}
-      >
-        {children}
-      </EmptyState>
+      />
     );
   }
   return (
     <EmptyState illustration="cloud" title={t('common.loadFailed')} message={formatError(t, error)}>
       <Button label={t('common.retry')} onPress={onRetry} />
-      {children}
     </EmptyState>
   );
 }
