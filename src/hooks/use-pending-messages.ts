@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { OutboxEntry } from '@/store/outbox/outbox.slice';
 import { useOutboxEntries } from './use-outbox';
 
-export type PendingMessage = OutboxEntry<'message'>;
+type PendingMessage = OutboxEntry<'message'>;
 
 /** The sending and failed messages to one member, oldest first. */
 export function usePendingMessages(memberId: string | undefined): PendingMessage[] {

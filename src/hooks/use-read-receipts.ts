@@ -1,18 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useIsAppCovered } from '@/context/app-cover';
 import { useDependencies } from '@/context/dependencies';
 import type { Message } from '@/services/generated/api';
 import { findLastContiguous } from '@/services/message-history';
+import { useIsScreenVisible } from './use-is-screen-visible';
 import { useOnForeground } from './use-on-foreground';
 import { useServerEvent } from './use-server-event';
 
 /** Marks the messages as read while the screen is in front. Those after a gap wait for the catch-up. */
 export function useReadReceipts(messages: Message[], hasUnread: boolean): void {
   const { socketClient } = useDependencies();
-  const isFocused = useIsFocused();
-  const isVisible = !useIsAppCovered() && isFocused;
+  const isVisible = useIsScreenVisible();
   const lastMessage = findLastContiguous(messages);
 
   function sendReadReceipt() {

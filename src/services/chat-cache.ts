@@ -9,11 +9,12 @@ import type {
   ServerEvent,
 } from './generated/api';
 import { findLastContiguous, getCachedHistory, mergeMessages } from './message-history';
+import { updatePages } from './paging';
 import { patchQueryData } from './patch-query-data';
 
 /** Null when the member is unavailable. */
 export type CachedDetail = ConversationDetail | null;
-export type Receipt = Extract<ServerEvent, { sequence: number }>;
+type Receipt = Extract<ServerEvent, { sequence: number }>;
 type CachedList = InfiniteData<ConversationPage>;
 
 const filterPredicates: Record<ConversationFilter, (conversation: Conversation) => boolean> = {
@@ -52,18 +53,14 @@ function updateLists(
   update: (items: Conversation[], pageIndex: number, filter: ConversationFilter) => Conversation[],
 ): void {
   for (const filter of conversationFilters) {
-    patchQueryData<CachedList>(queryClient, chatKeys.list(filter), (list) => ({
-      ...list,
-      pages: list.pages.map((page, index) => ({
-        ...page,
-        items: update(page.items, index, filter),
-      })),
-    }));
+    patchQueryData<CachedList>(queryClient, chatKeys.list(filter), (list) =>
+      updatePages(list, (page, pageIndex) => ({ items: update(page.items, pageIndex, filter) })),
+    );
   }
 }
 
 /** Changes every cached copy of a conversation. */
-export function updateCachedConversation(
+function updateCachedConversation(
   queryClient: QueryClient,
   memberId: string,
   getChanges: (conversation: Conversation) => Partial<Conversation>,

@@ -5,6 +5,7 @@ import { chatKeys } from './chat-keys';
 import { getConversationDetail, listConversations } from './chat.service';
 import type { Conversation, ConversationFilter, Message } from './generated/api';
 import { getCachedHistory, loadNewestPage } from './message-history';
+import { cursorPaging } from './paging';
 import { markMemberUnavailable } from './relationship-cache';
 import { hasErrorCode } from './request-error';
 
@@ -21,9 +22,8 @@ export function getConversationsOptions({ apiClient }: ChatServices, filter: Con
   return infiniteQueryOptions({
     queryKey: chatKeys.list(filter),
     queryFn: ({ pageParam, signal }) =>
-      listConversations(apiClient, { filter, cursor: pageParam ?? undefined }, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+      listConversations(apiClient, { filter, cursor: pageParam }, signal),
+    ...cursorPaging,
     meta: { isPersisted: true },
   });
 }

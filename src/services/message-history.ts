@@ -7,7 +7,7 @@ import type { Conversation, Message } from './generated/api';
 // A history is a conversation's latest messages, oldest first. It has a gap when a message arrives
 // before the ones that were missed.
 
-export interface HistoryRequest {
+interface HistoryRequest {
   apiClient: ApiClient;
   queryClient: QueryClient;
   conversation: Pick<Conversation, 'id' | 'memberId'>;

@@ -8,8 +8,8 @@ const PING_INTERVAL_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 15_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
-export type SendEvent = Extract<ClientEvent, { type: 'message.send' }>;
-export type ReceiptEvent = Extract<ClientEvent, { sequence: number }>;
+type SendEvent = Extract<ClientEvent, { type: 'message.send' }>;
+type ReceiptEvent = Extract<ClientEvent, { sequence: number }>;
 
 export interface SocketClient {
   /** Connects now and stays connected. On an open socket, it checks that the server still answers. */

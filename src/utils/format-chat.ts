@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { HOUR_MS, MINUTE_MS } from '@/constants/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/constants/durations';
 import type { Message } from '@/services/generated/api';
 import type { OutboxEntry } from '@/store/outbox/outbox.slice';
 import { formatDay } from './format-time';
@@ -11,7 +11,7 @@ export function formatChatTime(t: TFunction, instant: string, now: number): stri
   const ageMs = now - Date.parse(instant);
   if (ageMs < MINUTE_MS) return t('chat.preview.now');
   if (ageMs < HOUR_MS) return t('common.time.minutes', { count: Math.floor(ageMs / MINUTE_MS) });
-  if (ageMs < 24 * HOUR_MS) return t('common.time.hours', { count: Math.floor(ageMs / HOUR_MS) });
+  if (ageMs < DAY_MS) return t('common.time.hours', { count: Math.floor(ageMs / HOUR_MS) });
   return formatDay(t, instant, now);
 }
 

@@ -3,8 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Notice, NoticeLink } from '@/components/ui/Notice';
 import { useToggleFavorite } from '@/hooks/use-favorites';
 import { useMe } from '@/hooks/use-me';
 import type { ConversationDetail, MemberSummary } from '@/services/generated/api';
@@ -27,10 +26,7 @@ function StartLimitNotice({ remainingCount }: { remainingCount: number }) {
       : t('chat.composer.startsLeft', { count: remainingCount });
   return (
     <Notice icon={Crown} message={message} className="py-3">
-      <Button
-        size="small"
-        variant="premium"
-        className="-mb-2 px-0"
+      <NoticeLink
         label={t('chat.composer.getPremium')}
         onPress={() => navigation.navigate('Premium')}
       />
@@ -43,10 +39,8 @@ function ReplyNotice({ member }: { member: MemberSummary }) {
   const toggleFavorite = useToggleFavorite();
   return (
     <Notice tone="primary" icon={Star} message={t('chat.composer.replyBlocked')} className="py-3">
-      <Button
-        size="small"
-        variant="ghost"
-        className="-mb-2 px-0"
+      <NoticeLink
+        tone="primary"
         label={t('chat.composer.addFavorite')}
         onPress={() => toggleFavorite(member)}
       />
@@ -54,7 +48,7 @@ function ReplyNotice({ member }: { member: MemberSummary }) {
   );
 }
 
-/** What the member should know before he writes, or while he waits for the first answer. */
+/** Shows the limits that apply to a first message, or the notification prompt after it is sent. */
 export function ComposerNotice({ member, detail }: ComposerNoticeProps) {
   const { conversation, canReceiveReply, remainingStartCount } = detail;
   const me = useMe();

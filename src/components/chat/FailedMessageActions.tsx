@@ -5,10 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/context/dependencies';
 import { useMe } from '@/hooks/use-me';
+import { CODES_LIFTED_BY_PREMIUM } from '@/services/request-error';
 import type { Refusal } from '@/store/outbox/outbox.slice';
 import { formatRefusal } from '@/utils/format-error';
-
-const CODES_LIFTED_BY_PREMIUM = ['messages_restricted', 'conversation_limit_reached'];
 
 /** Says why a message was refused, and offers the ways forward. */
 export function FailedMessageActions({

@@ -4,7 +4,7 @@ import { useBonusClaims } from '@/hooks/use-bonus-claims';
 import { useMemberRemoval } from '@/hooks/use-member-removal';
 import { usePositionSync } from '@/hooks/use-position-sync';
 import { usePurchaseDelivery } from '@/hooks/use-purchase-delivery';
-import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { usePushEvents } from '@/hooks/use-push-events';
 import { useRefusedEditToast } from '@/hooks/use-refused-edit';
 import { useServerEvent } from '@/hooks/use-server-event';
 import { useSocketConnection } from '@/hooks/use-socket-connection';
@@ -17,7 +17,7 @@ export function MemberEffects() {
   useSocketConnection();
   useMemberRemoval();
   usePositionSync();
-  usePushNotifications();
+  usePushEvents();
   useRefusedEditToast();
   useBonusClaims();
   usePurchaseDelivery();

@@ -11,8 +11,8 @@ import { TabHeader } from '@/components/containers/Header';
 import { PagedList } from '@/components/containers/PagedList';
 import { Screen } from '@/components/containers/Screen';
 import { RowsSkeleton } from '@/components/skeleton/RowsSkeleton';
-import { Chip } from '@/components/ui/Chip';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { RadioChips } from '@/components/ui/RadioChips';
 import { useConversations } from '@/hooks/use-conversations';
 import { useNow } from '@/hooks/use-now';
 import { useOutboxEntries } from '@/hooks/use-outbox';
@@ -55,18 +55,12 @@ export function ChatsScreen() {
     <View className="gap-3.5 pb-2">
       {query.data && <OfflineBanner />}
       <OnlineFavorites />
-      <View role="radiogroup" className="flex-row flex-wrap gap-2">
-        {conversationFilters.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            aria-checked={value === filter}
-            label={t(`chat.filters.${value}`)}
-            variant={value === filter ? 'selected' : 'plain'}
-            onPress={() => setFilter(value)}
-          />
-        ))}
-      </View>
+      <RadioChips
+        options={conversationFilters}
+        getLabel={(option) => t(`chat.filters.${option}`)}
+        value={filter}
+        onChange={setFilter}
+      />
       {conversations.length > 0 && <NotificationPrompt />}
     </View>
   );

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { ConversationBody } from '@/components/chat/ConversationBody';
 import { ConversationHeader } from '@/components/chat/ConversationHeader';
 import { UnavailableConversation } from '@/components/chat/UnavailableConversation';
@@ -9,16 +10,20 @@ import { BubblesSkeleton } from '@/components/skeleton/BubblesSkeleton';
 import { useConversationDetail, useConversationMemberId } from '@/hooks/use-conversation-detail';
 import { hasErrorCode } from '@/services/request-error';
 
+function ConversationFallback({ query }: { query: UseQueryResult }) {
+  return (
+    <>
+      <StackHeader />
+      <QueryFallback query={query} skeleton={<BubblesSkeleton />} />
+    </>
+  );
+}
+
 function ConversationByMember({ memberId }: { memberId: string }) {
   const query = useConversationDetail(memberId);
   if (query.data === null) return <UnavailableConversation memberId={memberId} />;
   if (query.data === undefined) {
-    return (
-      <>
-        <StackHeader />
-        <QueryFallback query={query} skeleton={<BubblesSkeleton />} />
-      </>
-    );
+    return <ConversationFallback query={query} />;
   }
   return (
     <>
@@ -32,12 +37,7 @@ function ConversationById({ conversationId }: { conversationId: string }) {
   const query = useConversationMemberId(conversationId);
   if (query.data) return <ConversationByMember key={query.data} memberId={query.data} />;
   if (hasErrorCode(query.error, 'member_unavailable')) return <UnavailableConversation />;
-  return (
-    <>
-      <StackHeader />
-      <QueryFallback query={query} skeleton={<BubblesSkeleton />} />
-    </>
-  );
+  return <ConversationFallback query={query} />;
 }
 
 export function ConversationScreen({

@@ -28,7 +28,7 @@ function useDeviceRegistration(isGranted: boolean): void {
   });
 }
 
-export function usePushNotifications(): void {
+export function usePushEvents(): void {
   const { t } = useTranslation();
   const { push, localNotifications, navigationRef, socketClient } = useDependencies();
   const isGranted = useNotificationPermission().status === 'granted';
