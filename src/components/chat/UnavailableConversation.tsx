@@ -25,7 +25,7 @@ export function UnavailableConversation({ memberId }: { memberId?: string }) {
           illustration="dove"
           title={t('chat.conversation.unavailableTitle')}
           message={t('chat.conversation.unavailableMessage')}
-          className="py-2"
+          className="min-h-0 py-2"
         >
           <Button
             label={t('chat.conversation.backToChats')}

@@ -52,7 +52,7 @@ export function SearchEnd({ request, widerSearch, isEmpty }: SearchEndProps) {
     return (
       <EmptyState
         illustration="telescope"
-        className="min-h-[440px]"
+
         title={t(`discover.empty.${texts}.title`, { radiusKm })}
         message={t(`discover.empty.${texts}.${widerSearch ? 'widerMessage' : 'message'}`)}
       >

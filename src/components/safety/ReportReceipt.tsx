@@ -41,7 +41,7 @@ export function ReportReceipt({ memberId, isSent }: { memberId?: string; isSent:
         illustration="shield"
         title={t('safety.report.thanks')}
         message={t(isSent ? 'safety.report.sent' : 'safety.report.queued')}
-        className="py-2"
+        className="min-h-0 py-2"
       >
         <Button
           variant="ghost"

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { IllustrationName } from '@/constants/illustrations';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { mergeClasses } from '@/utils/class-names';
 import { HeroIllustration } from './Illustration';
 import { Text } from './Text';
@@ -14,8 +15,9 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Children are the next steps, usually buttons. */
 export function EmptyState({ illustration, title, message, className, children }: EmptyStateProps) {
+  const spacing = useIsCompact() ? 'py-4' : 'min-h-[440px] py-10';
   return (
-    <View className={mergeClasses('grow items-center justify-center px-6 py-10', className)}>
+    <View className={mergeClasses('grow items-center justify-center px-6', spacing, className)}>
       <HeroIllustration name={illustration} />
       <Text role="heading" variant="heading" className="mt-5 text-center">
         {title}

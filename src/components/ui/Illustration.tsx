@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { illustrations, type IllustrationName } from '@/constants/illustrations';
+import { useIsCompact } from '@/hooks/use-is-compact';
+import { mergeClasses } from '@/utils/class-names';
 
 export function Illustration({ name, size }: { name: IllustrationName; size: number }) {
   return (
@@ -15,9 +17,15 @@ export function Illustration({ name, size }: { name: IllustrationName; size: num
 
 /** The large illustration of a full-screen state, on a tinted disc. */
 export function HeroIllustration({ name }: { name: IllustrationName }) {
+  const isCompact = useIsCompact();
   return (
-    <View className="size-36 items-center justify-center rounded-full bg-primary-tint">
-      <Illustration name={name} size={88} />
+    <View
+      className={mergeClasses(
+        'items-center justify-center rounded-full bg-primary-tint',
+        isCompact ? 'size-24' : 'size-36',
+      )}
+    >
+      <Illustration name={name} size={isCompact ? 60 : 88} />
     </View>
   );
 }

@@ -49,8 +49,8 @@ export function TextField({
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
         className={mergeClasses(
-          'flex-row gap-2.5 rounded-[26px] border-[1.5px] border-transparent bg-card px-4',
-          props.multiline ? 'items-end rounded-card' : 'items-center',
+          'rounded-[26px] border-[1.5px] border-transparent bg-card px-4',
+          props.multiline ? 'rounded-card' : 'flex-row items-center gap-2.5',
           isFocused && 'border-primary',
           (Boolean(error) || isTooLong) && 'border-destructive',
         )}
@@ -64,8 +64,8 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           className={mergeClasses(
-            'min-h-[49px] min-w-0 flex-1 py-3 font-normal text-[15px] text-foreground outline-none',
-            props.multiline && 'min-h-28',
+            'min-h-[49px] min-w-0 py-3 font-normal text-[15px] text-foreground outline-none',
+            props.multiline ? 'min-h-24' : 'flex-1',
             inputClassName,
           )}
           onFocus={(event) => {
@@ -82,7 +82,7 @@ export function TextField({
           <Text
             variant="small"
             className={mergeClasses(
-              'py-3',
+              props.multiline ? 'self-end pb-3' : 'py-3',
               isTooLong ? 'text-destructive' : 'text-muted-foreground',
             )}
           >

@@ -31,7 +31,7 @@ export function FreeViewerList({ overview, newAfterMs, onRefresh }: ViewerListPr
           illustration="eyes"
           title={t('viewers.empty.title')}
           message={t('viewers.empty.message')}
-          className="pb-0 pt-4"
+          className="min-h-0 pb-0 pt-4"
         />
         <VisibilityTips />
       </ScrollBody>

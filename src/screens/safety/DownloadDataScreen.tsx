@@ -64,7 +64,7 @@ export function DownloadDataScreen() {
           illustration={isReady ? 'check' : 'magnifier'}
           title={t(isReady ? 'safety.download.ready' : 'safety.download.heading')}
           message={t('safety.download.message')}
-          className="-mb-4 grow-0 pb-0 pt-2"
+          className="min-h-0 -mb-4 grow-0 pb-0 pt-2"
         />
         <Card className="gap-3.5">
           {contents.map(({ name, icon }) => (

@@ -53,7 +53,7 @@ export function SuspendedScreen({
           illustration="lock"
           title={t('safety.suspended.title')}
           message={t('safety.suspended.message')}
-          className="grow-0 px-2 py-0"
+          className="min-h-0 grow-0 px-2 py-0"
         />
         <ViolationCard
           reason={reportReasons.find((candidate) => candidate === reason) ?? 'other'}
