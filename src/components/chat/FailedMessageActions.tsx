@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDependencies } from '@/context/dependencies';
 import { useMe } from '@/hooks/use-me';
+import { useNow } from '@/hooks/use-now';
 import { CODES_LIFTED_BY_PREMIUM } from '@/services/request-error';
 import type { Refusal } from '@/store/outbox/outbox.slice';
-import { formatRefusal } from '@/utils/format-error';
+import { formatKeptRefusal } from '@/utils/format-error';
 
 /** Says why a message was refused, and offers the ways forward. */
 export function FailedMessageActions({
@@ -18,6 +19,7 @@ export function FailedMessageActions({
   refusal: Refusal;
 }) {
   const { t } = useTranslation();
+  const now = useNow();
   const navigation = useNavigation();
   const { outbox } = useDependencies();
   const offersPremium = !useMe().isPremium && CODES_LIFTED_BY_PREMIUM.includes(refusal.code);
@@ -25,7 +27,7 @@ export function FailedMessageActions({
   return (
     <View className="max-w-full items-end gap-2 pb-1">
       <Text role="alert" variant="caption" className="max-w-72 text-right text-muted-foreground">
-        {formatRefusal(t, refusal)}
+        {formatKeptRefusal(t, refusal, now)}
       </Text>
       <View className="max-w-full flex-row flex-wrap justify-end gap-2">
         <Button

@@ -7,10 +7,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useConfirm } from '@/context/confirm';
 import { useDependencies } from '@/context/dependencies';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useNow } from '@/hooks/use-now';
 import type { FeedPost } from '@/services/generated/api';
 import { statusDraftChanged } from '@/store/feed.slice';
 import type { Refusal } from '@/store/outbox/outbox.slice';
-import { formatRefusal } from '@/utils/format-error';
+import { formatKeptRefusal } from '@/utils/format-error';
 import { PostFrame } from './PostFrame';
 
 interface UnsentPostCardProps {
@@ -22,6 +23,7 @@ interface UnsentPostCardProps {
 /** A status that is still in the outbox. Its id is its outbox entry's `clientId`. */
 export function UnsentPostCard({ post, refusal, onCompose }: UnsentPostCardProps) {
   const { t } = useTranslation();
+  const now = useNow();
   const { outbox, store } = useDependencies();
   const confirm = useConfirm();
   const pendingState = useIsOnline() ? 'sending' : 'queued';
@@ -57,7 +59,7 @@ export function UnsentPostCard({ post, refusal, onCompose }: UnsentPostCardProps
     >
       {refusal && (
         <>
-          <FieldError message={formatRefusal(t, refusal)} />
+          <FieldError message={formatKeptRefusal(t, refusal, now)} />
           <View className="flex-row gap-2 py-1">
             <Button size="small" label={t('feed.post.edit')} onPress={editPost} />
             {refusal.code !== 'text_not_allowed' && (

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  limitEnded: 'You had reached a limit. You can try again now.',
   notSavedYet: 'Not saved yet. We’ll send it when you’re back online.',
   characterCount: '{{length}}/{{maxLength}}',
   labelWithCount: '{{label}}, {{count}} new',

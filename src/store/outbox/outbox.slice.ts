@@ -2,7 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RequestError } from '@/services/request-error';
 import type { OutboxKind, OutboxPayload } from './handlers';
 
-export type Refusal = Pick<RequestError, 'code' | 'details'>;
+export type Refusal = Pick<RequestError, 'code' | 'details'> & {
+  /** When a rate limit ends, by the device's clock. */
+  retryAtMs?: number;
+};
 
 export type OutboxEntry<Kind extends OutboxKind = OutboxKind> = {
   [K in Kind]: {

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { SECOND_MS } from '@/constants/durations';
 import { hasErrorCode, isRetryable, RequestError } from '@/services/request-error';
 import { getBackoffMs } from '@/utils/backoff';
 import type { AppStore } from '../store';
@@ -52,7 +53,9 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
     const handler = getOutboxHandler(kind);
     handler.revertCache?.(services, payload);
     if (handler.isKeptWhenRefused) {
-      store.dispatch(entryRefusalSet({ clientId, refusal: { code, details } }));
+      const retryAtMs =
+        details.retryAfterSeconds && Date.now() + details.retryAfterSeconds * SECOND_MS;
+      store.dispatch(entryRefusalSet({ clientId, refusal: { code, details, retryAtMs } }));
       return;
     }
     discard(clientId);
