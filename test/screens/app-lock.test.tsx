@@ -1,27 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { MINUTE_MS } from '@/constants/durations';
 import { preferencesChanged } from '@/store/preferences.slice';
+import { installFakeAppState } from '../support/app-state';
 import { renderApp } from '../support/render-app';
 
-const appStateListeners = new Set();
+let setAppState;
 
 beforeEach(() => {
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
+  setAppState = installFakeAppState();
 });
-
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
-function setAppState(state) {
-  return act(async () => appStateListeners.forEach((listener) => listener(state)));
-}
 
 async function leaveApp(durationMs = 0) {
   await setAppState('background');
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
+  jest.setSystemTime(Date.now() + durationMs);
   await setAppState('active');
 }
 

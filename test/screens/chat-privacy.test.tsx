@@ -1,18 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { preferencesChanged } from '@/store/preferences.slice';
+import { installFakeAppState } from '../support/app-state';
 import { buildMessage, rafael } from '../support/chat';
 import { conversationRoute, renderChat, sendText } from '../support/render-chat';
 
 describe('under the app lock', () => {
   async function renderCoveredChat(route) {
-    const listeners = new Set();
-    jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-    const setAppState = (state) =>
-      act(async () => listeners.forEach((listener) => listener(state)));
+    const setAppState = installFakeAppState();
     const chat = await renderChat(route);
     await act(async () => chat.store.dispatch(preferencesChanged({ isAppLockEnabled: true })));
     await setAppState('inactive');

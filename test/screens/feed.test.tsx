@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/actions';
 import { buildMe, buildMember, MEMBER_ID } from '../support/factories';
 import { Refusal } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
@@ -23,10 +24,6 @@ function renderFeed(posts, responses = {}, options = {}) {
     responses: { 'GET /feed': page, ...responses },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeStatus(text) {

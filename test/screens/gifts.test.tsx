@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../support/actions';
 import { buildMember } from '../support/factories';
-import { Refusal } from '../support/fake-api';
+import { listBodies, Refusal } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
 
 const recipient = buildMember();
@@ -21,13 +22,8 @@ async function renderGiftShop(responses = {}, params = { recipientId: recipient.
     },
   });
   fireEvent.press(await screen.findByRole('radio', { name: 'Teddy bear, 100 points' }));
-  const listOrders = () =>
-    requests.filter(({ name }) => name === 'POST /gifts/sends').map(({ body }) => body);
+  const listOrders = () => listBodies(requests, 'POST /gifts/sends');
   return { navigationRef, listOrders };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function sendGift() {
@@ -36,16 +32,21 @@ async function sendGift() {
   await pressButton('Send gift');
 }
 
-test('a sent gift carries its note and opens the conversation', async () => {
-  const { navigationRef, listOrders } = await renderGiftShop({
-    'POST /gifts/sends': { balance: 100 },
-  });
+test('a sent gift carries its note', async () => {
+  const { listOrders } = await renderGiftShop();
   fireEvent.changeText(screen.getByLabelText('Note'), 'For you');
   await sendGift();
+  await waitFor(() =>
+    expect(listOrders()).toMatchObject([
+      { giftId: gift.id, recipientId: recipient.id, note: 'For you' },
+    ]),
+  );
+});
+
+test('a sent gift opens the conversation', async () => {
+  const { navigationRef } = await renderGiftShop({ 'POST /gifts/sends': { balance: 100 } });
+  await sendGift();
   await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Conversation'));
-  expect(listOrders()).toMatchObject([
-    { giftId: gift.id, recipientId: recipient.id, note: 'For you' },
-  ]);
 });
 
 test('a gift that got no answer is retried with the same key', async () => {

@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Refusal } from '../support/fake-api';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../support/actions';
+import { listBodies, Refusal } from '../support/fake-api';
 import {
   buildMeWithLocation,
   createGeolocation,
   LISBON,
-  listBodies,
   OFF_IN_DUBAI,
   PORTO,
 } from '../support/location';
@@ -16,11 +16,6 @@ const ROUNDED_POSITION = { latitude: 38.73, longitude: -9.15 };
 function renderPrivacy(location, { geolocation = createGeolocation(), ...options } = {}) {
   const me = buildMeWithLocation(location);
   return renderApp({ route: ['Privacy'], me, adapters: { geolocation }, ...options });
-}
-
-async function pressControl(role: string, name: string) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 const expectBodies = (requests, name: string, expected: object[]) =>

@@ -1,36 +1,33 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
+import { HOUR_MS } from '@/constants/durations';
 import { spendSent } from '@/store/points.slice';
+import { pressButton } from '../support/actions';
 import { buildMe } from '../support/factories';
-import { Refusal } from '../support/fake-api';
-import { buildWallet, getInstant, HOUR_MS } from '../support/points-factories';
+import { listBodies, Refusal } from '../support/fake-api';
+import { buildWallet, getInstant } from '../support/points-factories';
 import { renderApp } from '../support/render-app';
 
 const invite = { code: 'AB10CD23', acceptedCount: 1, rewardsResumeAt: null };
 
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-async function renderPromote({ balance = 160, active = [], me = buildMe(), answer = {} } = {}) {
+async function renderPromote({ balance = 160, active = [], me = buildMe(), response = {} } = {}) {
   const dependencies = await renderApp({
     me,
     route: ['Promote'],
     responses: {
       'GET /wallet': buildWallet({ balance }),
       'GET /promotions': { active, serverTime: '2001-01-01T00:08:24Z' },
-      'POST /promotions': answer,
+      'POST /promotions': response,
     },
   });
   await screen.findByRole('button', { name: /^Wallet, / });
   const getSentKeys = () =>
-    dependencies.requests
-      .filter(({ name }) => name === 'POST /promotions')
-      .map(({ body }) => body.idempotencyKey);
+    listBodies(dependencies.requests, 'POST /promotions').map((body) => body.idempotencyKey);
   return { ...dependencies, getSentKeys };
 }
 
-/** Resolves once the answer has arrived and the button can be pressed again. */
+/** Resolves once the response has arrived and the button can be pressed again. */
 async function buyBoost() {
   await pressButton('Start for 100 points');
   await pressButton('Spend 100 points');
@@ -103,8 +100,8 @@ test('a negative balance is explained', async () => {
 });
 
 test("the server's refusal names the shortfall when the cached balance is stale", async () => {
-  const answer = new Refusal(402, 'insufficient_points', { balance: 40, cost: 100 });
-  await renderPromote({ answer });
+  const response = new Refusal(402, 'insufficient_points', { balance: 40, cost: 100 });
+  await renderPromote({ response });
   await pressButton('Start for 100 points');
   await pressButton('Spend 100 points');
   expect(await screen.findByText('You need 60 more points')).toBeOnTheScreen();
@@ -122,7 +119,7 @@ test.each([
   ['service_unavailable', 1],
   ['promotion_active', 2],
 ])('two tries that are answered %s use %i idempotency keys', async (code, expectedCount) => {
-  const { getSentKeys } = await renderPromote({ answer: new Refusal(400, code) });
+  const { getSentKeys } = await renderPromote({ response: new Refusal(400, code) });
   await buyBoost();
   await buyBoost();
   expect([getSentKeys().length, new Set(getSentKeys()).size]).toEqual([2, expectedCount]);

@@ -86,11 +86,18 @@ describe('the photo editor', () => {
 
   const respondWithPhoto = () => buildPhoto({ state: 'pending' });
 
-  test('uploads six photos and names the limit when a seventh is picked', async () => {
+  test('names the limit when a seventh photo is picked', async () => {
+    await renderApp({ route, adapters: { photoFiles: createPhotoFiles(6) } });
+    await pressButton('Add a photo');
+    expect(
+      await screen.findByText('You can have up to 6 photos. Remove one first.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('uploads the picked photos that fit', async () => {
     const adapters = { photoFiles: createPhotoFiles(6) };
     await renderApp({ route, adapters, responses: { 'POST /photos': respondWithPhoto } });
     await pressButton('Add a photo');
-    await screen.findByText('You can have up to 6 photos. Remove one first.');
     await waitFor(() => expect(screen.getAllByText('In review')).toHaveLength(5));
   });
 

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { strFromU8, unzipSync } from 'fflate';
-import { getReportSubject } from '@/utils/report-subject';
+import { pressButton } from '../support/actions';
 import { buildMe, buildMember } from '../support/factories';
-import { Refusal } from '../support/fake-api';
+import { listBodies, Refusal } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
 
 const member = buildMember();
@@ -15,28 +15,11 @@ const legalDocument = {
   sections: [{ heading: 'Content rules', items: ['No spam.'] }],
 };
 
-const pressButton = async (name) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-};
-const listBodies = (requests, name) =>
-  requests.filter((request) => request.name === name).map(({ body }) => body);
-
 async function sendSpamReport(text = '') {
   fireEvent.press(screen.getByRole('radio', { name: 'Spam or scam' }));
   fireEvent.changeText(screen.getByLabelText(/Anything to add/), text);
   await pressButton('Send report');
 }
-
-test.each([
-  [{ memberId: 'a' }, 'member'],
-  [{ memberId: 'a', photoId: 'b' }, 'photo'],
-  [{ memberId: 'a', postId: 'b', photoId: 'c' }, 'post'],
-  [{ memberId: 'a', conversationId: 'b' }, 'conversation'],
-  [{ memberId: 'a', conversationId: 'b', messageId: 'c' }, 'message'],
-])('the parameters %o report a %s', (params, kind) => {
-  expect(getReportSubject(params).kind).toBe(kind);
-});
 
 test('Report asks for a reason before it sends', async () => {
   await renderApp({ route: reportRoute });

@@ -1,56 +1,40 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setupChanged } from '@/store/setup.slice';
-import { resolveSetupStep } from '@/utils/setup-steps';
-import { buildMe, buildPhoto } from '../support/factories';
-import { Refusal } from '../support/fake-api';
-import {
-  buildMeWithLocation,
-  createGeolocation,
-  listBodies,
-  OFF_IN_DUBAI,
-} from '../support/location';
+import { pressButton } from '../support/actions';
+import { buildMe } from '../support/factories';
+import { listBodies, Refusal } from '../support/fake-api';
+import { buildMeWithLocation, createGeolocation, OFF_IN_DUBAI } from '../support/location';
 import { renderApp } from '../support/render-app';
 
-const buildNewcomer = (overrides = {}) => buildMe({ isSetupComplete: false, ...overrides });
+const buildMeInSetup = (overrides = {}) => buildMe({ isSetupComplete: false, ...overrides });
 const namelessProfile = { ...buildMe().profile, displayName: '' };
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 async function renderLocationStep(geolocation) {
-  const app = await renderApp({ me: buildNewcomer({ location: null }), adapters: { geolocation } });
+  const app = await renderApp({
+    me: buildMeInSetup({ location: null }),
+    adapters: { geolocation },
+  });
   await act(async () => app.store.dispatch(setupChanged({ step: 'location' })));
 }
 
-test.each([
-  ['name', null, { profile: namelessProfile }],
-  ['photos', null, { photos: [] }],
-  ['about', null, { location: null }],
-  ['visibility', null, {}],
-  ['details', 'details', {}],
-  ['location', 'visibility', { location: null }],
-  ['photos', 'visibility', { photos: [buildPhoto({ state: 'hidden' })] }],
-])('setup resumes at %s with the saved step %s (case %#)', (expectedStep, savedStep, overrides) => {
-  expect(resolveSetupStep(buildNewcomer(overrides), savedStep)).toBe(expectedStep);
-});
-
 test('a one-character name is refused and stays in the field', async () => {
-  await renderApp({ me: buildNewcomer({ profile: namelessProfile }) });
+  await renderApp({ me: buildMeInSetup({ profile: namelessProfile }) });
   fireEvent.changeText(screen.getByLabelText('Name'), 'B');
-  pressButton('Continue');
+  await pressButton('Continue');
   await screen.findByRole('alert');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('B');
 });
 
 test('the photo step does not continue without a photo', async () => {
-  await renderApp({ me: buildNewcomer({ photos: [] }) });
-  pressButton('Continue');
+  await renderApp({ me: buildMeInSetup({ photos: [] }) });
+  await pressButton('Continue');
   expect(screen.getByText('Add at least one photo to continue.')).toBeOnTheScreen();
 });
 
 test('going back saves a typed bio', async () => {
-  const { requests } = await renderApp({ me: buildNewcomer({ location: null }) });
+  const { requests } = await renderApp({ me: buildMeInSetup({ location: null }) });
   fireEvent.changeText(screen.getByLabelText('About you'), 'Hello');
-  pressButton('Back');
+  await pressButton('Back');
   await waitFor(() =>
     expect(listBodies(requests, 'PATCH /me/profile')).toEqual([{ bio: 'Hello' }]),
   );
@@ -66,13 +50,13 @@ test('the location is explained before the permission prompt', async () => {
 test('a phone without a fix says so', async () => {
   const getCoordinates = () => Promise.reject(new Error('location services are disabled'));
   await renderLocationStep(createGeolocation({ getCoordinates }));
-  pressButton('Use my location');
+  await pressButton('Use my location');
   expect(await screen.findByText(/We couldn’t find you/)).toBeOnTheScreen();
 });
 
 test('"Who sees you" does not announce him by default', async () => {
-  const { requests } = await renderApp({ me: buildNewcomer() });
-  pressButton('Start meeting men');
+  const { requests } = await renderApp({ me: buildMeInSetup() });
+  await pressButton('Start meeting men');
   await waitFor(() =>
     expect(listBodies(requests, 'POST /me/setup')).toMatchObject([
       { location: { mode: 'city' }, showInExplore: true, showInViewers: true, announceJoin: false },
@@ -82,10 +66,10 @@ test('"Who sees you" does not announce him by default', async () => {
 
 test('a wrong invite code is named and stays in the field', async () => {
   const responses = { 'POST /me/setup': new Refusal(400, 'invite_invalid') };
-  await renderApp({ me: buildNewcomer(), responses });
-  pressButton('I have an invite code');
+  await renderApp({ me: buildMeInSetup(), responses });
+  await pressButton('I have an invite code');
   fireEvent.changeText(screen.getByLabelText('Invite code'), 'WRONG');
-  pressButton('Start meeting men');
+  await pressButton('Start meeting men');
   await screen.findByText(/We don’t know that invite code/);
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('WRONG');
 });

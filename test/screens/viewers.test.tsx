@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HOUR_MS } from '@/constants/durations';
 import { removeCachedMember } from '@/services/member-cache';
 import { buildMe, buildMember } from '../support/factories';
 import { Refusal } from '../support/fake-api';
-import { buildOverview, buildViewer, getInstant, HOUR_MS } from '../support/points-factories';
+import { buildOverview, buildViewer, getInstant } from '../support/points-factories';
 import { renderApp } from '../support/render-app';
 
 const buildOpenOverview = (overrides = {}) =>

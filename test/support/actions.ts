@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+/** Waits until the control is enabled, presses it, and flushes the resulting updates. */
+export async function pressControl(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }

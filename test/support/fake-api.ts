@@ -39,3 +39,7 @@ export function installFakeApi(responses) {
   };
   return requests;
 }
+
+export function listBodies(requests, name: string) {
+  return requests.filter((request) => request.name === name).map((request) => request.body);
+}

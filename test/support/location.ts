@@ -33,7 +33,3 @@ export function createGeolocation({ permission = 'granted', ...overrides } = {})
     ...overrides,
   };
 }
-
-export function listBodies(requests, name: string) {
-  return requests.filter((request) => request.name === name).map((request) => request.body);
-}

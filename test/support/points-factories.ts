@@ -1,7 +1,5 @@
 import { buildMember } from './factories';
 
-export const HOUR_MS = 60 * 60 * 1000;
-
 export function getInstant(offsetMs: number) {
   return new Date(Date.now() + offsetMs).toISOString();
 }
