@@ -55,7 +55,7 @@ export function ChatsScreen() {
     <View className="gap-3.5 pb-2">
       {query.data && <OfflineBanner />}
       <OnlineFavorites />
-      <RadioChips
+      <RadioChips<ConversationFilter>
         options={conversationFilters}
         getLabel={(option) => t(`chat.filters.${option}`)}
         value={filter}
