@@ -17,31 +17,43 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one use by `key`, and throws `rate_limited` past the limit. */
   consume(rateLimit: RateLimit, key: string): Promise<void>;
+  /** Takes back one use that `consume` counted. */
+  refund(rateLimit: RateLimit, key: string): Promise<void>;
+}
+
+function throwOutageError(cause: unknown): never {
+  throw new OutageError('the rate limit store', cause);
+}
+
+function createRateLimitError({ name, limit, windowSeconds }: RateLimit, retryAfterMs: number) {
+  return new ApiError('rate_limited', `${name} is limited to ${limit} per ${windowSeconds} s`, {
+    limit,
+    retryAfterSeconds: Math.ceil(retryAfterMs / 1000),
+  });
 }
 
 function createRateLimiter(
   createCounter: (rateLimit: RateLimit) => RateLimiterAbstract,
 ): RateLimiter {
   const counters = new Map<string, RateLimiterAbstract>();
+
+  function getCounter(rateLimit: RateLimit): RateLimiterAbstract {
+    const counter = counters.get(rateLimit.name) ?? createCounter(rateLimit);
+    counters.set(rateLimit.name, counter);
+    return counter;
+  }
+
   return {
     async consume(rateLimit, key) {
-      const { name, limit, windowSeconds } = rateLimit;
-      const counter = counters.get(name) ?? createCounter(rateLimit);
-      counters.set(name, counter);
       try {
-        await counter.consume(key);
+        await getCounter(rateLimit).consume(key);
       } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes))
-          throw new OutageError('the rate limit store', rejection);
-        throw new ApiError(
-          'rate_limited',
-          `${name} is limited to ${limit} per ${windowSeconds} s`,
-          {
-            limit,
-            retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
-          },
-        );
+        if (!(rejection instanceof RateLimiterRes)) throwOutageError(rejection);
+        throw createRateLimitError(rateLimit, rejection.msBeforeNext);
       }
+    },
+    async refund(rateLimit, key) {
+      await getCounter(rateLimit).reward(key).catch(throwOutageError);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import type { Mail } from '../../adapters/mailer.js';
 import type { RateLimit } from '../../adapters/rate-limiter.js';
 import type { Context } from '../../context.js';
 import type { Queryable } from '../../database/connection.js';
@@ -37,26 +38,40 @@ function hashCode(context: Context, { email, code }: Credentials): string {
   return computeKeyedHash(context.keys.signInCode, `${email}:${code}`);
 }
 
+function generateCode(): string {
+  return String(randomInt(10 ** limits.signInCodeLength)).padStart(limits.signInCodeLength, '0');
+}
+
+function createCodeMail({ email, code }: Credentials): Mail {
+  return {
+    to: email,
+    subject: 'Your sign-in code',
+    text: `Your code is ${code}.\n\nIt works for ${limits.signInCodeMinutes} minutes. If you did not ask for it, you can ignore this email.`,
+  };
+}
+
+/**
+ * A request whose mail fails does not count toward the address's limit. It therefore stores no
+ * code either: each stored code allows `signInCodeAttempts` more guesses.
+ */
 export async function sendSignInCode(context: Context, email: string): Promise<void> {
   const emailHash = hashEmail(context, email);
+  const credentials = { email, code: generateCode() };
   await context.rateLimiter.consume(codesPerAddressLimit, emailHash);
+  try {
+    await context.mailer.send(createCodeMail(credentials));
+  } catch (error) {
+    await context.rateLimiter.refund(codesPerAddressLimit, emailHash);
+    throw error;
+  }
 
-  const code = String(randomInt(10 ** limits.signInCodeLength)).padStart(
-    limits.signInCodeLength,
-    '0',
-  );
   const row = {
     emailHash,
-    codeHash: hashCode(context, { email, code }),
+    codeHash: hashCode(context, credentials),
     failedAttemptCount: 0,
     expiresAt: addDuration(context.clock.now(), limits.signInCodeMinutes * MINUTE_MS),
   };
   await context.database.insert(signInCodes).values(row).onDuplicateKeyUpdate({ set: row });
-  await context.mailer.send({
-    to: email,
-    subject: 'Your sign-in code',
-    text: `Your code is ${code}.\n\nIt works for ${limits.signInCodeMinutes} minutes. If you did not ask for it, you can ignore this email.`,
-  });
 }
 
 /** Throws unless the code is correct, and counts the failure. A correct code stays valid. */
