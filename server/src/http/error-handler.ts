@@ -21,12 +21,18 @@ export function convertToApiError(logger: Logger, error: unknown): ApiError {
   return new ApiError('internal_error', 'unexpected server error');
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+/** Answers with JSON, or with the HTML from `renderPage` when it is given. */
+export function createErrorHandler(
+  logger: Logger,
+  renderPage?: (error: ApiError) => string,
+): ErrorRequestHandler {
   return (error, _request, response, next) => {
     if (response.headersSent) return next(error);
     const apiError = convertToApiError(logger, error);
     const retryAfterSeconds = apiError.details?.retryAfterSeconds;
     if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(apiError.status).set('Cache-Control', 'no-store').json(apiError);
+    response.status(apiError.status).set('Cache-Control', 'no-store');
+    if (renderPage) response.type('html').send(renderPage(apiError));
+    else response.json(apiError);
   };
 }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { RateLimit } from '../adapters/rate-limiter.js';
 import type { Context } from '../context.js';
 import type { Session } from '../rules/sessions.js';
+import type { ApiError } from './api-error.js';
 
 /**
  * - `public`: no token.
@@ -31,6 +32,8 @@ interface RouteDefinition<RouteAccess, Params, Query, Body, Response> {
   response?: Response;
   /** Sends the result as it is, with this media type, in place of JSON. */
   responseType?: string;
+  /** Renders a refusal or a failure as an HTML page, in place of JSON. */
+  renderErrorPage?(context: Context, error: ApiError): string;
   /** `no-store` by default. */
   cacheControl?: string;
   handle(input: {

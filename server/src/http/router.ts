@@ -5,6 +5,7 @@ import type { Context } from '../context.js';
 import { authenticateToken, requireFinishedSetup, type Session } from '../rules/sessions.js';
 import { ApiError, parseInput } from './api-error.js';
 import { readBody } from './body.js';
+import { createErrorHandler } from './error-handler.js';
 import type { Route } from './route.js';
 
 // Scrolling the grid loads 60 tile images a page, and each image is one request.
@@ -62,6 +63,11 @@ export function createRouter(context: Context, routes: Route[]): Router {
       });
       return handleRequest(context, route, request, response);
     });
+    const { renderErrorPage } = route;
+    if (renderErrorPage) {
+      const renderPage = (error: ApiError) => renderErrorPage(context, error);
+      router.use(expressPath, createErrorHandler(context.logger, renderPage));
+    }
   }
   return router;
 }

@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
-import { requestCode } from '../reports/support.js';
+import {
+  codesPerIpLimit,
+  verificationsPerIpLimit,
+} from '../../src/modules/auth/sign-in-code.service.js';
+import { failNextMail, getWrongCode, requestCode } from '../support/sign-in.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
 const submitForm = (path: string, fields: object) =>
   server.api.post(path).type('form').send(fields);
-
-const getWrongCode = (code: string) => (code === '000000' ? '111111' : '000000');
 
 test('a wrong code deletes nothing', async () => {
   const member = await server.createMember();
@@ -65,3 +67,23 @@ test.each(['/legal/delete-account/code', '/legal/delete-account'])(
     expect(response.text).not.toContain('<script>');
   },
 );
+
+test.each([
+  ['/legal/delete-account/code', codesPerIpLimit],
+  ['/legal/delete-account', verificationsPerIpLimit],
+])(
+  'past the limit per IP address, %s answers with a page that names it',
+  async (path, { limit }) => {
+    for (let index = 0; index < limit; index += 1) await submitForm(path, {}).expect(200);
+    const response = await submitForm(path, {}).expect(429).expect('Content-Type', /html/);
+    expect(response.text).toContain(`used its ${limit} tries for this hour`);
+  },
+);
+
+test('when the mail fails, the page says to try again', async () => {
+  failNextMail(server);
+  const response = await submitForm('/legal/delete-account/code', { email: 'bruno@lapel.example' })
+    .expect(503)
+    .expect('Content-Type', /html/);
+  expect(response.text).toContain('Try again in a few minutes');
+});

@@ -12,10 +12,9 @@ const problemsByCode: Partial<Record<ErrorCode, string>> = {
   code_expired: 'That code has expired. Ask for a new one.',
   code_attempts_exhausted: 'Too many wrong codes. Ask for a new one.',
   rate_limited: `You can ask for ${limits.signInCodesPerAddressPerHour} codes an hour. Try again within the hour.`,
-  service_unavailable: 'We couldn’t do that just now. Try again in a few minutes.',
 };
 
-/** Rethrows an error that the visitor can do nothing about. */
+/** Rethrows an outage or an unexpected error, which `renderErrorPage` then reports. */
 function describeProblem(error: unknown, invalidInputProblem: string): string {
   if (!(error instanceof ApiError)) throw error;
   return problemsByCode[error.code] ?? invalidInputProblem;
@@ -40,6 +39,15 @@ export function renderEmailStep(context: Context, email = '', problem?: string):
       <button>Email me a code</button>
     </form>`,
   );
+}
+
+/** For an error outside the steps: the limit per IP address, a malformed form or an outage. */
+export function renderErrorPage(context: Context, { code, details }: ApiError): string {
+  const problem =
+    code === 'rate_limited'
+      ? `Your network has used its ${details?.limit} tries for this hour. Try again within the hour.`
+      : 'We couldn’t do that just now. Try again in a few minutes.';
+  return renderEmailStep(context, '', problem);
 }
 
 function renderCodeStep(context: Context, email: string, problem?: string): string {

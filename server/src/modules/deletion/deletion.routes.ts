@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
 import { credentialsSchema } from '../auth/auth.schemas.js';
 import { codesPerIpLimit, verificationsPerIpLimit } from '../auth/sign-in-code.service.js';
-import { renderEmailStep, submitCodeStep, submitEmailStep } from './deletion-page.js';
+import {
+  renderEmailStep,
+  renderErrorPage,
+  submitCodeStep,
+  submitEmailStep,
+} from './deletion-page.js';
 import { deleteAccount, deleteAccountByCode } from './deletion.service.js';
 
 // The page validates its fields itself, to answer with the form and not with JSON.
@@ -44,6 +49,7 @@ export const deletionRoutes = [
     bodyEncoding: 'form',
     response: z.string(),
     responseType: 'text/html',
+    renderErrorPage,
     handle: ({ context, body }) => submitEmailStep(context, body.email),
   }),
   defineRoute({
@@ -56,6 +62,7 @@ export const deletionRoutes = [
     bodyEncoding: 'form',
     response: z.string(),
     responseType: 'text/html',
+    renderErrorPage,
     handle: ({ context, body }) => submitCodeStep(context, body),
   }),
 ];
