@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { users } from '../../src/database/schema/accounts.js';
-import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { sendText } from '../chat/support.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer, START_TIME, type TestMember } from '../support/test-server.js';
@@ -120,7 +120,7 @@ test('a member cannot block himself', async () => {
 });
 
 test('the oldest block is on the last page', async () => {
-  for (let index = 0; index < RECENCY_PAGE_SIZE; index += 1) {
+  for (let index = 0; index < DEFAULT_PAGE_SIZE; index += 1) {
     server.clock.advance(1000);
     await blocker.api.put(`/blocks/${(await server.createMember()).id}`);
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -63,7 +63,7 @@ test('saving a blocking member answers as an unknown id does', async () => {
 
 test('paging lists each favorite once when their times are equal', async () => {
   const expectedIds = [favorite.id];
-  while (expectedIds.length <= RECENCY_PAGE_SIZE) {
+  while (expectedIds.length <= DEFAULT_PAGE_SIZE) {
     const { id } = await server.createMember();
     await member.api.put(`/favorites/${id}`);
     expectedIds.push(id);

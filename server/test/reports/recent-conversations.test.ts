@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { blockMember, createMembers, sendText } from '../chat/support.js';
 import { setUpTestServer, START_TIME } from '../support/test-server.js';
 import { createParties, listQueue, sendReport } from './support.js';
@@ -53,7 +53,7 @@ test('a deleted conversation is listed without its message', async () => {
 });
 
 test('paging lists each conversation once', async () => {
-  const [member, ...others] = await createMembers(server, RECENCY_PAGE_SIZE + 3);
+  const [member, ...others] = await createMembers(server, DEFAULT_PAGE_SIZE + 3);
   for (const other of others) await sendText(server, other, member);
 
   const firstPage = await listConversations(member);

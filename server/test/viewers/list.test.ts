@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { createMember } from '../../dev/create-member.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
 import { favorites } from '../../src/database/schema/relationships.js';
-import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
@@ -36,7 +36,7 @@ test('a returning viewer has one row, at his latest view', async () => {
 
 test('pages list each viewer once when all views share one instant', async () => {
   const viewers = await Promise.all(
-    Array.from({ length: RECENCY_PAGE_SIZE + 5 }, () => createMember(server.context)),
+    Array.from({ length: DEFAULT_PAGE_SIZE + 5 }, () => createMember(server.context)),
   );
   for (const viewer of viewers) await recordView(server.context, viewer.id, member.id);
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { MemberOptions } from '../../dev/create-member.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
-import { RECENCY_PAGE_SIZE } from '../../src/http/recency-page.js';
+import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { getBalance } from '../../src/rules/ledger.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
@@ -44,7 +44,7 @@ test.each(['all', 'online', 'favorites', 'repeat'])(
 );
 
 test('a cursor from an unlocked list is refused once the list has locked', async () => {
-  const { member } = await createViewedMember({ points: 50 }, RECENCY_PAGE_SIZE + 1);
+  const { member } = await createViewedMember({ points: 50 }, DEFAULT_PAGE_SIZE + 1);
   await unlockList(member);
   const { nextCursor } = await getFullList(server, member);
   server.clock.advance(DAY_MS);

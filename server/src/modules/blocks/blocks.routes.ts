@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { memberParamsSchema } from '../../http/common.schemas.js';
-import { pageQuerySchema } from '../../http/recency-page.js';
+import { createPageSchema, pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks.service.js';
 
@@ -12,9 +12,9 @@ const blockedMemberSchema = z
   })
   .meta({ id: 'BlockedMember' });
 
-const blockedMembersPageSchema = z
-  .object({ items: z.array(blockedMemberSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'BlockedMembersPage' });
+const blockedMembersPageSchema = createPageSchema(blockedMemberSchema).meta({
+  id: 'BlockedMembersPage',
+});
 
 export const blocksRoutes = [
   defineRoute({

@@ -8,7 +8,7 @@ import { profiles } from '../../database/schema/profiles.js';
 import { blocks } from '../../database/schema/relationships.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { createParameterError } from '../../http/api-error.js';
-import { createPage, createPageClauses } from '../../http/recency-page.js';
+import { createPage, createPageClauses } from '../../http/paging.js';
 import { syncPairViewVisibility } from '../../rules/view-visibility.js';
 import { isVisibleTo } from '../../rules/visibility.js';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../http/common.schemas.js';
 import { cursorSchema } from '../../http/cursor.js';
+import { createPageSchema } from '../../http/paging.js';
 import { memberSummarySchema } from '../../rules/member-summary.js';
 
 const messagePhotoSchema = z
@@ -68,9 +69,9 @@ export const conversationQuerySchema = z.object({
   cursor: cursorSchema.optional(),
 });
 
-export const conversationPageSchema = z
-  .object({ items: z.array(conversationSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'ConversationPage' });
+export const conversationPageSchema = createPageSchema(conversationSchema).meta({
+  id: 'ConversationPage',
+});
 
 export const messageQuerySchema = z.object({
   after: idSchema.optional().describe('A message id: list the messages that follow it.'),

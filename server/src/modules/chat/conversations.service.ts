@@ -1,12 +1,11 @@
-import { and, desc, eq, exists, gt, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/mysql-core';
-import { z } from 'zod';
 import type { Context } from '../../context.js';
 import { users } from '../../database/schema/accounts.js';
 import { conversations, participants } from '../../database/schema/chat.js';
 import { favorites } from '../../database/schema/relationships.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { createPageClauses, splitPage } from '../../http/paging.js';
 import { getMemberSummaries } from '../../rules/member-summary.js';
 import type { Session } from '../../rules/sessions.js';
 import { createUnavailableError } from '../../rules/visibility.js';
@@ -23,7 +22,7 @@ import { countRemainingStarts, isSenderAdmitted } from './send-rules.js';
 const PAGE_SIZE = 20;
 
 const otherParticipants = alias(participants, 'other_participants');
-const positionSchema = z.object({ lastMessageAt: z.coerce.date(), memberId: z.uuid() });
+const positionColumns = { createdAt: participants.lastMessageAt, id: participants.otherMemberId };
 
 /** Three queries for any number of rows, latest message first. */
 async function selectConversations(
@@ -92,14 +91,6 @@ function matchesFilter({ database }: Context, filter: ConversationQuery['filter'
   );
 }
 
-function followsCursor(context: Context, cursor: string) {
-  const { lastMessageAt, memberId } = decodeCursor(context.keys, positionSchema, cursor);
-  return or(
-    lt(participants.lastMessageAt, lastMessageAt),
-    and(eq(participants.lastMessageAt, lastMessageAt), lt(participants.otherMemberId, memberId)),
-  );
-}
-
 export async function listConversations(
   context: Context,
   session: Session,
@@ -108,13 +99,14 @@ export async function listConversations(
   const condition = and(
     gt(conversations.lastSequence, participants.clearedSequence),
     matchesFilter(context, filter),
-    cursor ? followsCursor(context, cursor) : undefined,
+    createPageClauses(context.keys, positionColumns, cursor).condition,
   );
   const rows = await selectConversations(context, session, condition, PAGE_SIZE + 1);
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastItem = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  const position = { lastMessageAt: lastItem?.lastMessage?.sentAt, memberId: lastItem?.memberId };
-  return { items, nextCursor: lastItem ? encodeCursor(context.keys, position) : null };
+  const { pageRows, nextCursor } = splitPage(context.keys, rows, PAGE_SIZE, (row) => ({
+    createdAt: row.lastMessage?.sentAt,
+    id: row.memberId,
+  }));
+  return { items: pageRows, nextCursor };
 }
 
 export async function getConversation(

@@ -1,13 +1,10 @@
-import { z } from 'zod';
 import { memberParamsSchema } from '../../http/common.schemas.js';
-import { pageQuerySchema } from '../../http/recency-page.js';
+import { createPageSchema, pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
 import { memberSummarySchema } from '../../rules/member-summary.js';
 import { addFavorite, listFavorites, removeFavorite } from './favorites.service.js';
 
-const favoritesPageSchema = z
-  .object({ items: z.array(memberSummarySchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'FavoritesPage' });
+const favoritesPageSchema = createPageSchema(memberSummarySchema).meta({ id: 'FavoritesPage' });
 
 export const favoritesRoutes = [
   defineRoute({

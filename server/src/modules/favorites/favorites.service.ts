@@ -4,7 +4,7 @@ import { users } from '../../database/schema/accounts.js';
 import { favorites } from '../../database/schema/relationships.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { createParameterError } from '../../http/api-error.js';
-import { createPage, createPageClauses } from '../../http/recency-page.js';
+import { createPage, createPageClauses } from '../../http/paging.js';
 import { getMemberSummaries, type Requester } from '../../rules/member-summary.js';
 import { isVisibleTo, requireVisibleMember } from '../../rules/visibility.js';
 

@@ -4,7 +4,7 @@ import type { Context } from '../../context.js';
 import { feedPosts } from '../../database/schema/feed.js';
 import { photos } from '../../database/schema/photos.js';
 import { ApiError } from '../../http/api-error.js';
-import { createPage, createPageClauses } from '../../http/recency-page.js';
+import { createPage, createPageClauses } from '../../http/paging.js';
 import { limits } from '../../limits.js';
 import { getMemberSummaries, type Requester } from '../../rules/member-summary.js';
 import { addDuration, DAY_MS } from '../../utils/time.js';

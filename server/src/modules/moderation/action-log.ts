@@ -6,8 +6,10 @@ import type { Transaction } from '../../database/connection.js';
 import { moderationActions } from '../../database/schema/moderation.js';
 import { profiles } from '../../database/schema/profiles.js';
 import { decodeCursor } from '../../http/cursor.js';
+import { splitPage, type Page } from '../../http/paging.js';
 import type { LoggedAction } from './moderation.schemas.js';
-import { createPage, ROW_LIMIT, type Page } from './paging.js';
+
+const PAGE_SIZE = 20;
 
 const positionSchema = z.object({ id: z.int() });
 
@@ -47,6 +49,7 @@ export async function listActions(
       ),
     )
     .orderBy(desc(moderationActions.id))
-    .limit(ROW_LIMIT);
-  return createPage(keys, positionSchema, rows);
+    .limit(PAGE_SIZE + 1);
+  const { pageRows, nextCursor } = splitPage(keys, rows, PAGE_SIZE, ({ id }) => ({ id }));
+  return { items: pageRows, nextCursor };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, memberParamsSchema } from '../../http/common.schemas.js';
-import { pageQuerySchema } from '../../http/recency-page.js';
+import { createPageSchema, pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
 import { listActions } from './action-log.js';
 import { decidePhoto, decideReport } from './decisions.js';
@@ -14,7 +14,6 @@ import {
   suspensionSchema,
 } from './moderation.schemas.js';
 import { acknowledgeNotice, listNotices } from './notices.js';
-import { createPageSchema } from './paging.js';
 import { countQueuedPhotos, listQueuedPhotos } from './photo-queue.js';
 import { countQueuedReports, listQueuedReports } from './report-queue.js';
 import { liftSuspension, listSuspensions } from './suspensions.js';

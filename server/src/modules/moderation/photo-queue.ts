@@ -1,15 +1,15 @@
 import { and, asc, count, eq, gt, or } from 'drizzle-orm';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Context } from '../../context.js';
 import type { Database } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { photos } from '../../database/schema/photos.js';
 import { decodeCursor } from '../../http/cursor.js';
+import { createPage, timePositionSchema, type Page } from '../../http/paging.js';
 import { attachMembers } from './moderated-members.js';
 import type { QueuedPhoto } from './moderation.schemas.js';
-import { createPage, ROW_LIMIT, type Page } from './paging.js';
 
-const positionSchema = z.object({ createdAt: z.coerce.date(), id: z.string() });
+const PAGE_SIZE = 20;
 
 const isQueued = and(
   eq(photos.state, 'pending'),
@@ -17,7 +17,7 @@ const isQueued = and(
   eq(users.status, 'active'),
 );
 
-function isAfterPosition({ createdAt, id }: z.infer<typeof positionSchema>) {
+function isAfterPosition({ createdAt, id }: z.infer<typeof timePositionSchema>) {
   return or(
     gt(photos.createdAt, createdAt),
     and(eq(photos.createdAt, createdAt), gt(photos.id, id)),
@@ -51,11 +51,11 @@ export async function listQueuedPhotos(
     .where(
       and(
         isQueued,
-        cursor ? isAfterPosition(decodeCursor(keys, positionSchema, cursor)) : undefined,
+        cursor ? isAfterPosition(decodeCursor(keys, timePositionSchema, cursor)) : undefined,
       ),
     )
     .orderBy(asc(photos.createdAt), asc(photos.id))
-    .limit(ROW_LIMIT);
-  const { items, nextCursor } = createPage(keys, positionSchema, rows);
-  return { items: await attachMembers(context, items), nextCursor };
+    .limit(PAGE_SIZE + 1);
+  const { pageRows, nextCursor } = createPage(keys, rows, PAGE_SIZE);
+  return { items: await attachMembers(context, pageRows), nextCursor };
 }

@@ -6,11 +6,13 @@ import type { Database } from '../../database/connection.js';
 import { reportPhotos, reports } from '../../database/schema/moderation.js';
 import { photos } from '../../database/schema/photos.js';
 import { decodeCursor } from '../../http/cursor.js';
+import { splitPage, timePositionSchema, type Page } from '../../http/paging.js';
 import { attachMembers } from './moderated-members.js';
 import type { QueuedReport } from './moderation.schemas.js';
-import { createPage, ROW_LIMIT, type Page } from './paging.js';
 
-const positionSchema = z.object({ priority: z.int(), createdAt: z.coerce.date(), id: z.string() });
+const PAGE_SIZE = 20;
+
+const positionSchema = timePositionSchema.extend({ priority: z.int() });
 
 function isAfterPosition({ priority, createdAt, id }: z.infer<typeof positionSchema>) {
   return or(
@@ -67,12 +69,14 @@ export async function listQueuedReports(
       ),
     )
     .orderBy(asc(reports.priority), asc(reports.createdAt), asc(reports.id))
-    .limit(ROW_LIMIT);
+    .limit(PAGE_SIZE + 1);
 
-  const { items, nextCursor } = createPage(keys, positionSchema, rows);
-  const reportIds = items.map(({ id }) => id);
+  const { pageRows, nextCursor } = splitPage(keys, rows, PAGE_SIZE, (row) =>
+    positionSchema.parse(row),
+  );
+  const reportIds = pageRows.map(({ id }) => id);
   const [reportsWithMembers, evidencePhotos] = await Promise.all([
-    attachMembers(context, items),
+    attachMembers(context, pageRows),
     listEvidencePhotos(database, reportIds),
   ]);
   return {

@@ -5,12 +5,11 @@ import { users } from '../../database/schema/accounts.js';
 import { suspensions, type ReportReason } from '../../database/schema/moderation.js';
 import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
-import { createPage, createPageClauses } from '../../http/recency-page.js';
+import { createPage, createPageClauses, type Page } from '../../http/paging.js';
 import { setAccountStatus } from '../../rules/account-status.js';
 import { logAction } from './action-log.js';
 import { attachMembers } from './moderated-members.js';
 import type { Suspension } from './moderation.schemas.js';
-import type { Page } from './paging.js';
 
 /**
  * Locks the accounts of the member's email address. The current one differs from `memberId` when he

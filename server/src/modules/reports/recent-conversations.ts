@@ -1,7 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { messages, participants } from '../../database/schema/chat.js';
-import { createPage, createPageClauses } from '../../http/recency-page.js';
+import { createPage, createPageClauses } from '../../http/paging.js';
 import type { RecentConversationPage } from './reports.schemas.js';
 
 /**

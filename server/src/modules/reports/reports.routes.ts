@@ -1,4 +1,4 @@
-import { pageQuerySchema } from '../../http/recency-page.js';
+import { pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
 import { listRecentConversations } from './recent-conversations.js';
 import { recentConversationPageSchema, reportRequestSchema } from './reports.schemas.js';

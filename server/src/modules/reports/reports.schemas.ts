@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { messages } from '../../database/schema/chat.js';
 import { reportReasons } from '../../database/schema/moderation.js';
 import { createTextSchema, idSchema } from '../../http/common.schemas.js';
+import { createPageSchema } from '../../http/paging.js';
 import { limits } from '../../limits.js';
 
 export const reportReasonSchema = z.enum(reportReasons).meta({ id: 'ReportReason' });
@@ -35,10 +36,7 @@ const recentConversationSchema = z
   })
   .meta({ id: 'RecentConversation' });
 
-export const recentConversationPageSchema = z.object({
-  items: z.array(recentConversationSchema),
-  nextCursor: z.string().nullable(),
-});
+export const recentConversationPageSchema = createPageSchema(recentConversationSchema);
 
 export type ReportSubject = z.infer<typeof reportSubjectSchema>;
 export type ReportRequest = z.infer<typeof reportRequestSchema>;

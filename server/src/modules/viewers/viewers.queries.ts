@@ -3,7 +3,7 @@ import type { Queryable } from '../../database/connection.js';
 import { profiles } from '../../database/schema/profiles.js';
 import { favorites } from '../../database/schema/relationships.js';
 import { profileViews } from '../../database/schema/views.js';
-import { createPageClauses } from '../../http/recency-page.js';
+import { createPageClauses } from '../../http/paging.js';
 import type { Keys } from '../../keys.js';
 import { limits } from '../../limits.js';
 import { getOnlineThreshold } from '../../rules/activity.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pageQuerySchema } from '../../http/recency-page.js';
+import { pageQuerySchema } from '../../http/paging.js';
 import { memberSummarySchema } from '../../rules/member-summary.js';
 
 const viewerSchema = z

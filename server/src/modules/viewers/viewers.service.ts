@@ -2,7 +2,7 @@ import { gt, gte } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { profileViews } from '../../database/schema/views.js';
 import { ApiError } from '../../http/api-error.js';
-import { createPage } from '../../http/recency-page.js';
+import { createPage } from '../../http/paging.js';
 import { getMemberSummaries, type Requester } from '../../rules/member-summary.js';
 import { getLocalDay } from '../../utils/time-zone.js';
 import { getListState, updateListState } from './viewer-list-state.js';

@@ -1,4 +1,4 @@
-import { pageQuerySchema } from '../../http/recency-page.js';
+import { pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
 import { timeZoneInputSchema } from '../../utils/time-zone.js';
 import { claimBonuses } from './bonuses.service.js';

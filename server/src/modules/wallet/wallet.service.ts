@@ -5,7 +5,8 @@ import { users } from '../../database/schema/accounts.js';
 import { gifts, giftSends } from '../../database/schema/gifts.js';
 import { pointEntries } from '../../database/schema/points.js';
 import { profiles } from '../../database/schema/profiles.js';
-import { decodeCursor, encodeCursor } from '../../http/cursor.js';
+import { decodeCursor } from '../../http/cursor.js';
+import { splitPage } from '../../http/paging.js';
 import { getBalance } from '../../rules/ledger.js';
 import { isVisibleTo } from '../../rules/visibility.js';
 import { getLocalDay } from '../../utils/time-zone.js';
@@ -47,8 +48,9 @@ export async function getPointHistory(
     .orderBy(desc(pointEntries.id))
     .limit(PAGE_SIZE + 1);
 
-  const pageRows = rows.slice(0, PAGE_SIZE);
-  const lastRow = rows.length > PAGE_SIZE ? pageRows.at(-1) : undefined;
+  const { pageRows, nextCursor } = splitPage(keys, rows, PAGE_SIZE, ({ entry }) => ({
+    entryId: entry.id,
+  }));
   return {
     entries: pageRows.map(({ entry, ...gift }) => ({
       ...entry,
@@ -56,6 +58,6 @@ export async function getPointHistory(
       // The row id is a sequence shared by all members, which would reveal the service's activity.
       id: `${entry.reason}:${entry.refId}`,
     })),
-    nextCursor: lastRow ? encodeCursor(keys, { entryId: lastRow.entry.id }) : null,
+    nextCursor,
   };
 }
