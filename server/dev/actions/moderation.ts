@@ -1,4 +1,4 @@
-import { decideReport } from '../../src/modules/moderation/decisions.js';
+import { decideReport } from '../../src/modules/moderation/decisions.service.js';
 import type { ReportDecision } from '../../src/modules/moderation/moderation.schemas.js';
 import { createMember } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';

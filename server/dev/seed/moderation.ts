@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../src/context.js';
 import { sendMessage } from '../../src/modules/chat/send.service.js';
-import { decideReport } from '../../src/modules/moderation/decisions.js';
+import { decideReport } from '../../src/modules/moderation/decisions.service.js';
 import type { ReportRequest } from '../../src/modules/reports/reports.schemas.js';
 import { createReport } from '../../src/modules/reports/reports.service.js';
 import type { Cast } from './cast.js';

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { closeDatabase, connectDatabase } from '../database/connection.js';
 import { emailSchema } from '../modules/auth/auth.schemas.js';
-import { setRole } from '../modules/moderation/moderator-role.js';
+import { setRole } from '../modules/moderation/moderator-role.service.js';
 import { parseDatabaseUrl } from '../settings.js';
 
 const { values, positionals } = parseArgs({

@@ -14,7 +14,7 @@ import {
   listLedgerEntries,
   payInStore,
   sendReceipt,
-} from './purchases.js';
+} from './support.js';
 
 const server = setUpTestServer();
 

@@ -5,7 +5,7 @@ import { users } from '../../src/database/schema/accounts.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
 import { DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { buyProduct, deliverStoreEvent, payInStore, sendReceipt } from './purchases.js';
+import { buyProduct, deliverStoreEvent, payInStore, sendReceipt } from './support.js';
 
 const server = setUpTestServer();
 

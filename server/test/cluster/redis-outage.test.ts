@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { connectSocket } from '../support/socket-client.js';
-import { startCluster } from './cluster.js';
+import { startCluster } from './support.js';
 
 const SERVICE_UNAVAILABLE_CLOSE_CODE = 4503;
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { limits } from '../../src/limits.js';
 import { listGifts } from '../../src/modules/gifts/gifts.service.js';
 import { uploadPhoto } from '../support/photos.js';
-import { startCluster } from './cluster.js';
+import { startCluster } from './support.js';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 

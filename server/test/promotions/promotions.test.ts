@@ -4,7 +4,7 @@ import { promotions } from '../../src/database/schema/points.js';
 import { getBalance } from '../../src/rules/ledger.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { addViewers } from '../viewers/fixtures.js';
+import { addViewers } from '../viewers/support.js';
 
 const server = setUpTestServer();
 

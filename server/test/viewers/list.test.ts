@@ -6,7 +6,7 @@ import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
-import { addViewer, addViewers, getFullList, getNames } from './fixtures.js';
+import { addViewer, addViewers, getFullList, getNames } from './support.js';
 
 const server = setUpTestServer();
 let member: TestMember;

@@ -7,7 +7,7 @@ import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { getBalance } from '../../src/rules/ledger.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { addViewers, getFullList, getNames, getOverview, unlockList } from './fixtures.js';
+import { addViewers, getFullList, getNames, getOverview, unlockList } from './support.js';
 
 const server = setUpTestServer();
 

@@ -5,7 +5,7 @@ import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { addViewer, addViewers, getOverview } from './fixtures.js';
+import { addViewer, addViewers, getOverview } from './support.js';
 
 const server = setUpTestServer();
 

@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
-import { addViewer, addViewers, getOverview } from './fixtures.js';
+import { addViewer, addViewers, getOverview } from './support.js';
 
 const server = setUpTestServer();
 let member: TestMember;

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { runTransaction } from '../../src/database/transaction.js';
 import { setAccountStatus } from '../../src/rules/account-status.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
-import { addViewers, getFullList, getNames, getOverview } from './fixtures.js';
+import { addViewers, getFullList, getNames, getOverview } from './support.js';
 
 const server = setUpTestServer();
 let member: TestMember;

@@ -1,20 +1,8 @@
-import { z } from 'zod';
 import { memberParamsSchema } from '../../http/common.schemas.js';
-import { createPageSchema, pageQuerySchema } from '../../http/paging.js';
+import { pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
+import { blockedMembersPageSchema } from './blocks.schemas.js';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks.service.js';
-
-const blockedMemberSchema = z
-  .object({
-    id: z.uuid(),
-    displayName: z.string().nullable().describe('Null when unblocking would not show him.'),
-    blockedAt: z.date(),
-  })
-  .meta({ id: 'BlockedMember' });
-
-const blockedMembersPageSchema = createPageSchema(blockedMemberSchema).meta({
-  id: 'BlockedMembersPage',
-});
 
 export const blocksRoutes = [
   defineRoute({

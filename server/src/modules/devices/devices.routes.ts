@@ -1,13 +1,6 @@
-import { z } from 'zod';
 import { defineRoute } from '../../http/route.js';
+import { deviceSchema } from './devices.schemas.js';
 import { registerDevice } from './devices.service.js';
-
-const deviceSchema = z
-  .object({
-    pushToken: z.string().regex(/^[!-~]{1,512}$/, 'must be 1 to 512 visible ASCII characters'),
-    platform: z.enum(['ios', 'android']),
-  })
-  .meta({ id: 'Device' });
 
 export const devicesRoutes = [
   defineRoute({

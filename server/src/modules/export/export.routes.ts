@@ -1,5 +1,6 @@
 import { defineRoute } from '../../http/route.js';
-import { dataExportSchema, exportMemberData } from './export.service.js';
+import { dataExportSchema } from './export.schemas.js';
+import { exportMemberData } from './export.service.js';
 
 export const exportRoutes = [
   defineRoute({

@@ -1,20 +1,6 @@
-import { z } from 'zod';
 import type { Context } from '../../context.js';
 import { createPhotosQuery, createSectionQueries } from './export.queries.js';
-
-export const dataExportSchema = z
-  .object({
-    exportedAt: z.date(),
-    photos: z
-      .array(
-        z.object({ id: z.uuid(), purpose: z.string(), state: z.string(), createdAt: z.date() }),
-      )
-      .describe('Each file is at `GET /photos/{photoId}`.'),
-    records: z.record(z.string(), z.array(z.unknown())).describe('Stored rows, by section.'),
-  })
-  .meta({ id: 'DataExport' });
-
-type DataExport = z.infer<typeof dataExportSchema>;
+import type { DataExport } from './export.schemas.js';
 
 export async function exportMemberData(
   { database, clock }: Context,

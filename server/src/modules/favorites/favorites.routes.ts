@@ -1,10 +1,8 @@
 import { memberParamsSchema } from '../../http/common.schemas.js';
-import { createPageSchema, pageQuerySchema } from '../../http/paging.js';
+import { pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
-import { memberSummarySchema } from '../../rules/member-summary.js';
+import { favoritesPageSchema } from './favorites.schemas.js';
 import { addFavorite, listFavorites, removeFavorite } from './favorites.service.js';
-
-const favoritesPageSchema = createPageSchema(memberSummarySchema).meta({ id: 'FavoritesPage' });
 
 export const favoritesRoutes = [
   defineRoute({

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { idSchema, memberParamsSchema } from '../../http/common.schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
-import { listActions } from './action-log.js';
-import { decidePhoto, decideReport } from './decisions.js';
+import { listActions } from './action-log.service.js';
+import { decidePhoto, decideReport } from './decisions.service.js';
 import {
   loggedActionSchema,
   noticeSchema,
@@ -13,10 +13,10 @@ import {
   reportDecisionSchema,
   suspensionSchema,
 } from './moderation.schemas.js';
-import { acknowledgeNotice, listNotices } from './notices.js';
-import { countQueuedPhotos, listQueuedPhotos } from './photo-queue.js';
-import { countQueuedReports, listQueuedReports } from './report-queue.js';
-import { liftSuspension, listSuspensions } from './suspensions.js';
+import { acknowledgeNotice, listNotices } from './notices.service.js';
+import { countQueuedPhotos, listQueuedPhotos } from './photo-queue.service.js';
+import { countQueuedReports, listQueuedReports } from './report-queue.service.js';
+import { liftSuspension, listSuspensions } from './suspensions.service.js';
 
 export const moderationRoutes = [
   defineRoute({

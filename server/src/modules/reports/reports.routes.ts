@@ -1,6 +1,6 @@
 import { pageQuerySchema } from '../../http/paging.js';
 import { defineRoute } from '../../http/route.js';
-import { listRecentConversations } from './recent-conversations.js';
+import { listRecentConversations } from './recent-conversations.service.js';
 import { recentConversationPageSchema, reportRequestSchema } from './reports.schemas.js';
 import { createReport } from './reports.service.js';
 

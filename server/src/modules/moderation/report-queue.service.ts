@@ -7,7 +7,7 @@ import { reportPhotos, reports } from '../../database/schema/moderation.js';
 import { photos } from '../../database/schema/photos.js';
 import { decodeCursor } from '../../http/cursor.js';
 import { splitPage, timePositionSchema, type Page } from '../../http/paging.js';
-import { attachMembers } from './moderated-members.js';
+import { attachMembers } from './moderated-members.queries.js';
 import type { QueuedReport } from './moderation.schemas.js';
 
 const PAGE_SIZE = 20;

@@ -7,8 +7,8 @@ import { runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
 import { createPage, createPageClauses, type Page } from '../../http/paging.js';
 import { setAccountStatus } from '../../rules/account-status.js';
-import { logAction } from './action-log.js';
-import { attachMembers } from './moderated-members.js';
+import { logAction } from './action-log.service.js';
+import { attachMembers } from './moderated-members.queries.js';
 import type { Suspension } from './moderation.schemas.js';
 
 /**

@@ -10,9 +10,9 @@ import { publishAccountChange } from '../../rules/account-events.js';
 import { publishAccountClosure } from '../../rules/account-status.js';
 import { syncMainPhoto } from '../../rules/main-photo.js';
 import { applyPhotoApproval, publishPhotoApproval } from '../photos/photo-review.js';
-import { logAction } from './action-log.js';
+import { logAction } from './action-log.service.js';
 import type { PhotoDecision, ReportDecision } from './moderation.schemas.js';
-import { suspendMember } from './suspensions.js';
+import { suspendMember } from './suspensions.service.js';
 
 /** Hides a photo that is still in `expectedState`, and returns its owner's id. */
 async function hidePhoto(

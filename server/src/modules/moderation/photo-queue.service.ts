@@ -6,7 +6,7 @@ import { users } from '../../database/schema/accounts.js';
 import { photos } from '../../database/schema/photos.js';
 import { decodeCursor } from '../../http/cursor.js';
 import { createPage, timePositionSchema, type Page } from '../../http/paging.js';
-import { attachMembers } from './moderated-members.js';
+import { attachMembers } from './moderated-members.queries.js';
 import type { QueuedPhoto } from './moderation.schemas.js';
 
 const PAGE_SIZE = 20;
