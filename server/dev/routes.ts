@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { users } from '../src/database/schema/accounts.js';
 import { createParameterError } from '../src/http/api-error.js';
 import { defineRoute, type Route } from '../src/http/route.js';
 import { tokensSchema } from '../src/modules/auth/auth.schemas.js';
+import { findAccountId } from '../src/modules/auth/auth.service.js';
 import { createSession } from '../src/modules/auth/session.service.js';
 import { devActions } from './actions/actions.js';
 import type { DevContext } from './dev-context.js';
@@ -33,12 +32,9 @@ export function createDevRoutes(context: DevContext): Route[] {
       body: z.object({ email: z.string() }),
       response: tokensSchema,
       async handle({ body }) {
-        const [user] = await context.database
-          .select()
-          .from(users)
-          .where(eq(users.authSubject, body.email));
-        if (!user) throw createParameterError('email', 'no account has this address');
-        return createSession(context, context.database, user.id);
+        const memberId = await findAccountId(context.database, body.email);
+        if (!memberId) throw createParameterError('email', 'no account has this address');
+        return createSession(context, context.database, memberId);
       },
     }),
     defineRoute({

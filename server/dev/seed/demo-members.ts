@@ -4,7 +4,7 @@ import { catalog } from '../../src/catalog.js';
 import type { Context } from '../../src/context.js';
 import { users } from '../../src/database/schema/accounts.js';
 import { findCityForCell, type City } from '../../src/modules/cities/cities.service.js';
-import { EARTH_RADIUS_KM, RADIANS_PER_E2, type Cell } from '../../src/rules/distance.js';
+import { KM_PER_E2, RADIANS_PER_E2, type Cell } from '../../src/rules/distance.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { createMember, type MemberOptions } from '../create-member.js';
 import { createBio } from './bios.js';
@@ -14,7 +14,6 @@ import { createScenes, getCyclicItem, getPortraitSet, type PortraitSet } from '.
 import { storePortraits } from './portraits.js';
 import { createRandom } from './random.js';
 
-const KM_PER_E2 = EARTH_RADIUS_KM * RADIANS_PER_E2;
 const CONCURRENT_MEMBER_COUNT = 8;
 const CITY_ONLY_INTERVAL = 14;
 const PENDING_PHOTO_INTERVAL = 37;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../src/context.js';
-import { sendMessage } from '../../src/modules/chat/send.service.js';
 import { decideReport } from '../../src/modules/moderation/decisions.service.js';
 import type { ReportRequest } from '../../src/modules/reports/reports.schemas.js';
 import { createReport } from '../../src/modules/reports/reports.service.js';
+import { sendDemoText } from '../chat-messages.js';
 import type { Cast } from './cast.js';
 
 export async function fileReport(
@@ -21,11 +21,7 @@ async function sendReportedMessage(
   context: Context,
   { targetId, reporterId, body }: Record<'targetId' | 'reporterId' | 'body', string>,
 ): Promise<ReportRequest['subject']> {
-  const message = await sendMessage(
-    context,
-    { memberId: targetId, isPremium: true },
-    { clientId: randomUUID(), recipientId: reporterId, content: { kind: 'text', body } },
-  );
+  const message = await sendDemoText(context, targetId, reporterId, body);
   return { kind: 'message', conversationId: message.conversationId, messageId: message.id };
 }
 

@@ -6,3 +6,8 @@ export const DAY_MS = 24 * HOUR_MS;
 export function addDuration(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }
+
+/** Rounded up, so that a retry after this many seconds is never early. */
+export function getSecondsUntil(instant: Date, now: Date): number {
+  return Math.ceil((instant.getTime() - now.getTime()) / 1000);
+}

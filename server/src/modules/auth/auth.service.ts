@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import type { Transaction } from '../../database/connection.js';
+import type { Queryable, Transaction } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { suspensions } from '../../database/schema/moderation.js';
 import { notificationSettings, privacySettings, profiles } from '../../database/schema/profiles.js';
@@ -22,14 +22,12 @@ export async function createAccount(
 ): Promise<string> {
   const userId = randomUUID();
   const now = context.clock.now();
-  await transaction
-    .insert(users)
-    .values({
-      id: userId,
-      authSubject: email,
-      emailHash: hashEmail(context, email),
-      createdAt: now,
-    });
+  await transaction.insert(users).values({
+    id: userId,
+    authSubject: email,
+    emailHash: hashEmail(context, email),
+    createdAt: now,
+  });
   await transaction.insert(profiles).values({
     userId,
     birthDate,
@@ -43,6 +41,17 @@ export async function createAccount(
   await transaction.insert(privacySettings).values({ userId });
   await transaction.insert(notificationSettings).values({ userId });
   return userId;
+}
+
+export async function findAccountId(
+  database: Queryable,
+  email: string,
+): Promise<string | undefined> {
+  const [user] = await database
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.authSubject, email));
+  return user?.id;
 }
 
 async function signUp(
@@ -84,13 +93,10 @@ export async function signIn(context: Context, request: VerifyRequest): Promise<
     });
   }
 
-  const [user] = await context.database
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.authSubject, request.email));
-  if (!user) return signUp(context, request);
+  const memberId = await findAccountId(context.database, request.email);
+  if (!memberId) return signUp(context, request);
   return runTransaction(context.database, async (transaction) => {
     await spendSignInCode(transaction, emailHash);
-    return createSession(context, transaction, user.id);
+    return createSession(context, transaction, memberId);
   });
 }

@@ -7,7 +7,7 @@ import { favorites } from '../../database/schema/relationships.js';
 import { ApiError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
 import { isPremiumAt } from '../../rules/entitlement.js';
-import { addDuration, DAY_MS } from '../../utils/time.js';
+import { addDuration, DAY_MS, getSecondsUntil } from '../../utils/time.js';
 
 /** Whether the recipient's `messageFrom` setting admits the sender. */
 export async function isSenderAdmitted(
@@ -65,10 +65,10 @@ export async function requireRemainingStart(
   const limit = limits.freeConversationsPerDay;
   const oldestStart = (await listRecentStarts(database, memberId, now))[limit - 1];
   if (!oldestStart) return;
-  const retryAfterMs = addDuration(oldestStart.createdAt, DAY_MS).getTime() - now.getTime();
+  const retryAt = addDuration(oldestStart.createdAt, DAY_MS);
   throw new ApiError(
     'conversation_limit_reached',
     `a free member may start ${limit} conversations in 24 hours`,
-    { limit, retryAfterSeconds: Math.ceil(retryAfterMs / 1000) },
+    { limit, retryAfterSeconds: getSecondsUntil(retryAt, now) },
   );
 }

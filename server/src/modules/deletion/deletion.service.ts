@@ -8,6 +8,7 @@ import { blocks } from '../../database/schema/relationships.js';
 import { runTransaction } from '../../database/transaction.js';
 import { publishAccountClosure, setAccountStatus } from '../../rules/account-status.js';
 import type { Credentials } from '../auth/auth.schemas.js';
+import { findAccountId } from '../auth/auth.service.js';
 import { checkSignInCode, hashEmail, spendSignInCode } from '../auth/sign-in-code.service.js';
 
 /** Keeps a conversation that his block or suspension hid from returning as "Deleted user". */
@@ -58,9 +59,6 @@ export async function deleteAccountByCode(
 ): Promise<void> {
   await checkSignInCode(context, credentials);
   await spendSignInCode(context.database, hashEmail(context, credentials.email));
-  const [user] = await context.database
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.authSubject, credentials.email));
-  if (user) await deleteAccount(context, user.id);
+  const memberId = await findAccountId(context.database, credentials.email);
+  if (memberId) await deleteAccount(context, memberId);
 }

@@ -13,7 +13,7 @@ import { notificationSettings, privacySettings, profiles } from '../../database/
 import { blocks, favorites } from '../../database/schema/relationships.js';
 import { searchRows } from '../../database/schema/search.js';
 import { profileViews, viewerListStates } from '../../database/schema/views.js';
-import { removePhotoFiles } from '../photos/photo-storage.js';
+import { erasePhoto } from '../photos/photo-storage.js';
 
 /** A row is deleted when one of these columns holds the member's id. */
 export const erasedColumns = [
@@ -36,16 +36,12 @@ export const erasedColumns = [
   inviteCodes.userId,
 ];
 
-/** Files go before their row, so that an interrupted run leaves a row for the next run to find. */
 async function erasePhotos(context: Context, memberId: string): Promise<void> {
   const ownPhotos = await context.database
     .select({ id: photos.id })
     .from(photos)
     .where(and(eq(photos.userId, memberId), ne(photos.purpose, 'evidence')));
-  for (const { id } of ownPhotos) {
-    await removePhotoFiles(context, id);
-    await context.database.delete(photos).where(eq(photos.id, id));
-  }
+  for (const { id } of ownPhotos) await erasePhoto(context, id);
 }
 
 /** Every step can be repeated, so a run that was interrupted resumes by starting again. */

@@ -8,7 +8,7 @@ import { limits } from '../../limits.js';
 import { insertPosts } from '../../rules/feed-rows.js';
 import { requireVisibleMember } from '../../rules/visibility.js';
 import { requireAllowedText } from '../../rules/word-filter.js';
-import { addDuration, DAY_MS } from '../../utils/time.js';
+import { addDuration, DAY_MS, getSecondsUntil } from '../../utils/time.js';
 import type { NewStatus } from './feed.schemas.js';
 import { announcePost } from './post-announcement.js';
 
@@ -29,10 +29,10 @@ async function requireStatusAllowance(transaction: Transaction, userId: string, 
   const blockingStatus = statuses.at(-limit);
   if (!blockingStatus) return;
 
-  const retryAfterMs = blockingStatus.createdAt.getTime() - windowStart.getTime();
+  const retryAt = addDuration(blockingStatus.createdAt, DAY_MS);
   throw new ApiError('post_limit_reached', `status posts are limited to ${limit} per 24 hours`, {
     limit,
-    retryAfterSeconds: Math.ceil(retryAfterMs / 1000),
+    retryAfterSeconds: getSecondsUntil(retryAt, now),
   });
 }
 

@@ -2,7 +2,7 @@ import type { locationSettings } from '../../database/schema/locations.js';
 import { ApiError, createParameterError } from '../../http/api-error.js';
 import { limits } from '../../limits.js';
 import { roundToCell, type Cell } from '../../rules/distance.js';
-import { addDuration, HOUR_MS } from '../../utils/time.js';
+import { addDuration, getSecondsUntil, HOUR_MS } from '../../utils/time.js';
 import {
   findCityForCell,
   findNearestCity,
@@ -81,7 +81,7 @@ function countChange({ changeCount, changeWindowEndsAt }: ChangeWindow, now: Dat
   if (changeCount >= limit) {
     throw new ApiError('rate_limited', `changes of cell or city are limited to ${limit} per hour`, {
       limit,
-      retryAfterSeconds: Math.ceil((changeWindowEndsAt.getTime() - now.getTime()) / 1000),
+      retryAfterSeconds: getSecondsUntil(changeWindowEndsAt, now),
     });
   }
   return { changeCount: changeCount + 1, changeWindowEndsAt };

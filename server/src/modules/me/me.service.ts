@@ -1,10 +1,9 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { Transaction } from '../../database/connection.js';
 import { users } from '../../database/schema/accounts.js';
 import { subscriptions } from '../../database/schema/billing.js';
 import { locationSettings } from '../../database/schema/locations.js';
-import { photos } from '../../database/schema/photos.js';
 import { notificationSettings, privacySettings, profiles } from '../../database/schema/profiles.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError } from '../../http/api-error.js';
@@ -14,6 +13,7 @@ import { syncViewVisibility } from '../../rules/view-visibility.js';
 import { requireAllowedText } from '../../rules/word-filter.js';
 import { calculateAge } from '../../utils/age.js';
 import { getCountryName } from '../cities/countries.js';
+import { listProfilePhotos } from '../photos/photo-storage.js';
 import type { Me, NotificationSettings, PrivacySettings, ProfileUpdate } from './me.schemas.js';
 
 export async function getMe({ database, clock }: Context, memberId: string): Promise<Me> {
@@ -34,11 +34,7 @@ export async function getMe({ database, clock }: Context, memberId: string): Pro
       .leftJoin(locationSettings, eq(locationSettings.userId, users.id))
       .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
       .where(eq(users.id, memberId)),
-    database
-      .select({ id: photos.id, thumbhash: photos.thumbhash, state: photos.state })
-      .from(photos)
-      .where(and(eq(photos.userId, memberId), eq(photos.purpose, 'profile')))
-      .orderBy(asc(photos.sortOrder)),
+    listProfilePhotos(database, memberId),
   ]);
   if (!account?.user.authSubject) throw new ApiError('unauthorized', 'the account is deleted');
 

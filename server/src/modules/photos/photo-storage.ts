@@ -32,6 +32,12 @@ export async function removePhotoFiles(context: Context, photoId: string): Promi
   for (const size of photoSizes) await context.mediaStore.remove(getMediaKey(photoId, size));
 }
 
+/** Files go before their row, so that an interrupted run leaves a row for the next run to find. */
+export async function erasePhoto(context: Context, photoId: string): Promise<void> {
+  await removePhotoFiles(context, photoId);
+  await context.database.delete(photos).where(eq(photos.id, photoId));
+}
+
 /** The member's profile photos in every state, in display order. */
 export function listProfilePhotos(database: Queryable, userId: string): Promise<Photo[]> {
   return database

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, lte, or } from 'drizzle-orm';
+import { and, desc, eq, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { Database } from '../../database/connection.js';
 import { messages } from '../../database/schema/chat.js';
@@ -9,6 +9,7 @@ import { photos } from '../../database/schema/photos.js';
 import { profiles } from '../../database/schema/profiles.js';
 import { createUnavailableError } from '../../rules/visibility.js';
 import { calculateAge } from '../../utils/age.js';
+import { listProfilePhotos } from '../photos/photo-storage.js';
 import type { ReportSubject } from './reports.schemas.js';
 
 const EVIDENCE_MESSAGE_COUNT = 20;
@@ -86,14 +87,8 @@ async function listMessages(
 }
 
 async function listApprovedPhotoIds(database: Database, targetId: string): Promise<string[]> {
-  const rows = await database
-    .select({ id: photos.id })
-    .from(photos)
-    .where(
-      and(eq(photos.userId, targetId), eq(photos.purpose, 'profile'), eq(photos.state, 'approved')),
-    )
-    .orderBy(asc(photos.sortOrder));
-  return rows.map(({ id }) => id);
+  const profilePhotos = await listProfilePhotos(database, targetId);
+  return profilePhotos.filter(({ state }) => state === 'approved').map(({ id }) => id);
 }
 
 /** The named photo's id, if it is the target's and was on his profile or sent to the reporter. */

@@ -4,7 +4,7 @@ import { photos } from '../../database/schema/photos.js';
 import type { Job } from '../../jobs/job.js';
 import { limits } from '../../limits.js';
 import { addDuration, DAY_MS, HOUR_MS } from '../../utils/time.js';
-import { removePhotoFiles } from '../photos/photo-storage.js';
+import { erasePhoto } from '../photos/photo-storage.js';
 
 /** Deletes expired reports, then every evidence photo that no report links to. */
 export const purgeEvidenceJob: Job = {
@@ -28,10 +28,7 @@ export const purgeEvidenceJob: Job = {
           isNull(reportPhotos.reportId),
         ),
       );
-    for (const { id } of unlinkedPhotos) {
-      await removePhotoFiles(context, id);
-      await database.delete(photos).where(eq(photos.id, id));
-    }
+    for (const { id } of unlinkedPhotos) await erasePhoto(context, id);
   },
 };
 
