@@ -46,10 +46,10 @@ const fixtureRoutes = [
     access: 'public',
     response: z.unknown(),
     async handle() {
-      const cast = await seedDatabase(context);
-      for (const { id } of [cast.free, cast.premium, cast.moderator])
+      const members = await seedDatabase(context);
+      for (const { id } of [members.free, members.premium, members.moderator])
         await claimBonuses(context, id, 'UTC');
-      return cast;
+      return members;
     },
   }),
   defineRoute({

@@ -1,7 +1,7 @@
 import type { Context } from '../../src/context.js';
 import { ApiError } from '../../src/http/api-error.js';
 import type { Session } from '../../src/rules/sessions.js';
-import type { CastMember } from '../seed/cast.js';
+import type { SeededMember } from '../seed/seeded-members.js';
 import { addDemoMembers } from '../seed/demo-members.js';
 import { seedPosts } from '../seed/feed.js';
 import { lisbonPopulation } from '../seed/populations.js';
@@ -11,7 +11,7 @@ export function addMembersAround(
   context: Context,
   { origin }: Session,
   memberCount: number,
-): Promise<CastMember[]> {
+): Promise<SeededMember[]> {
   if (!origin) throw new ApiError('position_required', 'the member has no location');
   const { identities } = lisbonPopulation;
   return addDemoMembers(context, { center: origin, meanDistanceKm: 3, memberCount, identities });

@@ -14,8 +14,8 @@ import { lisbonPopulation } from './populations.js';
 
 const BOOSTED_MEMBER_NUMBERS = [23, 40];
 const SPOTLIGHT_INTERVAL = 12;
-const LOCAL_AUTHOR_INTERVAL = 2;
-const LOCAL_AUTHOR_COUNT = 34;
+const AUTHOR_INTERVAL = 2;
+const AUTHOR_COUNT = 34;
 
 async function recordDemoActivity(context: Context): Promise<void> {
   const now = context.clock.now();
@@ -54,8 +54,8 @@ export async function refreshDemoActivity(context: Context): Promise<void> {
 
   await recordDemoActivity(context);
   await restartPromotions(context, memberIds);
-  const authorIds = memberIds.filter((_, index) => index % LOCAL_AUTHOR_INTERVAL === 0);
-  await seedPosts(context, authorIds.slice(1, LOCAL_AUTHOR_COUNT + 1));
+  const authorIds = memberIds.filter((_, index) => index % AUTHOR_INTERVAL === 0);
+  await seedPosts(context, authorIds.slice(1, AUTHOR_COUNT + 1));
 }
 
 /** "Online" lasts five minutes, so the dev entry runs this job. */

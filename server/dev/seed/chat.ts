@@ -2,103 +2,110 @@ import type { Context } from '../../src/context.js';
 import { recordReceipt } from '../../src/modules/chat/receipts.service.js';
 import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/time.js';
 import { sendDemoPhoto, sendDemoText } from '../chat-messages.js';
-import type { Cast } from './cast.js';
+import type { SeededMembers } from './seeded-members.js';
 
-interface Script {
-  localIndex: number;
+interface SeedConversation {
+  nearbyMemberIndex: number;
   /** Age of the last message. */
   ageMs: number;
   unreadCount: number;
-  /** A line without text is a photo. */
-  lines: [sender: 'local' | 'login', text?: string][];
+  /** A message without text is a photo. */
+  messages: [sender: 'other' | 'login', text?: string][];
 }
 
-const LINE_INTERVAL_MS = 2 * MINUTE_MS;
+const MESSAGE_INTERVAL_MS = 2 * MINUTE_MS;
 
-const scripts: Script[] = [
+const conversations: SeedConversation[] = [
   {
-    localIndex: 1,
+    nearbyMemberIndex: 1,
     ageMs: 2 * MINUTE_MS,
     unreadCount: 2,
-    lines: [
-      ['local', 'Hey! Your profile says hiking. Ever done the Sintra ridge?'],
+    messages: [
+      ['other', 'Hey! Your profile says hiking. Ever done the Sintra ridge?'],
       ['login', 'Last month. It took me four hours and one wrong turn'],
-      ['local', 'Only one? That deserves a coffee'],
+      ['other', 'Only one? That deserves a coffee'],
       ['login', 'I never say no to coffee. This weekend?'],
-      ['local', 'Let me check'],
-      ['local', 'Saturday works. The kiosk at 6?'],
+      ['other', 'Let me check'],
+      ['other', 'Saturday works. The kiosk at 6?'],
     ],
   },
   {
-    localIndex: 4,
+    nearbyMemberIndex: 4,
     ageMs: 3 * HOUR_MS,
     unreadCount: 0,
-    lines: [
-      ['local', 'Did the coast walk to Guincho this morning. Not a soul around'],
+    messages: [
+      ['other', 'Did the coast walk to Guincho this morning. Not a soul around'],
       ['login', 'That trail looks unreal'],
     ],
   },
   {
-    localIndex: 6,
+    nearbyMemberIndex: 6,
     ageMs: DAY_MS,
     unreadCount: 1,
-    lines: [['local', 'Hi! New haircut, be honest'], ['local']],
+    messages: [['other', 'Hi! New haircut, be honest'], ['other']],
   },
   {
-    localIndex: 9,
+    nearbyMemberIndex: 9,
     ageMs: 3 * DAY_MS,
     unreadCount: 0,
-    lines: [
+    messages: [
       ['login', 'Around on Friday?'],
-      ['local', 'Away until Tuesday, visiting my sister up north'],
+      ['other', 'Away until Tuesday, visiting my sister up north'],
       ['login', 'Enjoy Porto!'],
     ],
   },
   {
-    localIndex: 12,
+    nearbyMemberIndex: 12,
     ageMs: 5 * DAY_MS,
     unreadCount: 0,
-    lines: [
-      ['local', 'Just moved here. Where do people go on a Sunday?'],
+    messages: [
+      ['other', 'Just moved here. Where do people go on a Sunday?'],
       ['login', 'Jardim da Estrela with a book, then the market in Campo de Ourique'],
-      ['local', 'Thanks for the tips'],
+      ['other', 'Thanks for the tips'],
     ],
   },
   {
-    localIndex: 17,
+    nearbyMemberIndex: 17,
     ageMs: 12 * DAY_MS,
     unreadCount: 0,
-    lines: [
+    messages: [
       ['login', 'Pineapple on pizza, really?'],
-      ['local', 'I put it in my bio so that nobody finds out too late'],
+      ['other', 'I put it in my bio so that nobody finds out too late'],
       ['login', 'Ha, fair enough'],
     ],
   },
 ];
 
-async function playScript(context: Context, script: Script, loginId: string, localId: string) {
-  for (const [index, [sender, text]] of script.lines.entries()) {
-    const laterLineCount = script.lines.length - 1 - index;
-    const ageMs = script.ageMs + laterLineCount * LINE_INTERVAL_MS;
+async function seedConversation(
+  context: Context,
+  conversation: SeedConversation,
+  loginId: string,
+  nearbyMemberId: string,
+) {
+  for (const [index, [sender, text]] of conversation.messages.entries()) {
+    const laterMessageCount = conversation.messages.length - 1 - index;
+    const ageMs = conversation.ageMs + laterMessageCount * MESSAGE_INTERVAL_MS;
     const sentAt = addDuration(context.clock.now(), -ageMs);
     const pastContext = { ...context, clock: { now: () => sentAt } };
-    const [senderId, recipientId] = sender === 'login' ? [loginId, localId] : [localId, loginId];
+    const [senderId, recipientId] =
+      sender === 'login' ? [loginId, nearbyMemberId] : [nearbyMemberId, loginId];
     const message = text
       ? await sendDemoText(pastContext, senderId, recipientId, text)
       : await sendDemoPhoto(pastContext, senderId, recipientId);
-    if (laterLineCount >= script.unreadCount) {
+    if (laterMessageCount >= conversation.unreadCount) {
       await recordReceipt(context, recipientId, 'read', message);
     }
   }
 }
 
 /** Gives both member logins the same conversations. */
-export async function seedChat(context: Context, cast: Cast): Promise<void> {
-  for (const script of scripts) {
-    const local = cast.locals[script.localIndex];
-    if (!local) throw new Error(`cast.locals has no index ${script.localIndex}`);
-    for (const login of [cast.free, cast.premium]) {
-      await playScript(context, script, login.id, local.id);
+export async function seedChat(context: Context, members: SeededMembers): Promise<void> {
+  for (const conversation of conversations) {
+    const nearbyMember = members.locals[conversation.nearbyMemberIndex];
+    if (!nearbyMember)
+      throw new Error(`members.locals has no index ${conversation.nearbyMemberIndex}`);
+    for (const login of [members.free, members.premium]) {
+      await seedConversation(context, conversation, login.id, nearbyMember.id);
     }
   }
 }

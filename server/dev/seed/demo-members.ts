@@ -8,9 +8,14 @@ import { KM_PER_E2, RADIANS_PER_E2, type Cell } from '../../src/rules/distance.j
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { createMember, type MemberOptions } from '../create-member.js';
 import { createBio } from './bios.js';
-import type { CastMember } from './cast.js';
+import type { SeededMember } from './seeded-members.js';
 import type { Identity } from './populations.js';
-import { createScenes, getCyclicItem, getPortraitSet, type PortraitSet } from './portrait-pool.js';
+import {
+  createVariants,
+  getCyclicItem,
+  getPortraitSet,
+  type PortraitSet,
+} from './portrait-pool.js';
 import { storePortraits } from './portraits.js';
 import { createRandom } from './random.js';
 
@@ -106,12 +111,12 @@ function createPortraitSetPicker(firstIndex: number): (identity: Identity) => Po
 }
 
 /** Adds members with photos around `area.center`, and returns them from the center outwards. */
-export async function addDemoMembers(context: Context, area: Area): Promise<CastMember[]> {
+export async function addDemoMembers(context: Context, area: Area): Promise<SeededMember[]> {
   const firstNumber = (await listDemoMemberIds(context)).length;
   const city = findCityForCell(area.center);
   const pickPortraitSet = createPortraitSetPicker(firstNumber);
 
-  async function addMember(index: number): Promise<CastMember> {
+  async function addMember(index: number): Promise<SeededMember> {
     const memberNumber = firstNumber + index;
     const random = createRandom(`member-${memberNumber}`);
     const identity = getCyclicItem(area.identities, memberNumber);
@@ -127,13 +132,13 @@ export async function addDemoMembers(context: Context, area: Area): Promise<Cast
     });
     await storePortraits(context, member.id, portraitSet);
     if (memberNumber % PENDING_PHOTO_INTERVAL === 7) {
-      const scenes = createScenes(`pending-${memberNumber}`, 1);
+      const scenes = createVariants(`pending-${memberNumber}`, 1);
       await storePortraits(context, member.id, { ...portraitSet, scenes }, 'pending');
     }
     return member;
   }
 
-  const members: CastMember[] = [];
+  const members: SeededMember[] = [];
   while (members.length < area.memberCount) {
     const length = Math.min(CONCURRENT_MEMBER_COUNT, area.memberCount - members.length);
     const batch = Array.from({ length }, (_, offset) => addMember(members.length + offset));

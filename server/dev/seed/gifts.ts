@@ -3,12 +3,12 @@ import { verifyReceipt } from '../../src/modules/billing/purchase.service.js';
 import { listGifts, sendGift } from '../../src/modules/gifts/gifts.service.js';
 import type { DevContext } from '../dev-context.js';
 import { createFakeReceipt } from '../fake-receipt-verifier.js';
-import type { Cast } from './cast.js';
+import type { SeededMembers } from './seeded-members.js';
 
-/** A local buys a pack, then sends a gift to the free member and to the premium member. */
+/** A member in Lisbon buys a pack, then sends a gift to the free member and to the premium member. */
 export async function seedGifts(
   context: DevContext,
-  { free, premium, locals }: Cast,
+  { free, premium, locals }: SeededMembers,
 ): Promise<void> {
   const sender = locals[11];
   const [coffee, rose] = await listGifts(context.database);

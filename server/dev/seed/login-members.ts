@@ -1,24 +1,24 @@
 import type { Context } from '../../src/context.js';
 import { createMember, type MemberOptions } from '../create-member.js';
 import { testLogins } from '../test-logins.js';
-import type { Cast, CastMember } from './cast.js';
+import type { SeededMembers, SeededMember } from './seeded-members.js';
 import { getBirthDate } from './demo-members.js';
-import type { Appearance, Scene } from './portrait-drawing.js';
+import type { Appearance, PortraitVariant } from './portrait-drawing.js';
 import { storePortraits } from './portraits.js';
 
-const scenes: Scene[] = [
+const scenes: PortraitVariant[] = [
   { face: 'smile', clothingColor: '8a6d3b', backdrop: 'periwinkle' },
   { face: 'calm', clothingColor: 'f3efe8', backdrop: 'sage', isMirrored: true },
   { face: 'cheeky', clothingColor: '3b4a6b', backdrop: 'peach' },
 ];
 
 /** Creates the members behind the dev panel's test logins. All three are in Lisbon. */
-export async function addLoginMembers(context: Context): Promise<Omit<Cast, 'locals'>> {
+export async function addLoginMembers(context: Context): Promise<Omit<SeededMembers, 'locals'>> {
   async function addMember(
     age: number,
     appearance: Appearance,
     options: MemberOptions,
-  ): Promise<CastMember> {
+  ): Promise<SeededMember> {
     const birthDate = getBirthDate(age, context.clock.now());
     const member = await createMember(context, { birthDate, languages: ['pt', 'en'], ...options });
     await storePortraits(context, member.id, { appearance, scenes });

@@ -4,7 +4,7 @@ import { decideReport } from '../../src/modules/moderation/decisions.service.js'
 import type { ReportRequest } from '../../src/modules/reports/reports.schemas.js';
 import { createReport } from '../../src/modules/reports/reports.service.js';
 import { sendDemoText } from '../chat-messages.js';
-import type { Cast } from './cast.js';
+import type { SeededMembers } from './seeded-members.js';
 
 export async function fileReport(
   context: Context,
@@ -26,21 +26,24 @@ async function sendReportedMessage(
 }
 
 /** Three open reports, one of them about a member with an earlier warning. */
-export async function seedModeration(context: Context, cast: Cast): Promise<void> {
-  const [reporter, spammer, abuser, impostor] = cast.locals.slice(-4);
-  if (!reporter || !spammer || !abuser || !impostor) {
-    throw new Error(`cast.locals has ${cast.locals.length} members; expected at least 4`);
+export async function seedModeration(context: Context, members: SeededMembers): Promise<void> {
+  const [reporter, spamTarget, abuseTarget, otherTarget] = members.locals.slice(-4);
+  if (!reporter || !spamTarget || !abuseTarget || !otherTarget) {
+    throw new Error(`members.locals has ${members.locals.length} members; expected at least 4`);
   }
   const reporterId = reporter.id;
   const earlierReportId = await fileReport(context, reporterId, {
-    subject: { kind: 'member', memberId: spammer.id },
+    subject: { kind: 'member', memberId: spamTarget.id },
     reason: 'spam',
   });
-  await decideReport(context, cast.moderator.id, earlierReportId, { kind: 'warn', reason: 'spam' });
+  await decideReport(context, members.moderator.id, earlierReportId, {
+    kind: 'warn',
+    reason: 'spam',
+  });
 
   await fileReport(context, reporterId, {
     subject: await sendReportedMessage(context, {
-      targetId: spammer.id,
+      targetId: spamTarget.id,
       reporterId,
       body: 'Double your savings in a week, ask me how',
     }),
@@ -49,14 +52,14 @@ export async function seedModeration(context: Context, cast: Cast): Promise<void
   });
   await fileReport(context, reporterId, {
     subject: await sendReportedMessage(context, {
-      targetId: abuser.id,
+      targetId: abuseTarget.id,
       reporterId,
       body: 'Answer me or I’ll tell everyone at your office',
     }),
     reason: 'abuse',
   });
   await fileReport(context, reporterId, {
-    subject: { kind: 'member', memberId: impostor.id },
+    subject: { kind: 'member', memberId: otherTarget.id },
     reason: 'other',
     text: 'These are my friend’s photos.',
   });

@@ -16,7 +16,7 @@ export interface Appearance {
 }
 
 /** What differs between the portraits of one member. */
-export interface Scene {
+export interface PortraitVariant {
   face: Choice<'face'>;
   clothingColor: string;
   backdrop: keyof typeof backdrops;
@@ -34,7 +34,11 @@ export const backdrops = {
 } as const;
 
 /** Draws an Open Peeps figure (CC0) as a 4:5 SVG, with the face in the upper two thirds. */
-export function drawPortrait(appearance: Appearance, scene: Scene, width: number): Buffer {
+export function drawPortrait(
+  appearance: Appearance,
+  variant: PortraitVariant,
+  width: number,
+): Buffer {
   const figure = createAvatar(openPeeps, {
     head: [appearance.head],
     facialHair: [appearance.facialHair],
@@ -44,22 +48,22 @@ export function drawPortrait(appearance: Appearance, scene: Scene, width: number
     maskProbability: 0,
     skinColor: [appearance.skinColor],
     headContrastColor: [appearance.hairColor],
-    face: [scene.face],
-    clothingColor: [scene.clothingColor],
-    flip: scene.isMirrored,
+    face: [variant.face],
+    clothingColor: [variant.clothingColor],
+    flip: variant.isMirrored,
     size: 1000,
     scale: 84,
     translateX: -5,
     translateY: -10,
   });
-  const [lightColor, deepColor] = backdrops[scene.backdrop];
+  const [lightColor, deepColor] = backdrops[variant.backdrop];
   return Buffer.from(
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="100 0 800 1000" width="${width}" height="${width * 1.25}">
       <linearGradient id="backdrop" x2="0.6" y2="1">
         <stop stop-color="#${lightColor}"/><stop offset="1" stop-color="#${deepColor}"/>
       </linearGradient>
       <rect x="100" width="800" height="1000" fill="url(#backdrop)"/>
-      <circle cx="${scene.isMirrored ? 620 : 380}" cy="330" r="300" fill="#fff" opacity="0.22"/>
+      <circle cx="${variant.isMirrored ? 620 : 380}" cy="330" r="300" fill="#fff" opacity="0.22"/>
       ${figure.toString()}
     </svg>`,
   );

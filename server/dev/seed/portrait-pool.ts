@@ -1,10 +1,10 @@
-import { backdrops, type Appearance, type Scene } from './portrait-drawing.js';
+import { backdrops, type Appearance, type PortraitVariant } from './portrait-drawing.js';
 import { createRandom } from './random.js';
 
-/** The drawings that make up one member's photos. The first scene is his main photo. */
+/** The drawings that make up one member's photos. The first variant is his main photo. */
 export interface PortraitSet {
   appearance: Appearance;
-  scenes: Scene[];
+  scenes: PortraitVariant[];
   isGray: boolean;
 }
 
@@ -52,9 +52,9 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
 }
 
 /** Returns `count` scenes. A larger `count` with the same `key` extends the same list. */
-export function createScenes(key: string, count: number): Scene[] {
+export function createVariants(key: string, count: number): PortraitVariant[] {
   const { helpers, datatype } = createRandom(`scenes-${key}`);
-  const backdropNames = helpers.shuffle(Object.keys(backdrops) as Scene['backdrop'][]);
+  const backdropNames = helpers.shuffle(Object.keys(backdrops) as PortraitVariant['backdrop'][]);
   const shuffledClothingColors = helpers.shuffle(clothingColors);
   return Array.from({ length: count }, (_, index) => ({
     face: helpers.arrayElement(['smile', 'smile', 'calm', 'calm', 'cheeky'] as const),
@@ -85,7 +85,7 @@ export function getPortraitSet(skinTone: SkinTone, index: number): PortraitSet {
       skinColor,
       hairColor: isGray ? GRAY_HAIR_COLOR : helpers.arrayElement(hairColors),
     },
-    scenes: createScenes(key, helpers.arrayElement([1, 1, 1, 2, 2, 2, 3, 4])),
+    scenes: createVariants(key, helpers.arrayElement([1, 1, 1, 2, 2, 2, 3, 4])),
     isGray,
   };
 }

@@ -12,8 +12,8 @@ import {
   type Photo,
   type ProcessedPhoto,
 } from '../../src/modules/photos/photo-storage.js';
-import { drawPortrait, type Appearance, type Scene } from './portrait-drawing.js';
-import { createScenes, getPortraitSet } from './portrait-pool.js';
+import { drawPortrait, type Appearance, type PortraitVariant } from './portrait-drawing.js';
+import { createVariants, getPortraitSet } from './portrait-pool.js';
 import { createRandom } from './random.js';
 
 const PORTRAIT_WIDTH = 720;
@@ -22,9 +22,9 @@ const CACHE_DIRECTORY = join(tmpdir(), 'lapel-portraits');
 /** Draws a portrait and processes it as an upload. The result is cached on disk between runs. */
 export async function getProcessedPortrait(
   appearance: Appearance,
-  scene: Scene,
+  variant: PortraitVariant,
 ): Promise<ProcessedPhoto> {
-  const drawing = drawPortrait(appearance, scene, PORTRAIT_WIDTH);
+  const drawing = drawPortrait(appearance, variant, PORTRAIT_WIDTH);
   const cachePath = join(CACHE_DIRECTORY, createHash('sha256').update(drawing).digest('hex'));
   if (existsSync(cachePath)) return deserialize(await readFile(cachePath)) as ProcessedPhoto;
 
@@ -40,12 +40,12 @@ export async function getProcessedPortrait(
 export async function storePortraits(
   context: Context,
   userId: string,
-  { appearance, scenes }: { appearance: Appearance; scenes: Scene[] },
+  { appearance, scenes }: { appearance: Appearance; scenes: PortraitVariant[] },
   state: Photo['state'] = 'approved',
 ): Promise<Photo[]> {
   const storedPhotos: Photo[] = [];
-  for (const scene of scenes) {
-    const processed = await getProcessedPortrait(appearance, scene);
+  for (const variant of scenes) {
+    const processed = await getProcessedPortrait(appearance, variant);
     storedPhotos.push(await storePhoto(context, { userId, purpose: 'profile', state, processed }));
   }
   return storedPhotos;
@@ -62,6 +62,6 @@ export function addPortraits(
   const skinTone = random.helpers.arrayElement(['pale', 'light', 'tan', 'brown', 'dark'] as const);
   const index = random.number.int(3);
   const { appearance } = getPortraitSet(skinTone, index);
-  const scenes = createScenes(`${skinTone}-${index}`, count);
+  const scenes = createVariants(`${skinTone}-${index}`, count);
   return storePortraits(context, memberId, { appearance, scenes }, state);
 }

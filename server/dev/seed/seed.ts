@@ -3,7 +3,7 @@ import { roundToCell } from '../../src/rules/distance.js';
 import { LISBON } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';
 import { refreshDemoActivity } from './activity.js';
-import type { Cast } from './cast.js';
+import type { SeededMembers } from './seeded-members.js';
 import { seedChat } from './chat.js';
 import { addDemoMembers } from './demo-members.js';
 import { seedGifts } from './gifts.js';
@@ -22,7 +22,7 @@ async function addRemoteMembers(context: DevContext): Promise<void> {
 }
 
 /** Fills an empty database. Apart from ids and times, every run gives the same data. */
-export async function seedDatabase(context: DevContext): Promise<Cast> {
+export async function seedDatabase(context: DevContext): Promise<SeededMembers> {
   const loginMembers = await addLoginMembers(context);
   const locals = await addDemoMembers(context, {
     ...lisbonPopulation,
@@ -32,13 +32,13 @@ export async function seedDatabase(context: DevContext): Promise<Cast> {
   await addRemoteMembers(context);
   await refreshDemoActivity(context);
 
-  const cast = { ...loginMembers, locals };
-  await seedWallet(context, cast);
-  await seedViewers(context, cast);
-  await seedChat(context, cast);
-  await seedGifts(context, cast);
-  await seedModeration(context, cast);
+  const members = { ...loginMembers, locals };
+  await seedWallet(context, members);
+  await seedViewers(context, members);
+  await seedChat(context, members);
+  await seedGifts(context, members);
+  await seedModeration(context, members);
   // Last, since it blocks members that the other seeds need to reach.
-  await seedRelationships(context, cast);
-  return cast;
+  await seedRelationships(context, members);
+  return members;
 }

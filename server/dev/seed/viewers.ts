@@ -3,7 +3,7 @@ import { runTransaction } from '../../src/database/transaction.js';
 import { insertView } from '../../src/modules/viewers/record-view.service.js';
 import { updateListState } from '../../src/modules/viewers/viewer-list-state.js';
 import { addDuration, HOUR_MS } from '../../src/utils/time.js';
-import type { Cast, CastMember } from './cast.js';
+import type { SeededMembers, SeededMember } from './seeded-members.js';
 
 /** One list per viewer: how many hours ago he visited, oldest visit first. */
 const VISIT_HOURS_AGO = [
@@ -33,7 +33,7 @@ const VISIT_HOURS_AGO = [
 ];
 const SEEN_HOURS_AGO = 3;
 
-async function seedViewList(context: Context, member: CastMember, viewers: CastMember[]) {
+async function seedViewList(context: Context, member: SeededMember, viewers: SeededMember[]) {
   const getInstant = (hoursAgo: number) => addDuration(context.clock.now(), -hoursAgo * HOUR_MS);
   await runTransaction(context.database, async (transaction) => {
     for (const [index, viewer] of viewers.entries()) {
@@ -47,7 +47,7 @@ async function seedViewList(context: Context, member: CastMember, viewers: CastM
 }
 
 /** Call it before any block is seeded: a blocked member cannot record a view. */
-export async function seedViewers(context: Context, cast: Cast): Promise<void> {
-  await seedViewList(context, cast.free, cast.locals);
-  await seedViewList(context, cast.premium, cast.locals.slice(2));
+export async function seedViewers(context: Context, members: SeededMembers): Promise<void> {
+  await seedViewList(context, members.free, members.locals);
+  await seedViewList(context, members.premium, members.locals.slice(2));
 }

@@ -6,10 +6,13 @@ import { acceptInvite, getInviteStatus } from '../../src/modules/invites/invites
 import { recordPointEntry } from '../../src/rules/ledger.js';
 import { getLocalDay } from '../../src/utils/time-zone.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
-import type { Cast } from './cast.js';
+import type { SeededMembers } from './seeded-members.js';
 
 /** Earns the free login 100 points over the last week. Call it before any other entry of his. */
-export async function seedWallet(context: Context, { free, premium }: Cast): Promise<void> {
+export async function seedWallet(
+  context: Context,
+  { free, premium }: SeededMembers,
+): Promise<void> {
   const getInstant = (daysAgo: number) => addDuration(context.clock.now(), -daysAgo * DAY_MS);
   const { code } = await getInviteStatus(context, free.id);
 

@@ -12,7 +12,7 @@ import {
   buyProduct,
   deliverStoreEvent,
   listLedgerEntries,
-  payInStore,
+  createStorePayment,
   sendReceipt,
 } from './support.js';
 
@@ -53,7 +53,7 @@ test.each([
 
 test('one receipt sent 10 times in parallel credits once', async () => {
   const member = await server.createMember();
-  const { receipt } = payInStore(server, member, 'points500');
+  const { receipt } = createStorePayment(server, member, 'points500');
   const responses = await Promise.all(
     Array.from({ length: 10 }, () => sendReceipt(member, receipt)),
   );
@@ -71,7 +71,7 @@ test('a verified receipt is refused from a second account', async () => {
 
 test('a receipt that a second account sends first still credits its buyer', async () => {
   const [buyer, other] = [await server.createMember(), await server.createMember()];
-  const { receipt } = payInStore(server, buyer, 'points500');
+  const { receipt } = createStorePayment(server, buyer, 'points500');
   await sendReceipt(other, receipt).expect(409);
   expect((await sendReceipt(buyer, receipt)).body).toEqual({
     status: 'granted',
@@ -87,7 +87,7 @@ test('a receipt that the store does not confirm credits nothing', async () => {
 
 test('a receipt that met a store outage is credited when it is sent again', async () => {
   const member = await server.createMember();
-  const { receipt } = payInStore(server, member, 'points500');
+  const { receipt } = createStorePayment(server, member, 'points500');
   vi.spyOn(server.context.receiptVerifier, 'verify').mockRejectedValueOnce(
     new OutageError('the store', null),
   );
@@ -103,7 +103,7 @@ test('the production context refuses a fake receipt', async () => {
   const response = await supertest(createApp(productionContext, routes))
     .post('/billing/verify')
     .auth(member.accessToken, { type: 'bearer' })
-    .send({ receipt: payInStore(server, member, 'points500').receipt });
+    .send({ receipt: createStorePayment(server, member, 'points500').receipt });
   expect(response.body.code).toBe('receipt_invalid');
 });
 
@@ -131,7 +131,7 @@ test('a refund of spent points leaves a negative balance, which blocks spending'
 
 test('a refund that arrives first makes the verification credit nothing', async () => {
   const member = await server.createMember();
-  const { receipt, purchase } = payInStore(server, member, 'points500');
+  const { receipt, purchase } = createStorePayment(server, member, 'points500');
   await deliverStoreEvent(server, 'refunded', purchase);
   expect((await sendReceipt(member, receipt)).body).toEqual({
     status: 'refunded',
@@ -142,7 +142,7 @@ test('a refund that arrives first makes the verification credit nothing', async 
 
 test('a refund in parallel with the verification leaves a balance of 0', async () => {
   const member = await server.createMember();
-  const { receipt, purchase } = payInStore(server, member, 'points500');
+  const { receipt, purchase } = createStorePayment(server, member, 'points500');
   await Promise.all([
     sendReceipt(member, receipt),
     deliverStoreEvent(server, 'refunded', purchase),

@@ -5,7 +5,7 @@ import { users } from '../../src/database/schema/accounts.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
 import { DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { buyProduct, deliverStoreEvent, payInStore, sendReceipt } from './support.js';
+import { buyProduct, deliverStoreEvent, createStorePayment, sendReceipt } from './support.js';
 
 const server = setUpTestServer();
 
@@ -75,7 +75,7 @@ test('a renewal extends the period', async () => {
 
 test('a receipt that arrives after its renewal does not shorten the period', async () => {
   const member = await server.createMember();
-  const { receipt, purchase } = payInStore(server, member, 'm1');
+  const { receipt, purchase } = createStorePayment(server, member, 'm1');
   await deliverStoreEvent(server, 'renewed', createRenewal(purchase));
   await sendReceipt(member, receipt).expect(200);
   expect((await getSubscription(member)).currentPeriodEnd).toBe(SECOND_PERIOD_END);
@@ -92,7 +92,7 @@ test('a canceled subscription is expiring, and keeps its paid period', async () 
 
 test('a cancellation that arrives before the receipt is kept', async () => {
   const member = await server.createMember();
-  const { receipt, purchase } = payInStore(server, member, 'm1');
+  const { receipt, purchase } = createStorePayment(server, member, 'm1');
   await deliverStoreEvent(server, 'canceled', purchase);
   await sendReceipt(member, receipt).expect(200);
   expect((await getSubscription(member)).state).toBe('expiring');
@@ -129,6 +129,6 @@ test('a renewal stores nothing for a deleted account', async () => {
   const { database } = server.context;
   const member = await server.createMember();
   await database.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id));
-  await deliverStoreEvent(server, 'renewed', payInStore(server, member, 'm1').purchase);
+  await deliverStoreEvent(server, 'renewed', createStorePayment(server, member, 'm1').purchase);
   expect(await database.$count(subscriptions)).toBe(0);
 });

@@ -5,7 +5,7 @@ import { pointEntries } from '../../src/database/schema/points.js';
 import { processStoreNotifications } from '../../src/modules/billing/store-notifications.service.js';
 
 /** A payment that the store has taken and the server has not heard of yet. */
-export function payInStore(server, buyer, productId) {
+export function createStorePayment(server, buyer, productId) {
   const fields = {
     transactionId: randomUUID(),
     buyerId: buyer.id,
@@ -20,7 +20,7 @@ export function sendReceipt(member, receipt) {
 }
 
 export async function buyProduct(server, buyer, productId) {
-  const payment = payInStore(server, buyer, productId);
+  const payment = createStorePayment(server, buyer, productId);
   await sendReceipt(buyer, payment.receipt).expect(200);
   return payment;
 }

@@ -65,9 +65,9 @@ test('a member cannot remove the block against him', async () => {
   expect((await blocked.api.get(`/members/${blocker.id}`)).status).toBe(404);
 });
 
-function createUnavailableMessage(receiver: TestMember, member: TestMember) {
+function createUnavailableMessage(recipient: TestMember, member: TestMember) {
   const event = { type: 'member.unavailable', memberId: member.id };
-  return { type: 'deliver', memberIds: [receiver.id], event };
+  return { type: 'deliver', memberIds: [recipient.id], event };
 }
 
 test('without a conversation, a block is published to the blocker alone', () => {

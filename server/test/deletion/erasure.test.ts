@@ -5,7 +5,7 @@ import { pendingErasures } from '../../src/database/schema/moderation.js';
 import { eraseDeletedAccountsJob } from '../../src/modules/deletion/deletion.jobs.js';
 import { blockMember, sendText } from '../chat/support.js';
 import {
-  createParties,
+  createReportMembers,
   listQueue,
   reportMember,
   requestCode,
@@ -92,21 +92,19 @@ test('a write that was in progress during the first run is erased by the final o
   const member = await server.createMember();
   await member.api.delete('/me');
   await eraseDeletedAccountsJob.run(server.context);
-  await server.context.database
-    .insert(feedPosts)
-    .values({
-      id: randomUUID(),
-      userId: member.id,
-      kind: 'status',
-      text: 'Late post',
-      createdAt: server.clock.now(),
-    });
+  await server.context.database.insert(feedPosts).values({
+    id: randomUUID(),
+    userId: member.id,
+    kind: 'status',
+    text: 'Late post',
+    createdAt: server.clock.now(),
+  });
   await runFinalErasure(server);
   expect(await dumpDatabase(server.context.database)).not.toContain('Late post');
 });
 
 test('report evidence outlives him', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   await reportMember(reporter, target);
   await deleteAndErase(target);
@@ -122,7 +120,7 @@ test('report evidence outlives him', async () => {
 test.each(['blocker', 'blocked'])(
   'a blocked chat stays hidden when the %s deletes',
   async (role) => {
-    const { reporter, target } = await createParties(server);
+    const { reporter, target } = await createReportMembers(server);
     await sendText(server, target, reporter);
     await blockMember(server, target, reporter);
     const [deleted, remaining] = role === 'blocker' ? [target, reporter] : [reporter, target];
@@ -132,7 +130,7 @@ test.each(['blocker', 'blocked'])(
 );
 
 test("a suspended member's chat stays hidden when he deletes", async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, target, reporter);
   await suspendMember(moderator, target);
   await server.api

@@ -3,7 +3,7 @@ import { LISBON } from '../../dev/create-member.js';
 import { requireCity } from '../../src/modules/cities/cities.service.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createCrowd,
+  createMemberBatch,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -127,7 +127,7 @@ test('the count is that of the matching members', async () => {
 
 test('the count stops at 500', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, 501);
+  await createMemberBatch(server, 501);
 
   const response = await postSearch(requester, {}, '/discover/count');
 
@@ -136,7 +136,7 @@ test('the count stops at 500', async () => {
 
 test('a full last page has no cursor', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, 60);
+  await createMemberBatch(server, 60);
 
   const page = await getPage(requester);
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createCrowd, EXPLORE_LISBON, getPage, postSearch } from './support.js';
+import { createMemberBatch, EXPLORE_LISBON, getPage, postSearch } from './support.js';
 
 const server = setUpTestServer();
 
@@ -68,7 +68,7 @@ test('advanced filters lock when the subscription ends', async () => {
 
 test('a tampered cursor gets a 400 that names it', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, 61);
+  await createMemberBatch(server, 61);
   const bytes = Buffer.from(String((await getPage(requester)).nextCursor), 'base64url');
   bytes[40] ^= 1;
 

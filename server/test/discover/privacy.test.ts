@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createCrowd,
+  createMemberBatch,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -46,7 +46,7 @@ test('the tile of a City only member has his city and no distance', async () => 
 
 test('a cursor does not reveal its sort key', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, 61);
+  await createMemberBatch(server, 61);
 
   const { members, nextCursor } = await getPage(requester);
 

@@ -3,7 +3,7 @@ import { limits } from '../../src/limits.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createCrowd,
+  createMemberBatch,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -16,7 +16,7 @@ const server = setUpTestServer();
 
 test('a boosted member 40 km away leads a dense grid', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, 2 * limits.gridPageSize);
+  await createMemberBatch(server, 2 * limits.gridPageSize);
   const boosted = await server.createMember(getPositionNorth(36));
   await promoteMember(server, boosted.id, 'boost');
 
@@ -65,7 +65,7 @@ test('a Boost gives no badge from the instant it ends', async () => {
 test('more boosted members than a page holds all precede the others', async () => {
   const requester = await server.createMember();
   const regular = await server.createMember();
-  const crowd = await createCrowd(server, limits.gridPageSize + 5, getPositionNorth(10));
+  const crowd = await createMemberBatch(server, limits.gridPageSize + 5, getPositionNorth(10));
   for (const { id } of crowd) await promoteMember(server, id, 'boost');
 
   expect(await listIds(requester)).toEqual([...crowd.map(({ id }) => id).sort(), regular.id]);
@@ -73,7 +73,7 @@ test('more boosted members than a page holds all precede the others', async () =
 
 test('a member whose Boost ends between pages appears once', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, limits.gridPageSize + 1);
+  await createMemberBatch(server, limits.gridPageSize + 1);
   const boosted = await server.createMember(getPositionNorth(10));
   await promoteMember(server, boosted.id, 'boost', limits.boostMinutes - 1);
 
@@ -84,7 +84,7 @@ test('a member whose Boost ends between pages appears once', async () => {
 
 test('a member whose Boost starts between pages appears once', async () => {
   const requester = await server.createMember();
-  await createCrowd(server, limits.gridPageSize + 1);
+  await createMemberBatch(server, limits.gridPageSize + 1);
   const boosted = await server.createMember(getPositionNorth(10));
 
   const tiles = await listTiles(requester, {}, async () => {

@@ -65,6 +65,6 @@ export async function promoteMember(
   });
 }
 
-export function createCrowd(server: TestServer, length: number, options?: MemberOptions) {
+export function createMemberBatch(server: TestServer, length: number, options?: MemberOptions) {
   return Promise.all(Array.from({ length }, () => createMember(server.context, options)));
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { blockMember, sendText } from '../chat/support.js';
 import { createEstablishedMember, personalValues } from '../deletion/support.js';
-import { createParties, decideReport, reportMember } from '../reports/support.js';
+import { createReportMembers, decideReport, reportMember } from '../reports/support.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -25,7 +25,7 @@ test('the export lists his profile and chat photos, and he can read each', async
 });
 
 test('the export does not reveal who viewed, saved, wrote to, reported or blocked him', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await reporter.api.post(`/members/${target.id}/views`).expect(204);
   await reporter.api.put(`/favorites/${target.id}`).expect(204);
   await sendText(server, reporter, target, 'Private words');
@@ -40,7 +40,7 @@ test('the export does not reveal who viewed, saved, wrote to, reported or blocke
 });
 
 test('an open report about him does not change his export', async () => {
-  const { reporter, target } = await createParties(server);
+  const { reporter, target } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   const exportBeforeReport = await getExport(target);
   await reportMember(reporter, target);

@@ -37,10 +37,10 @@ test('arriving sets the mode to Off and names the country', async () => {
 
 test('arriving never lists him, even to searches that run at the same time', async () => {
   const member = await server.createMember();
-  const local = await server.createMember(positions.dubai);
-  const searches = Array.from({ length: 10 }, () => searchNearby(local));
+  const nearbyMember = await server.createMember(positions.dubai);
+  const searches = Array.from({ length: 10 }, () => searchNearby(nearbyMember));
   const [, ...grids] = await Promise.all([sendPosition(member, positions.dubai), ...searches]);
-  expect([...grids, await searchNearby(local)].flat()).toEqual([]);
+  expect([...grids, await searchNearby(nearbyMember)].flat()).toEqual([]);
 });
 
 test('arriving does not store his cell', async () => {
@@ -71,8 +71,8 @@ test('the assigned city decides when the nearest place is across the border', as
 });
 
 test('he can still browse', async () => {
-  const local = await server.createMember(positions.dubai);
-  expect(await searchNearby(await createMemberInDubai())).toMatchObject([{ id: local.id }]);
+  const nearbyMember = await server.createMember(positions.dubai);
+  expect(await searchNearby(await createMemberInDubai())).toMatchObject([{ id: nearbyMember.id }]);
 });
 
 test.each([

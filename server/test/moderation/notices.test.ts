@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createParties, decideReport, reportMember } from '../reports/support.js';
+import { createReportMembers, decideReport, reportMember } from '../reports/support.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -12,34 +12,34 @@ async function warnTarget({ reporter, target, moderator }) {
 }
 
 test("a warning holds the moderator's reason and nothing of the report", async () => {
-  expect(await warnTarget(await createParties(server))).toEqual([
+  expect(await warnTarget(await createReportMembers(server))).toEqual([
     { id: expect.any(Number), kind: 'warn', reason: 'abuse', photo: null },
   ]);
 });
 
 test("a warning reaches the member's open socket", async () => {
-  const parties = await createParties(server);
+  const parties = await createReportMembers(server);
   const client = await connectSocket(server, parties.target);
   await warnTarget(parties);
   expect(await client.waitForEvent('account.changed')).toEqual({ type: 'account.changed' });
 });
 
 test('a dismissed report gives the member no notice and no event', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await decideReport(moderator, await reportMember(reporter, target), { kind: 'dismiss' });
   expect((await target.api.get('/notices')).body).toEqual([]);
   expect(server.busMessages).toEqual([]);
 });
 
 test('an acknowledged notice is no longer listed', async () => {
-  const parties = await createParties(server);
+  const parties = await createReportMembers(server);
   const [notice] = await warnTarget(parties);
   await parties.target.api.post(`/notices/${notice.id}/acknowledgement`).expect(204);
   expect((await parties.target.api.get('/notices')).body).toEqual([]);
 });
 
 test("a member cannot acknowledge another member's notice", async () => {
-  const parties = await createParties(server);
+  const parties = await createReportMembers(server);
   const [notice] = await warnTarget(parties);
   await parties.reporter.api.post(`/notices/${notice.id}/acknowledgement`);
   expect((await parties.target.api.get('/notices')).body).toEqual([notice]);

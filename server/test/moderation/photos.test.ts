@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import {
-  createParties,
+  createReportMembers,
   decideReport,
   getMessageSubject,
   listQueue,
@@ -26,7 +26,7 @@ function hideReportedPhoto(moderator, reportId, photo) {
 const createPendingPhoto = (member) => createPhoto(server.context, member.id, { state: 'pending' });
 
 test('the queue lists and counts pending photos, oldest first', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   const olderPhoto = await createPendingPhoto(target);
   server.clock.advance(1);
@@ -38,21 +38,21 @@ test('the queue lists and counts pending photos, oldest first', async () => {
 });
 
 test("the queue leaves out a suspended member's photos", async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await createPendingPhoto(target);
   await suspendMember(moderator, target);
   expect((await moderator.api.get('/moderation/photos')).body.items).toEqual([]);
 });
 
 test('an approved photo becomes readable to others', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const photo = await createPendingPhoto(target);
   await decidePhoto(moderator, photo, { kind: 'approvePhoto' }).expect(204);
   await reporter.api.get(`/photos/${photo.id}?size=tile`).expect(200);
 });
 
 test('of a concurrent approval and hiding, one applies and is logged', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   const photo = await createPendingPhoto(target);
   const responses = await Promise.all([
     decidePhoto(moderator, photo, { kind: 'approvePhoto' }),
@@ -63,7 +63,7 @@ test('of a concurrent approval and hiding, one applies and is logged', async () 
 });
 
 test('a hidden photo leaves the profile and the feed', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const photo = await createPendingPhoto(target);
   await decidePhoto(moderator, photo, { kind: 'approvePhoto' });
   await hideReportedPhoto(moderator, await reportMember(reporter, target), photo).expect(204);
@@ -73,7 +73,7 @@ test('a hidden photo leaves the profile and the feed', async () => {
 });
 
 test('the owner of a hidden photo gets a notice with the photo and the reason', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   const photo = await createPendingPhoto(target);
   await decidePhoto(moderator, photo, { kind: 'hidePhoto', reason: 'nudity' });
   expect((await target.api.get('/notices')).body).toMatchObject([
@@ -82,7 +82,7 @@ test('the owner of a hidden photo gets a notice with the photo and the reason', 
 });
 
 test('the notice of a hidden chat photo does not say which photo it was', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const message = await sendPhoto(server, target, reporter);
   await sendReport(reporter, getMessageSubject(message));
   const [report] = await listQueue(moderator);
@@ -91,7 +91,7 @@ test('the notice of a hidden chat photo does not say which photo it was', async 
 });
 
 test('a photo outside the report cannot be hidden, and the report stays open', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const photo = await createPhoto(server.context, reporter.id);
   await hideReportedPhoto(moderator, await reportMember(reporter, target), photo).expect(400);
   expect(await listQueue(moderator)).toHaveLength(1);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { routes } from '../../src/routes.js';
 import {
-  createParties,
+  createReportMembers,
   decideReport,
   listQueue,
   postStatus,
@@ -22,7 +22,7 @@ test.each(moderatorRoutes)('a member gets 403 on $method $path', async ({ method
 });
 
 test('the queue has underage reports first, then the oldest, across pages', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const reportIds = [];
   for (const reason of [...Array(22).fill('spam'), 'underage']) {
     reportIds.push(await reportMember(reporter, target, { reason }));
@@ -38,7 +38,7 @@ test('the queue has underage reports first, then the oldest, across pages', asyn
 });
 
 test("the queue reveals neither the reporter nor the target's private details", async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await reportMember(reporter, target);
   const queueText = JSON.stringify(await listQueue(moderator));
   for (const value of [reporter.id, 'Rafael', target.email, '1995-01-01', 'Lisbon']) {
@@ -47,14 +47,14 @@ test("the queue reveals neither the reporter nor the target's private details", 
 });
 
 test('a moderator can neither see nor decide a report about himself', async () => {
-  const { reporter, moderator } = await createParties(server);
+  const { reporter, moderator } = await createReportMembers(server);
   const reportId = await reportMember(reporter, moderator);
   expect(await listQueue(moderator)).toEqual([]);
   await decideReport(moderator, reportId, { kind: 'dismiss' }).expect(404);
 });
 
 test("a report shows the member's history", async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await decideReport(moderator, await reportMember(reporter, target), {
     kind: 'warn',
     reason: 'spam',
@@ -66,7 +66,7 @@ test("a report shows the member's history", async () => {
 });
 
 test('two moderators who act on one report apply one action', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const otherModerator = await server.createMember({ role: 'moderator' });
   const reportId = await reportMember(reporter, target);
 
@@ -80,7 +80,7 @@ test('two moderators who act on one report apply one action', async () => {
 });
 
 test('an action is logged with its moderator', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await decideReport(moderator, await reportMember(reporter, target), { kind: 'dismiss' });
   await decideReport(moderator, await reportMember(target, reporter), { kind: 'dismiss' });
 
@@ -94,7 +94,7 @@ test.each([
   [{ kind: 'warn', reason: 'spam' }, 0],
   [{ kind: 'dismiss' }, 1],
 ])('the decision %o leaves %i reported posts in the feed', async (decision, postCount) => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const postId = await postStatus(target, 'Buy my course');
   const id = randomUUID();
   await sendReport(reporter, { kind: 'post', memberId: target.id, postId }, { id });

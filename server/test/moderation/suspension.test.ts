@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { sendText } from '../chat/support.js';
 import {
-  createParties,
+  createReportMembers,
   decideReport,
   reportMember,
   requestCode,
@@ -26,27 +26,27 @@ async function listNearbyIds(member) {
 }
 
 test('a suspension closes an open socket', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   const client = await connectSocket(server, target);
   await suspendMember(moderator, target);
   expect(await client.closed).toBe(4401);
 });
 
 test('a suspension ends the session at once', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   await target.api.get('/me').expect(401);
   await server.api.post('/auth/refresh').send({ refreshToken: target.refreshToken }).expect(401);
 });
 
 test('a suspended member leaves the grid', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   expect(await listNearbyIds(reporter)).toEqual([moderator.id]);
 });
 
 test('only his chat partners are told that he is unavailable', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, target, reporter);
   await suspendMember(moderator, target);
   expect(server.busMessages.at(-1)).toEqual({
@@ -57,7 +57,7 @@ test('only his chat partners are told that he is unavailable', async () => {
 });
 
 test('a suspended member sees the reason after a correct code', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   expect((await signInByCode(target.email)).body).toMatchObject({
     code: 'account_suspended',
@@ -66,7 +66,7 @@ test('a suspended member sees the reason after a correct code', async () => {
 });
 
 test('lifting a suspension restores sign-in and the grid', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   await moderator.api.delete(`/moderation/suspensions/${target.id}`).expect(204);
   expect((await signInByCode(target.email)).body.memberId).toBe(target.id);
@@ -74,14 +74,14 @@ test('lifting a suspension restores sign-in and the grid', async () => {
 });
 
 test('a suspension can be lifted once', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   await moderator.api.delete(`/moderation/suspensions/${target.id}`);
   await moderator.api.delete(`/moderation/suspensions/${target.id}`).expect(409);
 });
 
 test('the list of suspensions names the member and the reason', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   expect((await moderator.api.get('/moderation/suspensions')).body.items).toMatchObject([
     { reason: 'abuse', member: { id: target.id, displayName: 'Emil' } },
@@ -89,7 +89,7 @@ test('the list of suspensions names the member and the reason', async () => {
 });
 
 test('a suspension outlives the deletion of its account', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   await server.api
     .post('/auth/delete-account')
@@ -99,7 +99,7 @@ test('a suspension outlives the deletion of its account', async () => {
 });
 
 test('a suspension reaches the account that a reported member made after deleting his', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const reportId = await reportMember(reporter, target);
   await target.api.delete('/me');
   const newAccount = await server.createMember({ email: target.email });
@@ -108,7 +108,7 @@ test('a suspension reaches the account that a reported member made after deletin
 });
 
 test('lifting the suspension of a deleted account does not restore that account', async () => {
-  const { target, moderator } = await createParties(server);
+  const { target, moderator } = await createReportMembers(server);
   await target.api.delete('/me');
   await suspendMember(moderator, target);
   await moderator.api.delete(`/moderation/suspensions/${target.id}`).expect(204);

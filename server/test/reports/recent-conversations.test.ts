@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { blockMember, createMembers, sendText } from '../chat/support.js';
 import { setUpTestServer, START_TIME } from '../support/test-server.js';
-import { createParties, listQueue, sendReport } from './support.js';
+import { createReportMembers, listQueue, sendReport } from './support.js';
 
 const server = setUpTestServer();
 
@@ -11,7 +11,7 @@ async function listConversations(member, query = {}) {
 }
 
 test("a row holds only the date and the member's own last message", async () => {
-  const { reporter, target } = await createParties(server);
+  const { reporter, target } = await createReportMembers(server);
   const { conversationId } = await sendText(server, reporter, target, 'Please stop');
   await sendText(server, target, reporter, 'Make me');
 
@@ -25,7 +25,7 @@ test("a row holds only the date and the member's own last message", async () => 
 });
 
 test('a block does not change the list', async () => {
-  const { reporter, target } = await createParties(server);
+  const { reporter, target } = await createReportMembers(server);
   await sendText(server, target, reporter);
   const listBeforeBlock = await listConversations(reporter);
   await blockMember(server, target, reporter);
@@ -33,7 +33,7 @@ test('a block does not change the list', async () => {
 });
 
 test('a member who has blocked the reporter can be reported from the list', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, target, reporter, 'I know where you work');
   await blockMember(server, target, reporter);
 
@@ -46,7 +46,7 @@ test('a member who has blocked the reporter can be reported from the list', asyn
 });
 
 test('a deleted conversation is listed without its message', async () => {
-  const { reporter, target } = await createParties(server);
+  const { reporter, target } = await createReportMembers(server);
   const { conversationId } = await sendText(server, reporter, target);
   await reporter.api.delete(`/conversations/${conversationId}`).expect(204);
   expect((await listConversations(reporter)).items).toMatchObject([{ ownLastMessage: null }]);

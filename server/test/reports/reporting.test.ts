@@ -4,7 +4,7 @@ import { sendText } from '../chat/support.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createParties,
+  createReportMembers,
   getMessageSubject,
   listQueue,
   postStatus,
@@ -16,7 +16,7 @@ import {
 const server = setUpTestServer();
 
 test('a report keeps the profile as it was', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await reportMember(reporter, target);
   await target.api.patch('/me/profile').send({ displayName: 'Luca', bio: '' });
 
@@ -29,7 +29,7 @@ test('a report keeps the profile as it was', async () => {
 });
 
 test('concurrent reports with one id are stored once', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   const id = randomUUID();
   await Promise.all(Array.from({ length: 5 }, () => reportMember(reporter, target, { id })));
@@ -37,7 +37,7 @@ test('concurrent reports with one id are stored once', async () => {
 });
 
 test('a reported photo stays readable to a moderator after its owner removes it', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   const photo = await createPhoto(server.context, target.id);
   await sendReport(reporter, { kind: 'photo', memberId: target.id, photoId: photo.id });
@@ -50,7 +50,7 @@ test('a reported photo stays readable to a moderator after its owner removes it'
 });
 
 test('an evidence photo is refused to the reporter and to its subject', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   await reportMember(reporter, target);
 
@@ -60,7 +60,7 @@ test('an evidence photo is refused to the reporter and to its subject', async ()
 });
 
 test('a reported message comes with the earlier messages and none of the later ones', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, reporter, target, 'Hello');
   const message = await sendText(server, target, reporter, 'Send money');
   await sendText(server, reporter, target, 'No');
@@ -74,7 +74,7 @@ test('a reported message comes with the earlier messages and none of the later o
 });
 
 test("a reported conversation copies the target's photos and not the reporter's", async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await sendPhoto(server, reporter, target);
   const { conversationId, photo } = await sendPhoto(server, target, reporter);
   await sendReport(reporter, { kind: 'conversation', conversationId });
@@ -84,14 +84,14 @@ test("a reported conversation copies the target's photos and not the reporter's"
 });
 
 test('a reported profile reveals no messages', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, target, reporter);
   await reportMember(reporter, target);
   expect((await listQueue(moderator))[0].evidence.messages).toEqual([]);
 });
 
 test('a reported post is kept after its author deletes it', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const postId = await postStatus(target, 'Buy my course');
   await sendReport(reporter, { kind: 'post', memberId: target.id, postId });
   await target.api.delete(`/feed/posts/${postId}`).expect(204);
@@ -99,7 +99,7 @@ test('a reported post is kept after its author deletes it', async () => {
 });
 
 test('a report stands when its post was deleted before it arrived', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const postId = await postStatus(target, 'Buy my course');
   await target.api.delete(`/feed/posts/${postId}`);
   await sendReport(reporter, { kind: 'post', memberId: target.id, postId }).expect(204);
@@ -107,13 +107,13 @@ test('a report stands when its post was deleted before it arrived', async () => 
 });
 
 test("a member cannot report other members' conversation", async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const message = await sendText(server, target, reporter);
   await sendReport(moderator, getMessageSubject(message)).expect(404);
 });
 
 test('a chat photo that was sent to someone else is not copied', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const { photo } = await sendPhoto(server, target, reporter);
   await sendReport(moderator, { kind: 'photo', memberId: target.id, photoId: photo.id });
   expect((await listQueue(moderator))[0].photos).toEqual([]);
@@ -126,14 +126,14 @@ test('a member cannot report himself', async () => {
 });
 
 test('markup and SQL in a report stay text', async () => {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   const text = `<script>alert(1)</script>' OR 1=1 -- 😀`;
   await reportMember(reporter, target, { text });
   expect((await listQueue(moderator))[0].text).toBe(text);
 });
 
 test('the 31st report in an hour is refused with the time to retry', async () => {
-  const { reporter, target } = await createParties(server);
+  const { reporter, target } = await createReportMembers(server);
   for (let index = 0; index < 30; index += 1) await reportMember(reporter, target);
   const response = await sendReport(reporter, { kind: 'member', memberId: target.id });
   expect(response.body).toMatchObject({

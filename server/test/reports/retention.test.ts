@@ -5,7 +5,7 @@ import { purgeEvidenceJob } from '../../src/modules/reports/reports.jobs.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
 import { createPhoto, listMediaFiles } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createParties, decideReport, reportMember } from './support.js';
+import { createReportMembers, decideReport, reportMember } from './support.js';
 
 const server = setUpTestServer();
 
@@ -21,7 +21,7 @@ async function purgeAfter(durationMs: number) {
 }
 
 async function createReportWithPhoto() {
-  const { reporter, target, moderator } = await createParties(server);
+  const { reporter, target, moderator } = await createReportMembers(server);
   await createPhoto(server.context, target.id);
   return { moderator, reportId: await reportMember(reporter, target) };
 }

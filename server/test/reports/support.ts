@@ -18,7 +18,7 @@ export async function reportMember(reporter: TestMember, target: { id: string },
   return id;
 }
 
-export async function createParties(server: TestServer) {
+export async function createReportMembers(server: TestServer) {
   return {
     reporter: await server.createMember({ displayName: 'Rafael' }),
     target: await server.createMember({ displayName: 'Emil', bio: 'Ask me about savings' }),

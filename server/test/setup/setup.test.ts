@@ -9,19 +9,20 @@ import { setUpTestServer, type TestMember } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
-async function createNewcomer({ hasName = true, hasPhoto = true } = {}) {
-  const account = { email: 'newcomer@lapel.example', birthDate: '1995-01-01' };
+async function createPendingMember({ hasName = true, hasPhoto = true } = {}) {
+  const account = { email: 'pendingMember@lapel.example', birthDate: '1995-01-01' };
   const id = await runTransaction(server.context.database, (transaction) =>
     createAccount(server.context, transaction, account),
   );
-  const newcomer = await server.signIn({ id, email: account.email });
-  if (hasName) await newcomer.api.patch('/me/profile').send({ displayName: 'Rui' }).expect(200);
+  const pendingMember = await server.signIn({ id, email: account.email });
+  if (hasName)
+    await pendingMember.api.patch('/me/profile').send({ displayName: 'Rui' }).expect(200);
   if (hasPhoto) await createPhoto(server.context, id, { state: 'pending' });
-  return newcomer;
+  return pendingMember;
 }
 
-function completeSetup(newcomer: TestMember, choices = {}) {
-  return newcomer.api.post('/me/setup').send({
+function completeSetup(pendingMember: TestMember, choices = {}) {
+  return pendingMember.api.post('/me/setup').send({
     location: { mode: 'approximate', position: positions.lisbon },
     showInExplore: true,
     showInViewers: true,
@@ -38,20 +39,22 @@ async function createInviter() {
 }
 
 test('he is listed nowhere before he finishes', async () => {
-  const newcomer = await createNewcomer();
-  await sendLocation(newcomer, { mode: 'approximate', position: positions.lisbon }).expect(200);
+  const pendingMember = await createPendingMember();
+  await sendLocation(pendingMember, { mode: 'approximate', position: positions.lisbon }).expect(
+    200,
+  );
   expect(await searchNearby(await server.createMember())).toEqual([]);
 });
 
 test('finishing lists him nearby', async () => {
-  await completeSetup(await createNewcomer()).expect(200);
+  await completeSetup(await createPendingMember()).expect(200);
   expect(await searchNearby(await server.createMember())).toMatchObject([{ displayName: 'Rui' }]);
 });
 
 test('a new session resumes with everything that he entered', async () => {
-  const newcomer = await createNewcomer();
-  await sendLocation(newcomer, { mode: 'city', cityId: cityIds.porto });
-  const response = await (await server.signIn(newcomer)).api.get('/me');
+  const pendingMember = await createPendingMember();
+  await sendLocation(pendingMember, { mode: 'city', cityId: cityIds.porto });
+  const response = await (await server.signIn(pendingMember)).api.get('/me');
   expect(response.body).toMatchObject({
     isSetupComplete: false,
     profile: { displayName: 'Rui' },
@@ -61,7 +64,7 @@ test('a new session resumes with everything that he entered', async () => {
 });
 
 test('his "Who sees you" choices are saved', async () => {
-  const response = await completeSetup(await createNewcomer(), {
+  const response = await completeSetup(await createPendingMember(), {
     location: { mode: 'off', cityId: cityIds.lisbon },
     showInExplore: false,
     showInViewers: false,
@@ -77,54 +80,54 @@ test.each([
   ['displayName', { hasName: false }],
   ['photos', { hasPhoto: false }],
 ])('finishing without %s is refused by name', async (parameter, options) => {
-  const response = await completeSetup(await createNewcomer(options));
+  const response = await completeSetup(await createPendingMember(options));
   expect(response.body).toMatchObject({ code: 'setup_incomplete', details: { parameter } });
 });
 
 test('finishing without a city or a position is refused by name', async () => {
-  const response = await completeSetup(await createNewcomer(), { location: { mode: 'off' } });
+  const response = await completeSetup(await createPendingMember(), { location: { mode: 'off' } });
   expect([response.status, response.body.details.parameter]).toEqual([400, 'cityId']);
 });
 
 test('signing up in a criminalizing country neither lists nor announces him', async () => {
-  const newcomer = await createNewcomer();
+  const pendingMember = await createPendingMember();
   const location = { mode: 'approximate', position: positions.dubai };
-  await sendLocation(newcomer, location);
-  await completeSetup(newcomer, { location, announceJoin: true }).expect(200);
-  expect([await isListed(server, newcomer), await countPosts()]).toEqual([false, 0]);
+  await sendLocation(pendingMember, location);
+  await completeSetup(pendingMember, { location, announceJoin: true }).expect(200);
+  expect([await isListed(server, pendingMember), await countPosts()]).toEqual([false, 0]);
 });
 
 test.each([
   [true, 1],
   [false, 0],
 ])('announceJoin %s makes %i joined posts', async (announceJoin, expectedCount) => {
-  await completeSetup(await createNewcomer(), { announceJoin }).expect(200);
+  await completeSetup(await createPendingMember(), { announceJoin }).expect(200);
   expect(await countPosts()).toBe(expectedCount);
 });
 
 test('parallel repeats make one post and reward the inviter once', async () => {
-  const [inviter, newcomer] = [await createInviter(), await createNewcomer()];
+  const [inviter, pendingMember] = [await createInviter(), await createPendingMember()];
   const choices = { announceJoin: true, inviteCode: ` ${inviter.code.toLowerCase()} ` };
-  await Promise.all([1, 2, 3].map(() => completeSetup(newcomer, choices).expect(200)));
+  await Promise.all([1, 2, 3].map(() => completeSetup(pendingMember, choices).expect(200)));
   const balance = await getBalance(server.context.database, inviter.id);
   expect([await countPosts(), balance]).toEqual([1, 100]);
 });
 
 test('a late repeat does not undo a later privacy change', async () => {
-  const newcomer = await createNewcomer();
-  await completeSetup(newcomer);
-  await sendLocation(newcomer, { mode: 'off' });
-  expect((await completeSetup(newcomer)).body.location.mode).toBe('off');
+  const pendingMember = await createPendingMember();
+  await completeSetup(pendingMember);
+  await sendLocation(pendingMember, { mode: 'off' });
+  expect((await completeSetup(pendingMember)).body.location.mode).toBe('off');
 });
 
 test('a wrong invite code is refused and leaves setup unfinished', async () => {
-  const newcomer = await createNewcomer();
-  const response = await completeSetup(newcomer, { inviteCode: 'WRONG', announceJoin: true });
+  const pendingMember = await createPendingMember();
+  const response = await completeSetup(pendingMember, { inviteCode: 'WRONG', announceJoin: true });
   expect(response.body.code).toBe('invite_invalid');
-  expect((await newcomer.api.get('/me')).body.isSetupComplete).toBe(false);
+  expect((await pendingMember.api.get('/me')).body.isSetupComplete).toBe(false);
 });
 
 test('a blank invite code is no code', async () => {
-  const response = await completeSetup(await createNewcomer(), { inviteCode: '  ' });
+  const response = await completeSetup(await createPendingMember(), { inviteCode: '  ' });
   expect(response.body.isSetupComplete).toBe(true);
 });

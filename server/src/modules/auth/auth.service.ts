@@ -11,7 +11,7 @@ import { limits } from '../../limits.js';
 import { calculateAge } from '../../utils/age.js';
 import type { Tokens, VerifyRequest } from './auth.schemas.js';
 import { createSession } from './session.service.js';
-import { checkSignInCode, hashEmail, spendSignInCode } from './sign-in-code.service.js';
+import { checkSignInCode, hashEmail, consumeSignInCode } from './sign-in-code.service.js';
 
 const MAX_PLAUSIBLE_AGE = 120;
 
@@ -67,11 +67,11 @@ async function signUp(
   }
   const emailHash = hashEmail(context, email);
   if (age < limits.minimumAge) {
-    await spendSignInCode(context.database, emailHash);
+    await consumeSignInCode(context.database, emailHash);
     throw new ApiError('underage', `age is below ${limits.minimumAge}`);
   }
   return runTransaction(context.database, async (transaction) => {
-    await spendSignInCode(transaction, emailHash);
+    await consumeSignInCode(transaction, emailHash);
     const memberId = await createAccount(context, transaction, { email, birthDate });
     return createSession(context, transaction, memberId);
   });
@@ -96,7 +96,7 @@ export async function signIn(context: Context, request: VerifyRequest): Promise<
   const memberId = await findAccountId(context.database, request.email);
   if (!memberId) return signUp(context, request);
   return runTransaction(context.database, async (transaction) => {
-    await spendSignInCode(transaction, emailHash);
+    await consumeSignInCode(transaction, emailHash);
     return createSession(context, transaction, memberId);
   });
 }

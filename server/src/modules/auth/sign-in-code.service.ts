@@ -98,7 +98,7 @@ export async function checkSignInCode(context: Context, credentials: Credentials
 }
 
 /** Invalidates a checked code. Of concurrent callers, only one succeeds. */
-export async function spendSignInCode(database: Queryable, emailHash: string): Promise<void> {
+export async function consumeSignInCode(database: Queryable, emailHash: string): Promise<void> {
   const [result] = await database.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
   if (result.affectedRows === 0) throw createExpiredCodeError();
 }

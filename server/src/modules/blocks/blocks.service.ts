@@ -16,7 +16,7 @@ import { isVisibleTo } from '../../rules/visibility.js';
  * The blocked member gets `member.unavailable` only as a chat partner, as he would for a
  * suspension or a deletion. In any other case the event would tell him who blocked him.
  */
-async function listEventReceivers(
+async function listEventRecipientIds(
   transaction: Transaction,
   blockerId: string,
   blockedId: string,
@@ -38,7 +38,7 @@ export async function blockMember(
   blockedId: string,
 ): Promise<void> {
   if (blockedId === blockerId) throw createParameterError('memberId', 'must be another member');
-  const receiverIds = await runTransaction(context.database, async (transaction) => {
+  const recipientIds = await runTransaction(context.database, async (transaction) => {
     await lockMembers(transaction, blockerId, blockedId);
     const isTarget = eq(users.id, blockedId);
     if ((await transaction.$count(users, isTarget)) === 0) return [];
@@ -49,12 +49,12 @@ export async function blockMember(
       .onDuplicateKeyUpdate({ set: { blockerId } });
     await syncPairViewVisibility(transaction, blockerId, blockedId);
     // An event about a member who was already unavailable could only mean a block.
-    return visibleCount > 0 ? listEventReceivers(transaction, blockerId, blockedId) : [];
+    return visibleCount > 0 ? listEventRecipientIds(transaction, blockerId, blockedId) : [];
   });
-  for (const receiverId of receiverIds) {
-    const memberId = receiverId === blockerId ? blockedId : blockerId;
+  for (const recipientId of recipientIds) {
+    const memberId = recipientId === blockerId ? blockedId : blockerId;
     const event = { type: 'member.unavailable', memberId } as const;
-    context.eventBus.publish({ type: 'deliver', memberIds: [receiverId], event });
+    context.eventBus.publish({ type: 'deliver', memberIds: [recipientId], event });
   }
 }
 

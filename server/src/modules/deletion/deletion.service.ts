@@ -9,7 +9,7 @@ import { runTransaction } from '../../database/transaction.js';
 import { publishAccountClosure, setAccountStatus } from '../../rules/account-status.js';
 import type { Credentials } from '../auth/auth.schemas.js';
 import { findAccountId } from '../auth/auth.service.js';
-import { checkSignInCode, hashEmail, spendSignInCode } from '../auth/sign-in-code.service.js';
+import { checkSignInCode, hashEmail, consumeSignInCode } from '../auth/sign-in-code.service.js';
 
 /** Keeps a conversation that his block or suspension hid from returning as "Deleted user". */
 async function clearHiddenConversations(
@@ -58,7 +58,7 @@ export async function deleteAccountByCode(
   credentials: Credentials,
 ): Promise<void> {
   await checkSignInCode(context, credentials);
-  await spendSignInCode(context.database, hashEmail(context, credentials.email));
+  await consumeSignInCode(context.database, hashEmail(context, credentials.email));
   const memberId = await findAccountId(context.database, credentials.email);
   if (memberId) await deleteAccount(context, memberId);
 }

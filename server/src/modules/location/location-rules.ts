@@ -15,10 +15,10 @@ import type { LocationUpdate } from './location.schemas.js';
 export type StoredLocation = typeof locationSettings.$inferSelect;
 type ChangeWindow = Pick<StoredLocation, 'changeCount' | 'changeWindowEndsAt'>;
 
-interface Place {
+interface ResolvedPosition {
   cell: Cell;
   city: City;
-  /** Set when the place is in a criminalizing country. */
+  /** Set when the position is in a criminalizing country. */
   protectedCountryCode: string | null;
 }
 
@@ -26,7 +26,10 @@ function findProtectedCountryCode(...cities: City[]): string | null {
   return cities.find((city) => city.isCriminalizing)?.countryCode ?? null;
 }
 
-function resolveCellPlace({ position }: LocationUpdate, current?: StoredLocation): Place {
+function resolveCellPosition(
+  { position }: LocationUpdate,
+  current?: StoredLocation,
+): ResolvedPosition {
   const storedCell = current?.mode === 'approximate' ? current : undefined;
   const cell = position ? roundToCell(position.latitude, position.longitude) : storedCell;
   if (!cell) throw new ApiError('position_required', 'mode approximate requires position');
@@ -45,7 +48,7 @@ function resolveCity({ cityId }: LocationUpdate, current?: StoredLocation): City
   return getCity(current.cityId) ?? findCityForCell(current);
 }
 
-function resolveCityPlace(update: LocationUpdate, current?: StoredLocation): Place {
+function resolveCityPosition(update: LocationUpdate, current?: StoredLocation): ResolvedPosition {
   const city = resolveCity(update, current);
   // Near a border, his last cell can be in a criminalizing country although his city is not.
   const retainedCountryCode = city.id === current?.cityId ? current.protectedCountryCode : null;
@@ -66,9 +69,13 @@ function isCountryAccepted(
   return wasAccepted || update.acknowledgedCountryCode === countryCode;
 }
 
-function hasMoved(place: Place, update: LocationUpdate, current: StoredLocation): boolean {
-  if (update.mode !== 'approximate') return place.city.id !== current.cityId;
-  const { latitudeE2, longitudeE2 } = place.cell;
+function hasMoved(
+  resolved: ResolvedPosition,
+  update: LocationUpdate,
+  current: StoredLocation,
+): boolean {
+  if (update.mode !== 'approximate') return resolved.city.id !== current.cityId;
+  const { latitudeE2, longitudeE2 } = resolved.cell;
   return latitudeE2 !== current.latitudeE2 || longitudeE2 !== current.longitudeE2;
 }
 
@@ -93,17 +100,17 @@ export function resolveLocation(
   current: StoredLocation | undefined,
   now: Date,
 ): Omit<typeof locationSettings.$inferInsert, 'userId'> {
-  const resolvePlace = update.mode === 'approximate' ? resolveCellPlace : resolveCityPlace;
-  const place = resolvePlace(update, current);
-  const { city, protectedCountryCode } = place;
+  const resolvePosition = update.mode === 'approximate' ? resolveCellPosition : resolveCityPosition;
+  const resolved = resolvePosition(update, current);
+  const { city, protectedCountryCode } = resolved;
   const isForcedOff =
     protectedCountryCode !== null && !isCountryAccepted(protectedCountryCode, update, current);
   const mode = isForcedOff ? 'off' : update.mode;
-  const { latitudeE2, longitudeE2 } = mode === 'approximate' ? place.cell : city.center;
+  const { latitudeE2, longitudeE2 } = mode === 'approximate' ? resolved.cell : city.center;
 
   // The limit must never keep a member listed after he has arrived in a criminalizing country.
   const isBeingUnlisted = isForcedOff && current?.mode !== 'off';
-  const isCounted = current && !isBeingUnlisted && hasMoved(place, update, current);
+  const isCounted = current && !isBeingUnlisted && hasMoved(resolved, update, current);
   return {
     mode,
     latitudeE2,

@@ -1,13 +1,13 @@
-export interface CastMember {
+export interface SeededMember {
   id: string;
   email: string;
 }
 
 /** The seeded members that each domain's demo data refers to. */
-export interface Cast {
-  free: CastMember;
-  premium: CastMember;
-  moderator: CastMember;
+export interface SeededMembers {
+  free: SeededMember;
+  premium: SeededMember;
+  moderator: SeededMember;
   /** The demo members around Lisbon, in a fixed order. Each has an approved photo. */
-  locals: CastMember[];
+  locals: SeededMember[];
 }
