@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { users } from '../../src/database/schema/accounts.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
 import { DAY_MS } from '../../src/utils/time.js';
+import { updateUser } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { buyProduct, deliverStoreEvent, createStorePayment, sendReceipt } from './support.js';
 
@@ -128,7 +127,7 @@ test('a refund of an earlier period keeps the later paid period', async () => {
 test('a renewal stores nothing for a deleted account', async () => {
   const { database } = server.context;
   const member = await server.createMember();
-  await database.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id));
+  await updateUser(server, member, { status: 'deleted' });
   await deliverStoreEvent(server, 'renewed', createStorePayment(server, member, 'm1').purchase);
   expect(await database.$count(subscriptions)).toBe(0);
 });

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { users } from '../../src/database/schema/accounts.js';
 import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { sendText } from '../chat/support.js';
+import { updateUser } from '../support/members.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer, START_TIME, type TestMember } from '../support/test-server.js';
 
@@ -103,7 +102,7 @@ test('a member who blocks in return is listed without his name', async () => {
 test.each(['suspended', 'deleted'] as const)(
   'a %s member is listed without his name',
   async (status) => {
-    await server.context.database.update(users).set({ status }).where(eq(users.id, blocked.id));
+    await updateUser(server, blocked, { status });
     expect(await listBlockedMembers(blocker)).toMatchObject([
       { id: blocked.id, displayName: null },
     ]);

@@ -1,14 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/utils/time.js';
+import { updateUser } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
-import {
-  addFavorite,
-  blockMember,
-  createMembers,
-  listBodies,
-  sendText,
-  setStatus,
-} from './support.js';
+import { addFavorite, blockMember, createMembers, listBodies, sendText } from './support.js';
 
 const server = setUpTestServer();
 
@@ -103,13 +97,13 @@ describe('access', () => {
 
   test('a suspension hides the conversation', async () => {
     const { sender, recipient } = await createConversation();
-    await setStatus(server, sender, 'suspended');
+    await updateUser(server, sender, { status: 'suspended' });
     expect(await listMemberIds(recipient)).toEqual([]);
   });
 
   test("a deleted member's text stays, without his profile", async () => {
     const { sender, recipient } = await createConversation();
-    await setStatus(server, sender, 'deleted');
+    await updateUser(server, sender, { status: 'deleted' });
     expect((await recipient.api.get(`/members/${sender.id}/conversation`)).body).toMatchObject({
       member: null,
       conversation: { member: null, lastMessage: { body: 'Hello' } },

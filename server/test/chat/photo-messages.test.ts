@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { photos } from '../../src/database/schema/photos.js';
+import { updateUser } from '../support/members.js';
 import { uploadPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { connectMember, setStatus } from './support.js';
+import { connectMember } from './support.js';
 
 const server = setUpTestServer();
 
@@ -82,6 +83,6 @@ test("a hidden photo leaves the recipient's history only, so the sender cannot t
 
 test("a deleted member's photo leaves the history before it is erased", async () => {
   const { sender, recipient } = await sendPhoto();
-  await setStatus(server, sender, 'deleted');
+  await updateUser(server, sender, { status: 'deleted' });
   expect(await getLastPhoto(recipient)).toBeNull();
 });

@@ -1,16 +1,11 @@
 import { expect, test } from 'vitest';
 import { notifyMembers } from '../../src/rules/notifications.js';
 import { DAY_MS } from '../../src/utils/time.js';
+import { createMemberWithDevice } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { sendText } from './support.js';
 
 const server = setUpTestServer();
-
-async function createMemberWithDevice(pushToken = 'token-1') {
-  const member = await server.createMember();
-  await member.api.post('/devices').send({ pushToken, platform: 'ios' }).expect(204);
-  return member;
-}
 
 async function listNotifiedTokens(member, kind = 'message') {
   await notifyMembers(server.context, [member.id], { kind });
@@ -19,7 +14,7 @@ async function listNotifiedTokens(member, kind = 'message') {
 
 test('a push holds generic text and an opaque id, and no name or message', async () => {
   const sender = await server.createMember({ displayName: 'Rafael' });
-  const recipient = await createMemberWithDevice();
+  const recipient = await createMemberWithDevice(server);
   const { conversationId } = await sendText(server, sender, recipient, 'The kiosk at 6?');
   const data = { kind: 'message', targetId: conversationId };
   expect(server.context.pushSender.log).toEqual([
@@ -36,7 +31,7 @@ test.each([
   ['viewer', 'viewers'],
   ['feed', 'feed'],
 ])('a %s push follows the %s switch', async (kind, setting) => {
-  const member = await createMemberWithDevice();
+  const member = await createMemberWithDevice(server);
   await member.api.patch('/me/notifications').send({ [setting]: false });
   expect(await listNotifiedTokens(member, kind)).toEqual([]);
   await member.api.patch('/me/notifications').send({ [setting]: true });
@@ -44,25 +39,25 @@ test.each([
 });
 
 test("a new token replaces the session's previous one", async () => {
-  const member = await createMemberWithDevice();
+  const member = await createMemberWithDevice(server);
   await member.api.post('/devices').send({ pushToken: 'token-2', platform: 'ios' });
   expect(await listNotifiedTokens(member)).toEqual(['token-2']);
 });
 
 test('a token that another account registers no longer gets pushes for the first', async () => {
-  const firstMember = await createMemberWithDevice();
-  await createMemberWithDevice();
+  const firstMember = await createMemberWithDevice(server);
+  await createMemberWithDevice(server);
   expect(await listNotifiedTokens(firstMember)).toEqual([]);
 });
 
 test('a signed-out device gets no push', async () => {
-  const member = await createMemberWithDevice();
+  const member = await createMemberWithDevice(server);
   await server.api.post('/auth/sign-out').send({ refreshToken: member.refreshToken });
   expect(await listNotifiedTokens(member)).toEqual([]);
 });
 
 test('a device whose session expired gets no push', async () => {
-  const member = await createMemberWithDevice();
+  const member = await createMemberWithDevice(server);
   server.clock.advance(60 * DAY_MS);
   expect(await listNotifiedTokens(member)).toEqual([]);
 });
@@ -75,7 +70,7 @@ test.each([
   const message = await sendText(
     server,
     await server.createMember(),
-    await createMemberWithDevice(),
+    await createMemberWithDevice(server),
   );
   expect(message.sequence).toBe(1);
 });

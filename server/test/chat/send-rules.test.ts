@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { conversations, messages } from '../../src/database/schema/chat.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
+import { updateUser } from '../support/members.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import {
-  addFavorite,
-  blockMember,
-  connectMember,
-  createMembers,
-  sendText,
-  setStatus,
-} from './support.js';
+import { addFavorite, blockMember, connectMember, createMembers, sendText } from './support.js';
 
 const server = setUpTestServer();
 
@@ -19,8 +13,11 @@ describe('an unavailable recipient', () => {
   test.each([
     ['blocked the sender', (sender, recipient) => blockMember(server, recipient, sender)],
     ['is blocked by the sender', (sender, recipient) => blockMember(server, sender, recipient)],
-    ['is suspended', (_sender, recipient) => setStatus(server, recipient, 'suspended')],
-    ['is deleted', (_sender, recipient) => setStatus(server, recipient, 'deleted')],
+    [
+      'is suspended',
+      (_sender, recipient) => updateUser(server, recipient, { status: 'suspended' }),
+    ],
+    ['is deleted', (_sender, recipient) => updateUser(server, recipient, { status: 'deleted' })],
   ])('who %s gives the same refusal as an unknown one', async (_name, makeUnavailable) => {
     const sender = await connectMember(server);
     const recipient = await server.createMember();

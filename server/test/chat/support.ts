@@ -1,7 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { sendDemoText } from '../../dev/chat-messages.js';
 import type { MemberOptions } from '../../dev/create-member.js';
-import { users } from '../../src/database/schema/accounts.js';
 import { blocks, favorites } from '../../src/database/schema/relationships.js';
 import { connectSocket } from '../support/socket-client.js';
 import type { TestMember, TestServer } from '../support/test-server.js';
@@ -47,12 +45,4 @@ export async function addFavorite(
   await context.database
     .insert(favorites)
     .values({ userId: member.id, favoriteId: favorite.id, createdAt: clock.now() });
-}
-
-export async function setStatus(
-  server: TestServer,
-  member: Member,
-  status: 'suspended' | 'deleted',
-) {
-  await server.context.database.update(users).set({ status }).where(eq(users.id, member.id));
 }

@@ -4,15 +4,10 @@ import { feedPosts } from '../../src/database/schema/feed.js';
 import { pendingErasures } from '../../src/database/schema/moderation.js';
 import { eraseDeletedAccountsJob } from '../../src/modules/deletion/deletion.jobs.js';
 import { blockMember, sendText } from '../chat/support.js';
-import {
-  createReportMembers,
-  listQueue,
-  reportMember,
-  requestCode,
-  suspendMember,
-} from '../reports/support.js';
+import { createReportMembers, listQueue, reportMember, suspendMember } from '../reports/support.js';
 import { dumpDatabase } from '../support/database-dump.js';
 import { createPhoto, listMediaFiles } from '../support/photos.js';
+import { requestCode } from '../support/sign-in.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createEstablishedMember, personalValues, runFinalErasure } from './support.js';
 

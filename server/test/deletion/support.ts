@@ -5,7 +5,7 @@ import {
   ERASURE_REPEAT_MS,
 } from '../../src/modules/deletion/deletion.jobs.js';
 import { sendText } from '../chat/support.js';
-import { postStatus, sendPhoto } from '../reports/support.js';
+import { createStatus, sendPhoto } from '../reports/support.js';
 import { createPhoto } from '../support/photos.js';
 import type { TestServer } from '../support/test-server.js';
 
@@ -37,7 +37,7 @@ export async function createEstablishedMember(server: TestServer) {
   const { conversationId } = await sendText(server, member, partner, 'See you on Friday');
   const { photo: chatPhoto } = await sendPhoto(server, member, partner);
   await sendText(server, partner, member, 'Looking forward to it');
-  await postStatus(member, postText);
+  await createStatus(member, postText);
   const [gift] = await server.context.database.select().from(gifts);
   await member.api
     .post('/gifts/sends')

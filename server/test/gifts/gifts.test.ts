@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { conversations } from '../../src/database/schema/chat.js';
 import { giftSends } from '../../src/database/schema/gifts.js';
 import { limits } from '../../src/limits.js';
-import { getBalance } from '../../src/rules/ledger.js';
 import { blockMember, connectMember, createMembers, sendText } from '../chat/support.js';
+import { getPoints } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -23,11 +23,9 @@ function sendGift(sender, recipient, fields = {}) {
   return sender.api.post('/gifts/sends').send({ ...order, ...fields });
 }
 
-const readBalance = (member) => getBalance(server.context.database, member.id);
-
 async function expectFreeRefusal(sender, response, code) {
   expect(response.body.code).toBe(code);
-  expect(await readBalance(sender)).toBe(200);
+  expect(await getPoints(server, sender)).toBe(200);
   expect(await server.context.database.$count(giftSends)).toBe(0);
 }
 
@@ -42,7 +40,7 @@ test('the migrations ship nine gifts, listed cheapest first', async () => {
 test('a 100-point gift takes a balance of 200 to 100', async () => {
   const [sender, recipient] = await createPair();
   expect((await sendGift(sender, recipient)).body.balance).toBe(100);
-  expect(await readBalance(sender)).toBe(100);
+  expect(await getPoints(server, sender)).toBe(100);
 });
 
 test('the recipient finds the gift and its note in the conversation', async () => {
@@ -87,7 +85,7 @@ test('parallel gifts never overdraw the balance', async () => {
   const [sender, recipient] = await createPair();
   const responses = await Promise.all(Array.from({ length: 5 }, () => sendGift(sender, recipient)));
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 402, 402, 402]);
-  expect(await readBalance(sender)).toBe(0);
+  expect(await getPoints(server, sender)).toBe(0);
 });
 
 test('an unaffordable gift starts no conversation', async () => {

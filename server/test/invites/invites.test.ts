@@ -1,12 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createMember } from '../../dev/create-member.js';
-import { users } from '../../src/database/schema/accounts.js';
 import { inviteCodes } from '../../src/database/schema/invites.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { acceptInvite } from '../../src/modules/invites/invites.service.js';
-import { getBalance } from '../../src/rules/ledger.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
+import { getPoints, updateUser } from '../support/members.js';
 import { setUpTestServer, START_TIME } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -29,9 +27,6 @@ async function joinWithCode(code = CODE, email?: string) {
 
 const joinInParallel = (length: number) =>
   Promise.all(Array.from({ length }, () => joinWithCode()));
-const getPoints = (member) => getBalance(server.context.database, member.id);
-const updateUser = (member, changes) =>
-  server.context.database.update(users).set(changes).where(eq(users.id, member.id));
 
 test('parallel first requests get the same code', async () => {
   const member = await server.createMember();
@@ -43,7 +38,7 @@ test('parallel first requests get the same code', async () => {
 test('an accepted invite gives 100 points to the inviter alone', async () => {
   const inviter = await server.createMember();
   const invitee = await joinWithCode((await inviter.api.get('/invites')).body.code);
-  expect([await getPoints(inviter), await getPoints(invitee)]).toEqual([100, 0]);
+  expect([await getPoints(server, inviter), await getPoints(server, invitee)]).toEqual([100, 0]);
 });
 
 test.each([' ab10 cd23\n', 'AB10-CD23', 'ABlO–CD23', 'ABIOCD23.', 'ＡＢ１０ＣＤ２３'])(
@@ -51,7 +46,7 @@ test.each([' ab10 cd23\n', 'AB10-CD23', 'ABlO–CD23', 'ABIOCD23.', 'ＡＢ１�
   async (typedCode) => {
     const inviter = await createInviter();
     await joinWithCode(typedCode);
-    expect(await getPoints(inviter)).toBe(100);
+    expect(await getPoints(server, inviter)).toBe(100);
   },
 );
 
@@ -61,22 +56,22 @@ test.each(['ZZZZZZZZ', 'AB10CD2', 'ÁB10CD23', '🙂'])('the code %j is refused'
 });
 
 test("a suspended member's code is refused", async () => {
-  await updateUser(await createInviter(), { status: 'suspended' });
+  await updateUser(server, await createInviter(), { status: 'suspended' });
   await expect(joinWithCode()).rejects.toMatchObject({ code: 'invite_invalid' });
 });
 
 test('an email address is rewarded once, even after its account is deleted', async () => {
   const inviter = await createInviter();
   const invitee = await joinWithCode();
-  await updateUser(invitee, { status: 'deleted', authSubject: null });
+  await updateUser(server, invitee, { status: 'deleted', authSubject: null });
   await joinWithCode(CODE, invitee.email);
-  expect(await getPoints(inviter)).toBe(100);
+  expect(await getPoints(server, inviter)).toBe(100);
 });
 
 test('12 parallel invitees earn 10 rewards', async () => {
   const inviter = await createInviter();
   await joinInParallel(12);
-  expect(await getPoints(inviter)).toBe(1000);
+  expect(await getPoints(server, inviter)).toBe(1000);
 });
 
 test('an inviter at his limit is told when rewards resume', async () => {
@@ -94,5 +89,5 @@ test('rewards resume after 30 days', async () => {
   await joinInParallel(10);
   server.clock.advance(30 * DAY_MS);
   await joinWithCode();
-  expect(await getPoints(inviter)).toBe(1100);
+  expect(await getPoints(server, inviter)).toBe(1100);
 });

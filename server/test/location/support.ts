@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { locationSettings } from '../../src/database/schema/locations.js';
 import { searchRows } from '../../src/database/schema/search.js';
+import { getPage } from '../discover/support.js';
 import type { TestMember, TestServer } from '../support/test-server.js';
 
 export const cityIds = { lisbon: 2267057, porto: 2735943, dubai: 292223, riyadh: 108410 };
@@ -34,9 +35,5 @@ export async function isListed(server: TestServer, member: { id: string }) {
 }
 
 export async function searchNearby(member: TestMember, radiusKm = 50) {
-  const response = await member.api
-    .post('/discover/search')
-    .send({ mode: 'nearby', radiusKm, filters: {} })
-    .expect(200);
-  return response.body.members;
+  return (await getPage(member, { radiusKm })).members;
 }

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import type { MemberOptions } from '../../dev/create-member.js';
-import { users } from '../../src/database/schema/accounts.js';
 import { profileViews } from '../../src/database/schema/views.js';
+import { updateUser } from '../support/members.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -88,7 +87,7 @@ test.each([
   ['still in setup', { setupCompletedAt: null }],
 ] as const)('a member who is %s answers as an unknown id does', async (_description, changes) => {
   const member = await server.createMember();
-  await server.context.database.update(users).set(changes).where(eq(users.id, member.id));
+  await updateUser(server, member, changes);
   const { api } = await server.createMember();
   const expected = await api.get(`/members/${randomUUID()}`).expect(404);
   expect((await api.get(`/members/${member.id}`).expect(404)).body).toEqual(expected.body);

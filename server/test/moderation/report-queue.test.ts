@@ -5,7 +5,7 @@ import {
   createReportMembers,
   decideReport,
   listQueue,
-  postStatus,
+  createStatus,
   reportMember,
   sendReport,
 } from '../reports/support.js';
@@ -95,7 +95,7 @@ test.each([
   [{ kind: 'dismiss' }, 1],
 ])('the decision %o leaves %i reported posts in the feed', async (decision, postCount) => {
   const { reporter, target, moderator } = await createReportMembers(server);
-  const postId = await postStatus(target, 'Buy my course');
+  const postId = await createStatus(target, 'Buy my course');
   const id = randomUUID();
   await sendReport(reporter, { kind: 'post', memberId: target.id, postId }, { id });
   await decideReport(moderator, id, decision).expect(204);

@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
 import { sendText } from '../chat/support.js';
+import { listIds } from '../discover/support.js';
 import {
   createReportMembers,
   decideReport,
   reportMember,
-  requestCode,
   suspendMember,
 } from '../reports/support.js';
+import { requestCode } from '../support/sign-in.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -17,12 +18,6 @@ async function signInByCode(email: string) {
   return server.api
     .post('/auth/verify')
     .send({ ...credentials, birthDate: '1995-01-01', termsAccepted: true });
-}
-
-async function listNearbyIds(member) {
-  const search = { mode: 'nearby', radiusKm: 50, filters: {} };
-  const response = await member.api.post('/discover/search').send(search);
-  return response.body.members.map(({ id }) => id);
 }
 
 test('a suspension closes an open socket', async () => {
@@ -42,7 +37,7 @@ test('a suspension ends the session at once', async () => {
 test('a suspended member leaves the grid', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
-  expect(await listNearbyIds(reporter)).toEqual([moderator.id]);
+  expect(await listIds(reporter)).toEqual([moderator.id]);
 });
 
 test('only his chat partners are told that he is unavailable', async () => {
@@ -70,7 +65,7 @@ test('lifting a suspension restores sign-in and the grid', async () => {
   await suspendMember(moderator, target);
   await moderator.api.delete(`/moderation/suspensions/${target.id}`).expect(204);
   expect((await signInByCode(target.email)).body.memberId).toBe(target.id);
-  expect(await listNearbyIds(reporter)).toContain(target.id);
+  expect(await listIds(reporter)).toContain(target.id);
 });
 
 test('a suspension can be lifted once', async () => {

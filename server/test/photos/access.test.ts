@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { users } from '../../src/database/schema/accounts.js';
 import { photos } from '../../src/database/schema/photos.js';
 import { copyPhotoAsEvidence } from '../../src/modules/photos/photo-storage.js';
+import { updateUser } from '../support/members.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 
@@ -23,10 +23,6 @@ function getStatuses(photoId: string) {
   return Promise.all(
     [owner, other, moderator].map(async ({ api }) => (await api.get(`/photos/${photoId}`)).status),
   );
-}
-
-function updateUser(member: TestMember, changes) {
-  return server.context.database.update(users).set(changes).where(eq(users.id, member.id));
 }
 
 test('a photo requires a token', async () => {
@@ -58,19 +54,19 @@ describe('a profile photo', () => {
 
   test('of a suspended member is visible only to moderators', async () => {
     const photo = await createPhoto(server.context, owner.id);
-    await updateUser(owner, { status: 'suspended' });
+    await updateUser(server, owner, { status: 'suspended' });
     expect(await getStatuses(photo.id)).toEqual([401, 404, 200]);
   });
 
   test('is hidden from an account that has not finished setup', async () => {
     const photo = await createPhoto(server.context, owner.id);
-    await updateUser(other, { setupCompletedAt: null });
+    await updateUser(server, other, { setupCompletedAt: null });
     expect(await getStatuses(photo.id)).toEqual([200, 404, 200]);
   });
 
   test('is visible to its owner during setup', async () => {
     const photo = await createPhoto(server.context, owner.id);
-    await updateUser(owner, { setupCompletedAt: null });
+    await updateUser(server, owner, { setupCompletedAt: null });
     expect(await getStatuses(photo.id)).toEqual([200, 404, 200]);
   });
 });

@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { users } from '../../src/database/schema/accounts.js';
+import { updateUser } from '../support/members.js';
 import { createPhoto, listMediaFiles, uploadPhoto } from '../support/photos.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 
@@ -89,8 +88,7 @@ describe('removal', () => {
   });
 
   test('of the last photo is allowed during setup', async () => {
-    const { database } = server.context;
-    await database.update(users).set({ setupCompletedAt: null }).where(eq(users.id, owner.id));
+    await updateUser(server, owner, { setupCompletedAt: null });
     await deletePhoto(firstId);
     await deletePhoto(secondId);
     expect(await getOwnPhotoIds()).toEqual([]);

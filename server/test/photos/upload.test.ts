@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
-import { users } from '../../src/database/schema/accounts.js';
 import { photos } from '../../src/database/schema/photos.js';
 import { limits } from '../../src/limits.js';
+import { updateUser } from '../support/members.js';
 import { createImage, createPhoto, listMediaFiles, uploadPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -153,8 +152,7 @@ test('a photo whose commit is not acknowledged keeps its files', async () => {
 
 test('an upload that finishes after the deletion of its account stores nothing', async () => {
   const member = await server.createMember();
-  const { database } = server.context;
-  await database.update(users).set({ status: 'deleted' }).where(eq(users.id, member.id));
+  await updateUser(server, member, { status: 'deleted' });
   await expect(createPhoto(server.context, member.id)).rejects.toThrow('the account is deleted');
   expect(await listMediaFiles(server.context)).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { promotions } from '../../src/database/schema/points.js';
-import { getBalance } from '../../src/rules/ledger.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
+import { getPoints } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { addViewers } from '../viewers/support.js';
 
@@ -17,15 +17,13 @@ async function getActivePromotions(member) {
   return (await api.get('/promotions').expect(200)).body.active;
 }
 
-const getPoints = (member) => getBalance(server.context.database, member.id);
-
 test.each([
   ['boost', 900, '2030-06-15T12:30:00.000Z'],
   ['spotlight', 700, '2030-06-16T12:00:00.000Z'],
 ])('a %s leaves %i of 1,000 points and ends at %s', async (kind, balance, endsAt) => {
   const member = await server.createMember({ points: 1000 });
   await startPromotion(member, kind).expect(204);
-  expect(await getPoints(member)).toBe(balance);
+  expect(await getPoints(server, member)).toBe(balance);
   expect(await getActivePromotions(member)).toMatchObject([{ kind, endsAt }]);
 });
 
@@ -33,7 +31,7 @@ test('a Boost with 40 points is refused and changes nothing', async () => {
   const member = await server.createMember({ points: 40 });
   const response = await startPromotion(member, 'boost').expect(402);
   expect(response.body.details).toEqual({ balance: 40, cost: 100 });
-  expect([await getPoints(member), await getActivePromotions(member)]).toEqual([40, []]);
+  expect([await getPoints(server, member), await getActivePromotions(member)]).toEqual([40, []]);
 });
 
 test('parallel Boosts with different idempotency keys start one and charge once', async () => {
@@ -43,7 +41,7 @@ test('parallel Boosts with different idempotency keys start one and charge once'
   );
   expect(responses.filter(({ body }) => body.code === 'promotion_active')).toHaveLength(9);
   expect(await server.context.database.$count(promotions)).toBe(1);
-  expect(await getPoints(member)).toBe(900);
+  expect(await getPoints(server, member)).toBe(900);
 });
 
 test('a retried Boost succeeds and charges once', async () => {
@@ -51,7 +49,7 @@ test('a retried Boost succeeds and charges once', async () => {
   const idempotencyKey = randomUUID();
   await startPromotion(member, 'boost', idempotencyKey).expect(204);
   await startPromotion(member, 'boost', idempotencyKey).expect(204);
-  expect(await getPoints(member)).toBe(0);
+  expect(await getPoints(server, member)).toBe(0);
 });
 
 test('a Boost and a Spotlight may run together', async () => {
@@ -81,7 +79,7 @@ test.each([
 ])('a %s with %j is refused before any debit', async (kind, options, expectedCode) => {
   const member = await server.createMember({ points: 1000, ...options });
   expect((await startPromotion(member, kind)).body.code).toBe(expectedCode);
-  expect(await getPoints(member)).toBe(1000);
+  expect(await getPoints(server, member)).toBe(1000);
 });
 
 test('a Boost needs neither a cell nor showInExplore', async () => {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/realtime/socket-server.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
-import { connectMember, sendText, setStatus } from '../chat/support.js';
+import { connectMember, sendText } from '../chat/support.js';
+import { updateUser } from '../support/members.js';
 import { connectSocket, openSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -55,7 +56,7 @@ describe('authentication', () => {
 
   test('the session is checked on every frame', async () => {
     const member = await connectMember(server);
-    await setStatus(server, member, 'suspended');
+    await updateUser(server, member, { status: 'suspended' });
     await expect(member.client.flush()).rejects.toThrow('4401');
   });
 });

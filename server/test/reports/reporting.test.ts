@@ -7,7 +7,7 @@ import {
   createReportMembers,
   getMessageSubject,
   listQueue,
-  postStatus,
+  createStatus,
   reportMember,
   sendPhoto,
   sendReport,
@@ -92,7 +92,7 @@ test('a reported profile reveals no messages', async () => {
 
 test('a reported post is kept after its author deletes it', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
-  const postId = await postStatus(target, 'Buy my course');
+  const postId = await createStatus(target, 'Buy my course');
   await sendReport(reporter, { kind: 'post', memberId: target.id, postId });
   await target.api.delete(`/feed/posts/${postId}`).expect(204);
   expect((await listQueue(moderator))[0].evidence.post).toEqual({ text: 'Buy my course' });
@@ -100,7 +100,7 @@ test('a reported post is kept after its author deletes it', async () => {
 
 test('a report stands when its post was deleted before it arrived', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
-  const postId = await postStatus(target, 'Buy my course');
+  const postId = await createStatus(target, 'Buy my course');
   await target.api.delete(`/feed/posts/${postId}`);
   await sendReport(reporter, { kind: 'post', memberId: target.id, postId }).expect(204);
   expect(await listQueue(moderator)).toMatchObject([{ evidence: { post: null } }]);

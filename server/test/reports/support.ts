@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessage } from '../../src/modules/chat/send.service.js';
+import { postStatus } from '../feed/support.js';
 import { createPhoto } from '../support/photos.js';
 import type { TestMember, TestServer } from '../support/test-server.js';
 
@@ -54,13 +55,8 @@ export function getMessageSubject(message: { id: string; conversationId: string 
 }
 
 /** Returns the post's id. */
-export async function postStatus(author: TestMember, text: string) {
+export async function createStatus(author: TestMember, text: string) {
   const id = randomUUID();
-  await author.api.post('/feed/posts').send({ id, text }).expect(204);
+  await postStatus(author, text, id).expect(204);
   return id;
-}
-
-export async function requestCode(server: TestServer, email: string) {
-  await server.api.post('/auth/code').send({ email }).expect(204);
-  return { email, code: server.context.mailer.getLastCode(email) };
 }

@@ -4,8 +4,8 @@ import type { MemberOptions } from '../../dev/create-member.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
 import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
 import { blockMember } from '../../src/modules/blocks/blocks.service.js';
-import { getBalance } from '../../src/rules/ledger.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
+import { getPoints } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { addViewers, getFullList, getNames, getOverview, unlockList } from './support.js';
 
@@ -15,8 +15,6 @@ async function createViewedMember(options: MemberOptions = { points: 120 }, view
   const member = await server.createMember(options);
   return { member, viewers: await addViewers(server, member, viewerCount) };
 }
-
-const getPoints = (member) => getBalance(server.context.database, member.id);
 
 test('a free member gets the 3 most recent viewers and the total', async () => {
   const { member } = await createViewedMember();
@@ -62,7 +60,7 @@ test('blocking the three free rows reveals no one', async () => {
 test('an unlock costs 50 points and lists every viewer', async () => {
   const { member } = await createViewedMember();
   await unlockList(member).expect(204);
-  expect(await getPoints(member)).toBe(70);
+  expect(await getPoints(server, member)).toBe(70);
   expect((await getFullList(server, member)).viewers).toHaveLength(5);
 });
 
@@ -79,7 +77,7 @@ test.each([
 test('20 parallel unlocks with different idempotency keys charge once', async () => {
   const { member } = await createViewedMember({ points: 1000 });
   await Promise.all(Array.from({ length: 20 }, () => unlockList(member).expect(204)));
-  expect(await getPoints(member)).toBe(950);
+  expect(await getPoints(server, member)).toBe(950);
 });
 
 test('repeating an old idempotency key neither charges nor opens the list', async () => {
@@ -88,7 +86,7 @@ test('repeating an old idempotency key neither charges nor opens the list', asyn
   await unlockList(member, idempotencyKey);
   server.clock.advance(DAY_MS);
   await unlockList(await server.signIn(member), idempotencyKey).expect(204);
-  expect(await getPoints(member)).toBe(70);
+  expect(await getPoints(server, member)).toBe(70);
   expect((await getOverview(server, member)).access).toBe('locked');
 });
 
@@ -102,7 +100,7 @@ test('an unlock beyond the balance names the shortfall and changes nothing', asy
 test('nobody is charged when every viewer is already shown', async () => {
   const { member } = await createViewedMember({ points: 120 }, 3);
   expect((await unlockList(member)).body.code).toBe('nothing_to_unlock');
-  expect(await getPoints(member)).toBe(120);
+  expect(await getPoints(server, member)).toBe(120);
 });
 
 test('nobody is charged when the only locked viewer is blocked', async () => {
@@ -114,7 +112,7 @@ test('nobody is charged when the only locked viewer is blocked', async () => {
 test('a premium member is not charged for an unlock', async () => {
   const { member } = await createViewedMember({ points: 120, isPremium: true });
   await unlockList(member).expect(204);
-  expect(await getPoints(member)).toBe(120);
+  expect(await getPoints(server, member)).toBe(120);
 });
 
 test("a premium member's list is open until his period ends", async () => {

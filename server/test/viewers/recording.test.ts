@@ -4,6 +4,7 @@ import { profileViews } from '../../src/database/schema/views.js';
 import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { recordView } from '../../src/modules/viewers/record-view.service.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
+import { createMemberWithDevice } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { addViewer, addViewers, getOverview } from './support.js';
 
@@ -13,12 +14,6 @@ const countViews = () => server.context.database.$count(profileViews);
 const postView = (viewer, member) => viewer.api.post(`/members/${member.id}/views`);
 const createPair = (viewerOptions?) =>
   Promise.all([server.createMember(viewerOptions), server.createMember()]);
-
-async function createMemberWithDevice() {
-  const member = await server.createMember();
-  await member.api.post('/devices').send({ pushToken: 'token', platform: 'ios' }).expect(204);
-  return member;
-}
 
 test('20 parallel opens record one view', async () => {
   const [viewer, member] = await createPair();
@@ -89,14 +84,14 @@ test('a recorded view sends one event, which names no one', async () => {
 });
 
 test('the push about a view names no one', async () => {
-  await addViewer(server, await createMemberWithDevice());
+  await addViewer(server, await createMemberWithDevice(server));
   expect(server.context.pushSender.log.map(({ notification }) => notification)).toEqual([
     { title: 'Lapel', body: 'You have new activity.', data: { kind: 'viewer' } },
   ]);
 });
 
 test('views send at most one push an hour', async () => {
-  const member = await createMemberWithDevice();
+  const member = await createMemberWithDevice(server);
   await addViewers(server, member, 3);
   server.clock.advance(HOUR_MS);
   await addViewers(server, member, 2);
