@@ -18,11 +18,16 @@ async function deleteAndErase(member) {
   await runFinalErasure(server);
 }
 
-test('deletion hides the member and ends his session before the job runs', async () => {
+test('deletion hides the member before the job runs', async () => {
   const { member, partner } = await createEstablishedMember(server);
   await member.api.delete('/me').expect(204);
-  await member.api.get('/me').expect(401);
   await partner.api.get(`/members/${member.id}`).expect(404);
+});
+
+test('deletion ends the session before the job runs', async () => {
+  const { member } = await createEstablishedMember(server);
+  await member.api.delete('/me').expect(204);
+  await member.api.get('/me').expect(401);
 });
 
 test('no table holds his email, name, photos, location or posts', async () => {

@@ -17,10 +17,16 @@ test('the export holds what he has given and written', async () => {
   }
 });
 
-test('the export lists his profile and chat photos, and he can read each', async () => {
+test('the export lists his profile and chat photos', async () => {
   const { member, photoIds } = await createEstablishedMember(server);
   const { photos } = (await getExport(member)).body;
   expect(photos.map(({ id }) => id).sort()).toEqual(photoIds.sort());
+});
+
+test('he can read each photo of his export', async () => {
+  const { member, photoIds } = await createEstablishedMember(server);
+  const { photos } = (await getExport(member)).body;
+  expect(photos).toHaveLength(photoIds.length);
   for (const { id } of photos) await member.api.get(`/photos/${id}?size=full`).expect(200);
 });
 

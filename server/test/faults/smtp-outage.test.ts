@@ -25,11 +25,17 @@ async function startServerBehindSmtpProxy() {
   return { mails, proxy, member, server, requestCode };
 }
 
-test('without SMTP, a code request gets a 503 and signed-in members carry on', async () => {
-  const { proxy, member, server, requestCode } = await startServerBehindSmtpProxy();
+test('without SMTP, a code request gets a 503', async () => {
+  const { proxy, requestCode } = await startServerBehindSmtpProxy();
   proxy.cut();
   const response = await requestCode();
   expect([response.status, response.body.code]).toEqual([503, 'service_unavailable']);
+});
+
+test('after a failed mail, the server still answers signed-in members', async () => {
+  const { proxy, member, server, requestCode } = await startServerBehindSmtpProxy();
+  proxy.cut();
+  await requestCode().expect(503);
   await server.createClient(member).get('/me').expect(200);
 });
 

@@ -107,9 +107,16 @@ test.each([
   expect(await checkForNewPosts(reader, loadedAt, radiusKm)).toBe(expected);
 });
 
-test("a loaded post and the reader's own post are not new", async () => {
+test('a loaded post is not new', async () => {
   const reader = await server.createMember();
   await postStatus(await server.createMember(), 'loaded');
+  const { loadedAt } = (await reader.api.get('/feed')).body;
+  server.clock.advance(1000);
+  expect(await checkForNewPosts(reader, loadedAt)).toBe(false);
+});
+
+test("the reader's own post is not new", async () => {
+  const reader = await server.createMember();
   const { loadedAt } = (await reader.api.get('/feed')).body;
   server.clock.advance(1000);
   await postStatus(reader, 'own');

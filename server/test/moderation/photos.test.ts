@@ -62,13 +62,21 @@ test('of a concurrent approval and hiding, one applies and is logged', async () 
   expect((await moderator.api.get('/moderation/actions')).body.items).toHaveLength(1);
 });
 
-test('a hidden photo leaves the profile and the feed', async () => {
+test('a hidden photo leaves the profile', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
   const photo = await createPendingPhoto(target);
   await decidePhoto(moderator, photo, { kind: 'approvePhoto' });
   await hideReportedPhoto(moderator, await reportMember(reporter, target), photo).expect(204);
 
   expect((await reporter.api.get(`/members/${target.id}`)).text).not.toContain(photo.id);
+});
+
+test('a hidden photo leaves the feed', async () => {
+  const { reporter, target, moderator } = await createReportMembers(server);
+  const photo = await createPendingPhoto(target);
+  await decidePhoto(moderator, photo, { kind: 'approvePhoto' });
+  await hideReportedPhoto(moderator, await reportMember(reporter, target), photo).expect(204);
+
   expect((await reporter.api.get('/feed')).body.posts).toEqual([]);
 });
 

@@ -60,11 +60,17 @@ test('a suspended member sees the reason after a correct code', async () => {
   });
 });
 
-test('lifting a suspension restores sign-in and the grid', async () => {
-  const { reporter, target, moderator } = await createReportMembers(server);
+test('lifting a suspension restores sign-in', async () => {
+  const { target, moderator } = await createReportMembers(server);
   await suspendMember(moderator, target);
   await moderator.api.delete(`/moderation/suspensions/${target.id}`).expect(204);
   expect((await signInByCode(target.email)).body.memberId).toBe(target.id);
+});
+
+test('lifting a suspension returns the member to the grid', async () => {
+  const { reporter, target, moderator } = await createReportMembers(server);
+  await suspendMember(moderator, target);
+  await moderator.api.delete(`/moderation/suspensions/${target.id}`).expect(204);
   expect(await listIds(reporter)).toContain(target.id);
 });
 

@@ -18,9 +18,14 @@ test('a new profile photo is pending', async () => {
   expect((await member.api.get('/me')).body.photos).toEqual([{ id, thumbhash, state: 'pending' }]);
 });
 
-test('a chat photo skips approval and stays off the profile', async () => {
+test('a chat photo skips approval', async () => {
   const member = await server.createMember();
   expect((await uploadPhoto(member, { purpose: 'chat' })).body.state).toBe('approved');
+});
+
+test('a chat photo stays off the profile', async () => {
+  const member = await server.createMember();
+  expect((await uploadPhoto(member, { purpose: 'chat' })).status).toBe(200);
   expect((await member.api.get('/me')).body.photos).toEqual([]);
 });
 

@@ -57,10 +57,15 @@ test('blocking the three free rows reveals no one', async () => {
   expect(await getOverview(server, member)).toMatchObject({ freeViewers: [], viewerCount: 2 });
 });
 
-test('an unlock costs 50 points and lists every viewer', async () => {
+test('an unlock costs 50 points', async () => {
   const { member } = await createViewedMember();
   await unlockList(member).expect(204);
   expect(await getPoints(server, member)).toBe(70);
+});
+
+test('an unlock lists every viewer', async () => {
+  const { member } = await createViewedMember();
+  await unlockList(member).expect(204);
   expect((await getFullList(server, member)).viewers).toHaveLength(5);
 });
 

@@ -16,11 +16,17 @@ async function getChart(timeZone: string) {
   return days.map(({ viewCount }) => viewCount);
 }
 
-test('the count is of men, and the chart is of visits', async () => {
+test('the count has a returning viewer once', async () => {
   const [returningViewer] = await addViewers(server, member, 2);
   server.clock.advance(2 * DAY_MS);
   await recordView(server.context, returningViewer.id, member.id);
   expect((await getOverview(server, member)).viewerCount).toBe(2);
+});
+
+test('the chart has each visit of a returning viewer', async () => {
+  const [returningViewer] = await addViewers(server, member, 2);
+  server.clock.advance(2 * DAY_MS);
+  await recordView(server.context, returningViewer.id, member.id);
   expect(await getChart('UTC')).toEqual([0, 0, 0, 0, 2, 0, 1]);
 });
 
