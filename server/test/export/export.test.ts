@@ -53,6 +53,15 @@ test('an open report about him does not change his export', async () => {
   expect((await getExport(target)).body).toEqual(exportBeforeReport.body);
 });
 
+test('a dismissed report about him does not change his export', async () => {
+  const { reporter, target, moderator } = await createReportMembers(server);
+  const exportBeforeReport = await getExport(target);
+  await decideReport(moderator, await reportMember(reporter, target), { kind: 'dismiss' }).expect(
+    204,
+  );
+  expect((await getExport(target)).body).toEqual(exportBeforeReport.body);
+});
+
 test('the export holds no credential or hash', async () => {
   const { member } = await createEstablishedMember(server);
   expect((await getExport(member)).text).not.toMatch(/push-token|[\da-f]{64}/);

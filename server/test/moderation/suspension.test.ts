@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sendText } from '../chat/support.js';
+import { blockMember, sendText } from '../chat/support.js';
 import { listIds } from '../discover/support.js';
 import {
   createReportMembers,
@@ -49,6 +49,14 @@ test('only his chat partners are told that he is unavailable', async () => {
     memberIds: [reporter.id],
     event: { type: 'member.unavailable', memberId: target.id },
   });
+});
+
+test('a chat partner whom he blocked is not told of his suspension', async () => {
+  const { reporter, target, moderator } = await createReportMembers(server);
+  await sendText(server, target, reporter);
+  await blockMember(server, target, reporter);
+  await suspendMember(moderator, target);
+  expect(server.busMessages.at(-1)).toMatchObject({ type: 'deliver', memberIds: [] });
 });
 
 test('a suspended member sees the reason after a correct code', async () => {
