@@ -34,8 +34,6 @@ interface RouteDefinition<RouteAccess, Params, Query, Body, Response> {
   responseType?: string;
   /** Renders a refusal or a failure as an HTML page, in place of JSON. */
   renderErrorPage?(context: Context, error: ApiError): string;
-  /** `no-store` by default. */
-  cacheControl?: string;
   handle(input: {
     context: Context;
     session: RouteAccess extends 'public' ? null : Session;

@@ -39,7 +39,7 @@ async function handleRequest(context: Context, route: Route, request: Request, r
     body: route.body && parseInput(route.body, await readBody(route, request, response)),
   });
 
-  response.set('Cache-Control', route.cacheControl ?? 'no-store');
+  response.set('Cache-Control', 'no-store');
   if (!route.response) response.status(204).end();
   else if (route.responseType) response.type(route.responseType).send(result);
   else response.json(route.response.parse(result));

@@ -9,7 +9,7 @@ export const emailSchema = z
   .max(254)
   .check(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .normalize('NFKC')
   .overwrite((code) => code.replaceAll(/[\s-]/g, ''))

@@ -57,7 +57,7 @@ export async function getInviteStatus(
 }
 
 /** Throws `invite_invalid` alike for a malformed code, an unknown one and an inactive owner. */
-export async function requireInviterId(database: Queryable, typedCode: string): Promise<string> {
+async function requireInviterId(database: Queryable, typedCode: string): Promise<string> {
   const code = parseInviteCode(typedCode);
   const [inviter] = code
     ? await database

@@ -43,7 +43,7 @@ export const notificationSettingsSchema = z
   .object({ messages: z.boolean(), gifts: z.boolean(), viewers: z.boolean(), feed: z.boolean() })
   .meta({ id: 'NotificationSettings' });
 
-export const ownPhotoSchema = z
+const ownPhotoSchema = z
   .object({ id: z.uuid(), thumbhash: z.string(), state: z.enum(photoStates) })
   .meta({ id: 'OwnPhoto' });
 

@@ -11,7 +11,7 @@ import {
 } from './photos.schemas.js';
 import { removeProfilePhoto, reorderPhotos, uploadPhoto } from './photos.service.js';
 
-export const uploadsLimit: RateLimit = { name: 'photo-uploads', limit: 120, windowSeconds: 3600 };
+const uploadsLimit: RateLimit = { name: 'photo-uploads', limit: 120, windowSeconds: 3600 };
 
 export const photosRoutes = [
   defineRoute({
