@@ -5,6 +5,7 @@ import { messages } from '../../database/schema/chat.js';
 import { gifts, giftSends } from '../../database/schema/gifts.js';
 import { photos } from '../../database/schema/photos.js';
 import { createParameterError } from '../../http/api-error.js';
+import { findMessageSequence } from '../../rules/message-sequence.js';
 import { memoizeByObject } from '../../utils/memoize.js';
 import type { Message, MessagePage, MessageQuery } from './chat.schemas.js';
 import { requireParticipant } from './participants.js';
@@ -90,12 +91,10 @@ async function getSequence(
   parameter: keyof MessageQuery,
   messageId: string,
 ): Promise<number> {
-  const [message] = await database
-    .select({ sequence: messages.sequence })
-    .from(messages)
-    .where(and(eq(messages.id, messageId), eq(messages.conversationId, conversationId)));
-  if (!message) throw createParameterError(parameter, 'not a message of this conversation');
-  return message.sequence;
+  const sequence = await findMessageSequence(database, conversationId, messageId);
+  if (sequence === undefined)
+    throw createParameterError(parameter, 'not a message of this conversation');
+  return sequence;
 }
 
 /** Lists the newest page, the page that precedes `before`, or the page that follows `after`. */

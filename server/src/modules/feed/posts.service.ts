@@ -1,6 +1,6 @@
 import { and, asc, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import type { Transaction } from '../../database/connection.js';
+import type { Queryable, Transaction } from '../../database/connection.js';
 import { feedPosts } from '../../database/schema/feed.js';
 import { lockMembers, runTransaction } from '../../database/transaction.js';
 import { ApiError, createParameterError } from '../../http/api-error.js';
@@ -59,8 +59,17 @@ export async function createStatusPost(
 }
 
 /** Changes nothing when the post is unknown or another member's. */
-export async function deletePost(context: Context, userId: string, postId: string): Promise<void> {
-  await context.database
+export function deletePost(context: Context, userId: string, postId: string): Promise<void> {
+  return erasePost(context.database, userId, postId);
+}
+
+/** Keeps the row without its content. See `feedPosts.isDeleted`. */
+export async function erasePost(
+  database: Queryable,
+  userId: string,
+  postId: string,
+): Promise<void> {
+  await database
     .update(feedPosts)
     .set({ isDeleted: true, text: null, photoId: null })
     .where(and(eq(feedPosts.id, postId), eq(feedPosts.userId, userId)));

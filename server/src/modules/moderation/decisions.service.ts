@@ -9,6 +9,7 @@ import { ApiError, createParameterError } from '../../http/api-error.js';
 import { publishAccountChange } from '../../rules/account-events.js';
 import { publishAccountClosure } from '../../rules/account-status.js';
 import { syncMainPhoto } from '../../rules/main-photo.js';
+import { erasePost } from '../feed/posts.service.js';
 import { applyPhotoApproval, publishPhotoApproval } from '../photos/photo-review.js';
 import { logAction } from './action-log.service.js';
 import type { PhotoDecision, ReportDecision } from './moderation.schemas.js';
@@ -58,13 +59,6 @@ async function lockOpenReport(transaction: Transaction, moderatorId: string, rep
   return report;
 }
 
-async function removePost(transaction: Transaction, postId: string): Promise<void> {
-  await transaction
-    .update(feedPosts)
-    .set({ isDeleted: true, text: null, photoId: null })
-    .where(eq(feedPosts.id, postId));
-}
-
 /** Closes the report with one action. Any action but a dismissal also removes a reported post. */
 export async function decideReport(
   context: Context,
@@ -89,7 +83,7 @@ export async function decideReport(
       photoId: decision.kind === 'hidePhoto' ? decision.sourcePhotoId : null,
     });
 
-    if (evidence.post && !isDismissed) await removePost(transaction, evidence.post.id);
+    if (evidence.post && !isDismissed) await erasePost(transaction, targetId, evidence.post.id);
     if (decision.kind === 'hidePhoto') {
       await requireEvidencePhoto(transaction, reportId, decision.sourcePhotoId);
       await hidePhoto(transaction, decision.sourcePhotoId, 'approved');

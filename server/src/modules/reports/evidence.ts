@@ -7,6 +7,7 @@ import { giftSends } from '../../database/schema/gifts.js';
 import type { Evidence, EvidenceMessage } from '../../database/schema/moderation.js';
 import { photos } from '../../database/schema/photos.js';
 import { profiles } from '../../database/schema/profiles.js';
+import { findMessageSequence } from '../../rules/message-sequence.js';
 import { createUnavailableError } from '../../rules/visibility.js';
 import { calculateAge } from '../../utils/age.js';
 import { listProfilePhotos } from '../photos/photo-storage.js';
@@ -46,12 +47,9 @@ async function findPost(database: Database, { targetId, subject }: ReportScope) 
 }
 
 async function getSequence(database: Database, conversationId: string, messageId: string) {
-  const [message] = await database
-    .select({ sequence: messages.sequence })
-    .from(messages)
-    .where(and(eq(messages.id, messageId), eq(messages.conversationId, conversationId)));
-  if (!message) throw createUnavailableError();
-  return message.sequence;
+  const sequence = await findMessageSequence(database, conversationId, messageId);
+  if (sequence === undefined) throw createUnavailableError();
+  return sequence;
 }
 
 /** The messages up to the reported one, or the latest of a reported conversation; oldest first. */
