@@ -8,7 +8,6 @@ import { KM_PER_E2, RADIANS_PER_E2, type Cell } from '../../src/rules/distance.j
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { createMember, type MemberOptions } from '../create-member.js';
 import { createBio } from './bios.js';
-import type { SeededMember } from './seeded-members.js';
 import type { Identity } from './populations.js';
 import {
   createVariants,
@@ -18,6 +17,7 @@ import {
 } from './portrait-pool.js';
 import { storePortraits } from './portraits.js';
 import { createRandom } from './random.js';
+import type { SeededMember } from './seeded-members.js';
 
 const CONCURRENT_MEMBER_COUNT = 8;
 const CITY_ONLY_INTERVAL = 14;
@@ -132,8 +132,8 @@ export async function addDemoMembers(context: Context, area: Area): Promise<Seed
     });
     await storePortraits(context, member.id, portraitSet);
     if (memberNumber % PENDING_PHOTO_INTERVAL === 7) {
-      const scenes = createVariants(`pending-${memberNumber}`, 1);
-      await storePortraits(context, member.id, { ...portraitSet, scenes }, 'pending');
+      const variants = createVariants(`pending-${memberNumber}`, 1);
+      await storePortraits(context, member.id, { ...portraitSet, variants }, 'pending');
     }
     return member;
   }

@@ -1,12 +1,12 @@
 import type { Context } from '../../src/context.js';
 import { createMember, type MemberOptions } from '../create-member.js';
 import { testLogins } from '../test-logins.js';
-import type { SeededMembers, SeededMember } from './seeded-members.js';
 import { getBirthDate } from './demo-members.js';
 import type { Appearance, PortraitVariant } from './portrait-drawing.js';
 import { storePortraits } from './portraits.js';
+import type { SeededMembers, SeededMember } from './seeded-members.js';
 
-const scenes: PortraitVariant[] = [
+const variants: PortraitVariant[] = [
   { face: 'smile', clothingColor: '8a6d3b', backdrop: 'periwinkle' },
   { face: 'calm', clothingColor: 'f3efe8', backdrop: 'sage', isMirrored: true },
   { face: 'cheeky', clothingColor: '3b4a6b', backdrop: 'peach' },
@@ -21,7 +21,7 @@ export async function addLoginMembers(context: Context): Promise<Omit<SeededMemb
   ): Promise<SeededMember> {
     const birthDate = getBirthDate(age, context.clock.now());
     const member = await createMember(context, { birthDate, languages: ['pt', 'en'], ...options });
-    await storePortraits(context, member.id, { appearance, scenes });
+    await storePortraits(context, member.id, { appearance, variants });
     return member;
   }
 

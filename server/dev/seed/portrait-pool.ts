@@ -4,7 +4,7 @@ import { createRandom } from './random.js';
 /** The drawings that make up one member's photos. The first variant is his main photo. */
 export interface PortraitSet {
   appearance: Appearance;
-  scenes: PortraitVariant[];
+  variants: PortraitVariant[];
   isGray: boolean;
 }
 
@@ -51,7 +51,7 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
   return items[index % items.length] as Item;
 }
 
-/** Returns `count` scenes. A larger `count` with the same `key` extends the same list. */
+/** Returns `count` variants. A larger `count` with the same `key` extends the same list. */
 export function createVariants(key: string, count: number): PortraitVariant[] {
   const { helpers, datatype } = createRandom(`scenes-${key}`);
   const backdropNames = helpers.shuffle(Object.keys(backdrops) as PortraitVariant['backdrop'][]);
@@ -85,7 +85,7 @@ export function getPortraitSet(skinTone: SkinTone, index: number): PortraitSet {
       skinColor,
       hairColor: isGray ? GRAY_HAIR_COLOR : helpers.arrayElement(hairColors),
     },
-    scenes: createVariants(key, helpers.arrayElement([1, 1, 1, 2, 2, 2, 3, 4])),
+    variants: createVariants(key, helpers.arrayElement([1, 1, 1, 2, 2, 2, 3, 4])),
     isGray,
   };
 }

@@ -40,11 +40,11 @@ export async function getProcessedPortrait(
 export async function storePortraits(
   context: Context,
   userId: string,
-  { appearance, scenes }: { appearance: Appearance; scenes: PortraitVariant[] },
+  { appearance, variants }: { appearance: Appearance; variants: PortraitVariant[] },
   state: Photo['state'] = 'approved',
 ): Promise<Photo[]> {
   const storedPhotos: Photo[] = [];
-  for (const variant of scenes) {
+  for (const variant of variants) {
     const processed = await getProcessedPortrait(appearance, variant);
     storedPhotos.push(await storePhoto(context, { userId, purpose: 'profile', state, processed }));
   }
@@ -62,6 +62,6 @@ export function addPortraits(
   const skinTone = random.helpers.arrayElement(['pale', 'light', 'tan', 'brown', 'dark'] as const);
   const index = random.number.int(3);
   const { appearance } = getPortraitSet(skinTone, index);
-  const scenes = createVariants(`${skinTone}-${index}`, count);
-  return storePortraits(context, memberId, { appearance, scenes }, state);
+  const variants = createVariants(`${skinTone}-${index}`, count);
+  return storePortraits(context, memberId, { appearance, variants }, state);
 }

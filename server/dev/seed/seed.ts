@@ -3,7 +3,6 @@ import { roundToCell } from '../../src/rules/distance.js';
 import { LISBON } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';
 import { refreshDemoActivity } from './activity.js';
-import type { SeededMembers } from './seeded-members.js';
 import { seedChat } from './chat.js';
 import { addDemoMembers } from './demo-members.js';
 import { seedGifts } from './gifts.js';
@@ -11,6 +10,7 @@ import { addLoginMembers } from './login-members.js';
 import { seedModeration } from './moderation.js';
 import { lisbonPopulation, remotePopulations } from './populations.js';
 import { seedRelationships } from './relationships.js';
+import type { SeededMembers } from './seeded-members.js';
 import { seedViewers } from './viewers.js';
 import { seedWallet } from './wallet.js';
 
