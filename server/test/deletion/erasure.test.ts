@@ -77,6 +77,13 @@ test("the other member's chat keeps the text, from a deleted member", async () =
   ]);
 });
 
+test('his gift note leaves the chat before the job runs', async () => {
+  const { member, partner, conversationId } = await createEstablishedMember(server);
+  await member.api.delete('/me').expect(204);
+  const response = await partner.api.get(`/conversations/${conversationId}/messages`).expect(200);
+  expect(response.body.items.at(-1).gift).toMatchObject({ note: null });
+});
+
 test('an erasure that fails is finished by the next run', async () => {
   const { member } = await createEstablishedMember(server);
   vi.spyOn(server.context.mediaStore, 'remove').mockRejectedValueOnce(new Error('disk failure'));
