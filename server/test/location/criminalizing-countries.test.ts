@@ -12,6 +12,9 @@ import {
 
 const server = setUpTestServer();
 
+/** In Russia. Its assigned city is Narva, in Estonia. */
+const ivangorod = { latitude: 59.37, longitude: 28.22 };
+
 async function createMemberInDubai() {
   const member = await server.createMember();
   await sendPosition(member, positions.dubai).expect(200);
@@ -55,13 +58,19 @@ test('choosing a city there sets the mode to Off', async () => {
 });
 
 test('the nearest place decides when the assigned city is across the border', async () => {
-  const ivangorod = { latitude: 59.37, longitude: 28.22 };
   const response = await sendPosition(await server.createMember(), ivangorod);
   expect(response.body.location).toMatchObject({
     mode: 'off',
     cityName: 'Narva',
     protectedCountryCode: 'RU',
   });
+});
+
+test('choosing City only for a city across the border still needs the warning', async () => {
+  const member = await server.createMember();
+  await sendPosition(member, ivangorod).expect(200);
+  const response = await sendLocation(member, { mode: 'city' });
+  expect(response.body.location).toMatchObject({ mode: 'off', protectedCountryCode: 'RU' });
 });
 
 test('the assigned city decides when the nearest place is across the border', async () => {
