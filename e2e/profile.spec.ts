@@ -28,7 +28,7 @@ async function dragPointer(
   await page.mouse.up();
 }
 
-test('acceptance 12: Favorites follows each change and ends empty', async ({
+test('acceptance 12: favorites', async ({
   openApp,
   backend,
 }) => {
@@ -58,7 +58,7 @@ async function blockOpenProfile(page: Page, name: string) {
     .click();
 }
 
-test('acceptance 9: a block from the profile hides the profile and the tile', async ({
+test('a block from the profile hides the profile and the tile', async ({
   openApp,
   backend,
 }) => {
