@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 import { AuthorizedImage } from '@/components/ui/AuthorizedImage';
 import type { MemberSummary } from '@/services/generated/api';
 import type { PhotoSize } from '@/services/photo-source';
