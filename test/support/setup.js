@@ -24,49 +24,25 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// A throttled write could reach the storage during the next test.
-jest.mock('@tanstack/query-async-storage-persister', () => {
-  const actual = jest.requireActual('@tanstack/query-async-storage-persister');
-  return {
-    createAsyncStoragePersister: (options) =>
-      actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
-  };
-});
-
 const { notifyManager } = require('@tanstack/react-query');
 const { act, configure } = require('@testing-library/react-native');
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
 // react-query notifies components from a timer, which no `act` of a test encloses.
 notifyManager.setNotifyFunction(act);
 
-/** Stops `Date` at a fixed instant. Timers stay real. */
-function freezeDate() {
+/** The clock starts at a fixed instant, and advances only while a test waits for a condition. */
+function installFakeClock() {
   jest.useFakeTimers({
     now: new Date('2030-06-15T12:00:00Z'),
-    doNotFake: [
-      'hrtime',
-      'nextTick',
-      'performance',
-      'queueMicrotask',
-      'requestAnimationFrame',
-      'cancelAnimationFrame',
-      'requestIdleCallback',
-      'cancelIdleCallback',
-      'setImmediate',
-      'clearImmediate',
-      'setInterval',
-      'clearInterval',
-      'setTimeout',
-      'clearTimeout',
-    ],
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
   });
 }
 
-// Once for the constants of a test file, and again for each test.
-freezeDate();
-beforeEach(freezeDate);
+// Once for the constants of a test file, and again for each test, which drops earlier timers.
+installFakeClock();
+beforeEach(installFakeClock);
 
 beforeEach(async () => {
   const { Image } = require('expo-image');
