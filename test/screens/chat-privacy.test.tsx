@@ -16,6 +16,7 @@ describe('under the app lock', () => {
 
   test('a message is read only when the lock no longer covers it', async () => {
     const { socket, receiveMessage, setAppState } = await renderCoveredChat(conversationRoute);
+    await screen.findByText('Message 1', { includeHiddenElements: true });
     await receiveMessage(buildMessage(2));
     await screen.findByText('Message 2', { includeHiddenElements: true });
     expect(socket.listSent('message.read')).toEqual([]);
@@ -40,6 +41,7 @@ describe('a picked photo', () => {
       getKeptUri: (key) => key,
       appendToForm: async () => undefined,
       remove: jest.fn(),
+      removeAll: jest.fn(),
     };
     const chat = await renderChat(conversationRoute, { adapters: { photoFiles } });
     fireEvent.press(await screen.findByRole('button', { name: 'Send a photo' }));
