@@ -1,13 +1,11 @@
 const path = require('node:path');
 
-const {
-  API_URL,
-  EAS_BUILD_PROFILE,
-  GOOGLE_MAPS_ANDROID_KEY,
-  GOOGLE_MAPS_IOS_KEY,
-  GOOGLE_SERVICES_JSON,
-  GOOGLE_SERVICES_PLIST,
-} = process.env;
+const API_URL = process.env.API_URL;
+const EAS_BUILD_PROFILE = process.env.EAS_BUILD_PROFILE;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 if (EAS_BUILD_PROFILE === 'production' && !(hasFirebase && API_URL?.startsWith('https://'))) {

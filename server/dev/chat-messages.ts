@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../src/context.js';
 import type { Message } from '../src/modules/chat/chat.schemas.js';
-import { sendMessage, type MessageContent } from '../src/modules/chat/send.service.js';
+import { sendMessage, type MessagePayload } from '../src/modules/chat/send.service.js';
 import { storePhoto } from '../src/modules/photos/photo-storage.js';
 import { getPortraitSet } from './seed/portrait-pool.js';
 import { getProcessedPortrait } from './seed/portraits.js';
@@ -11,7 +11,7 @@ function sendContent(
   context: Context,
   senderId: string,
   recipientId: string,
-  content: MessageContent,
+  content: MessagePayload,
 ) {
   const sender = { memberId: senderId, isPremium: true };
   return sendMessage(context, sender, { clientId: randomUUID(), recipientId, content });

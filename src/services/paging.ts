@@ -23,3 +23,9 @@ export function keepFirstPage<Data>(data: Data): Data {
   if (!isInfiniteData(data)) return data;
   return { ...data, pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
 }
+
+/** JSON stores the first page's undefined cursor as null, which the API refuses. */
+export function restorePageParams<Data>(data: Data): Data {
+  if (!isInfiniteData(data)) return data;
+  return { ...data, pageParams: data.pageParams.map((pageParam) => pageParam ?? undefined) };
+}

@@ -6,7 +6,7 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { DAY_MS } from '@/constants/durations';
-import { keepFirstPage } from './paging';
+import { keepFirstPage, restorePageParams } from './paging';
 import { isRetryable } from './request-error';
 
 declare module '@tanstack/react-query' {
@@ -66,5 +66,6 @@ export function createQueryPersistence(): QueryPersistence {
       shouldDehydrateMutation: () => false,
       serializeData: keepFirstPage,
     },
+    hydrateOptions: { defaultOptions: { deserializeData: restorePageParams } },
   };
 }

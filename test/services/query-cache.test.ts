@@ -1,7 +1,11 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import { removeCachedMember, updateCachedMember } from '@/services/member-cache';
-import { keepFirstPage } from '@/services/paging';
-import { serializeRecentQueries } from '@/services/query-client';
+import { cursorPaging, keepFirstPage } from '@/services/paging';
+import { createQueryPersistence, serializeRecentQueries } from '@/services/query-client';
 import { buildMember } from '../support/factories';
 
 const [first, second] = [buildMember(), buildMember()];
@@ -45,4 +49,18 @@ test('many queries of one prefix do not displace an older query of another', () 
     ...Array(20).fill('discover'),
     'me',
   ]);
+});
+
+test('a restored list starts again without a cursor', async () => {
+  const [storingClient, restoringClient] = [createClient(), createClient()];
+  const queryFn = () => ({ nextCursor: null });
+  await storingClient.fetchInfiniteQuery({
+    queryKey: ['list'],
+    queryFn,
+    ...cursorPaging,
+    meta: { isPersisted: true },
+  });
+  await persistQueryClientSave({ queryClient: storingClient, ...createQueryPersistence() });
+  await persistQueryClientRestore({ queryClient: restoringClient, ...createQueryPersistence() });
+  expect(restoringClient.getQueryData(['list']).pageParams).toEqual([undefined]);
 });

@@ -19,7 +19,7 @@ export interface Sender {
   isPremium: boolean;
 }
 
-export type MessageContent =
+export type MessagePayload =
   | { kind: 'text'; body: string }
   | { kind: 'photo'; photoId: string }
   | { kind: 'gift'; giftSendId: string };
@@ -27,7 +27,7 @@ export type MessageContent =
 export interface OutgoingMessage {
   clientId: string;
   recipientId: string;
-  content: MessageContent;
+  content: MessagePayload;
 }
 
 export interface StoredMessage extends MessageKey {
