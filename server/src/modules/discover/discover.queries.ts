@@ -10,7 +10,7 @@ import { addDuration, DAY_MS, MINUTE_MS } from '../../utils/time.js';
 import { matchesFilters } from './discover.filters.js';
 import type { Filters, SearchRequest } from './discover.schemas.js';
 
-// The grid's queries are SQL text: Drizzle's query builder took a third of the request's CPU time.
+// The grid's queries are SQL text: Drizzle's query builder took a quarter of the request's CPU time.
 
 export interface Search {
   requesterId: string;
