@@ -28,10 +28,7 @@ async function dragPointer(
   await page.mouse.up();
 }
 
-test('acceptance 12: favorites', async ({
-  openApp,
-  backend,
-}) => {
+test('acceptance 12: favorites', async ({ openApp, backend }) => {
   await backend.createMember({ displayName: 'Rafael' });
   const page = await openApp(await backend.createMember());
   await pressButton(page, 'Favorites');
@@ -58,10 +55,7 @@ async function blockOpenProfile(page: Page, name: string) {
     .click();
 }
 
-test('a block from the profile hides the profile and the tile', async ({
-  openApp,
-  backend,
-}) => {
+test('a block from the profile hides the profile and the tile', async ({ openApp, backend }) => {
   const andre = await backend.createMember({ displayName: 'Andre' });
   const rafael = await backend.createMember({ displayName: 'Rafael' });
   const blockerPage = await openApp(andre);
