@@ -4,7 +4,8 @@ import { useDependencies } from '@/context/dependencies';
 import { useToast } from '@/context/toast';
 import { cacheMessage, cacheReceipt } from '@/services/chat-cache';
 import { chatKeys } from '@/services/chat-keys';
-import { getDetailOptions, synchronizeChats } from '@/services/chat-queries';
+import { synchronizeChats } from '@/services/chat-queries';
+import { getConversationDetail } from '@/services/chat.service';
 import type { Message } from '@/services/generated/api';
 import { findCachedMember } from '@/services/member-cache';
 import { draftChanged } from '@/store/chat.slice';
@@ -14,8 +15,7 @@ import { useServerEvent } from './use-server-event';
 /** Returns the function that announces a received message inside the app, without its text. */
 function useMessageBanner(): (message: Message) => Promise<void> {
   const { t } = useTranslation();
-  const dependencies = useDependencies();
-  const { navigationRef, queryClient } = dependencies;
+  const { apiClient, navigationRef, queryClient } = useDependencies();
   const { notifications } = useMe();
   const showToast = useToast();
   const isAppCovered = useIsAppCovered();
@@ -27,15 +27,20 @@ function useMessageBanner(): (message: Message) => Promise<void> {
     return ids.includes(senderId) || ids.includes(conversationId);
   }
 
+  // Not a query: `synchronizeChats` cancels and removes the chat queries that no screen observes.
+  async function findDisplayName(memberId: string): Promise<string | undefined> {
+    const cachedMember = findCachedMember(queryClient, memberId);
+    if (cachedMember) return cachedMember.displayName;
+    const detail = await getConversationDetail(apiClient, memberId).catch(() => undefined);
+    return detail?.member?.displayName;
+  }
+
   return async (message) => {
     const isGift = message.kind === 'gift';
     const isEnabled = notifications[isGift ? 'gifts' : 'messages'];
     if (!isEnabled || isAppCovered || isShownOnScreen(message)) return;
     const memberId = message.senderId;
-    if (!findCachedMember(queryClient, memberId)) {
-      await queryClient.prefetchQuery(getDetailOptions(dependencies, memberId));
-    }
-    const name = findCachedMember(queryClient, memberId)?.displayName;
+    const name = await findDisplayName(memberId);
     if (!name) return;
 
     showToast({

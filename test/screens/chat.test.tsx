@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as TextBubbleModule from '@/components/chat/TextBubble';
 import { getCachedHistory } from '@/services/message-history';
 import { buildConversation, buildMessage, CONVERSATION_ID, rafael } from '../support/chat';
+import { createDeferred } from '../support/deferred';
 import { buildMe, buildMember, buildPhoto, MEMBER_ID } from '../support/factories';
 import { chatsRoute, conversationRoute, renderChat, sendText } from '../support/render-chat';
 
@@ -176,6 +177,21 @@ describe('in-app banners', () => {
     await receiveMessage(buildMessage(2));
     expect(await screen.findByText('New message from Rafael')).toBeVisible();
     expect(screen.queryByText(/Message 2/)).toBeNull();
+  });
+
+  test('name a new sender whose message arrives while the chats load', async () => {
+    const listResponse = createDeferred();
+    const detailResponse = createDeferred();
+    const { receiveMessage } = await renderChat(otherRoute, {
+      responses: {
+        'GET /conversations': () => listResponse.promise,
+        [`GET /members/${rafael.id}/conversation`]: () => detailResponse.promise,
+      },
+    });
+    await receiveMessage(buildMessage(1));
+    await act(async () => listResponse.resolve({ items: [], nextCursor: null }));
+    await act(async () => detailResponse.resolve({ member: rafael }));
+    expect(await screen.findByText('New message from Rafael')).toBeVisible();
   });
 
   test('follow the messages switch', async () => {
