@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/mysql2';
 import { migrate } from 'drizzle-orm/mysql2/migrator';
 import { createConnection, escapeId } from 'mysql2/promise';
-import { closeDatabase, connectDatabase } from './connection.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -24,10 +24,11 @@ async function createDatabase(databaseUrl: string): Promise<void> {
 /** Creates the database if it is absent, then applies the pending migrations. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await createDatabase(databaseUrl);
-  const database = connectDatabase(databaseUrl);
+  // Not the pool of `connectDatabase`, whose timeout would interrupt a long migration.
+  const connection = await createConnection(databaseUrl);
   try {
-    await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrate(drizzle(connection), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
-    await closeDatabase(database);
+    await connection.end();
   }
 }
