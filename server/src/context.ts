@@ -8,6 +8,7 @@ import type { PushSender } from './adapters/push-sender.js';
 import type { RateLimiter } from './adapters/rate-limiter.js';
 import type { ReceiptVerifier } from './adapters/receipt-verifier.js';
 import type { Database } from './database/connection.js';
+import type { TaskQueue } from './jobs/task-queue.js';
 import type { Keys } from './keys.js';
 import type { Settings } from './settings.js';
 
@@ -26,4 +27,5 @@ export interface Context {
   rateLimiter: RateLimiter;
   pushSender: PushSender;
   receiptVerifier: ReceiptVerifier;
+  taskQueue: TaskQueue;
 }

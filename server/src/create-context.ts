@@ -8,6 +8,7 @@ import { unavailableReceiptVerifier } from './adapters/receipt-verifier.js';
 import { connectRedis } from './adapters/redis.js';
 import type { Context } from './context.js';
 import { closeDatabase, connectDatabase } from './database/connection.js';
+import { createTaskQueue } from './jobs/task-queue.js';
 import { deriveKeys } from './keys.js';
 import { createLogger } from './logger.js';
 import type { Settings } from './settings.js';
@@ -29,11 +30,13 @@ export function createContext(settings: Settings, overrides: Partial<Context> = 
     rateLimiter: redis ? createRedisRateLimiter(redis) : createMemoryRateLimiter(),
     pushSender: unavailablePushSender,
     receiptVerifier: unavailableReceiptVerifier,
+    taskQueue: createTaskQueue(logger),
     ...overrides,
   };
 }
 
 export async function closeContext(context: Context): Promise<void> {
+  await context.taskQueue.drain();
   context.redis?.disconnect();
   await closeDatabase(context.database);
 }

@@ -61,10 +61,11 @@ async function pushToOfflineReaders(context: Context, author: Author): Promise<v
 
 /**
  * Tells the members near the author about a new post, without naming it or him. Call it after
- * commit; it never throws. Readers whom it does not reach learn of the post when the app next polls.
+ * commit. It is queued because it scans the author's area; readers whom it does not reach learn of
+ * the post when the app next polls.
  */
-export async function announcePost(context: Context, authorId: string): Promise<void> {
-  try {
+export function announcePost(context: Context, authorId: string): void {
+  context.taskQueue.add('post announcement', async () => {
     const [author] = await context.database
       .select()
       .from(searchRows)
@@ -72,7 +73,5 @@ export async function announcePost(context: Context, authorId: string): Promise<
     if (!author) return;
     await publishToOnlineReaders(context, author);
     await pushToOfflineReaders(context, author);
-  } catch (error) {
-    context.logger.error({ error }, 'post announcement failed');
-  }
+  });
 }

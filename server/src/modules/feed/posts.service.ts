@@ -55,7 +55,7 @@ export async function createStatusPost(
     await insertPosts(transaction, [{ id, userId, kind: 'status', text, createdAt }]);
     return true;
   });
-  if (isCreated) await announcePost(context, userId);
+  if (isCreated) announcePost(context, userId);
 }
 
 /** Changes nothing when the post is unknown or another member's. */

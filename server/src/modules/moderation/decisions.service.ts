@@ -112,7 +112,7 @@ export async function decidePhoto(
       await logAction(context, transaction, { ...action, memberId: result.ownerId });
       return result;
     });
-    await publishPhotoApproval(context, approval);
+    publishPhotoApproval(context, approval);
     return;
   }
   const ownerId = await runTransaction(context.database, async (transaction) => {

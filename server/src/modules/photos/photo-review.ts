@@ -41,17 +41,14 @@ export async function applyPhotoApproval(
   return { ownerId: photo.userId, isPosted };
 }
 
-export async function publishPhotoApproval(
-  context: Context,
-  { ownerId, isPosted }: PhotoApproval,
-): Promise<void> {
+export function publishPhotoApproval(context: Context, { ownerId, isPosted }: PhotoApproval): void {
   publishAccountChange(context, ownerId);
-  if (isPosted) await announcePost(context, ownerId);
+  if (isPosted) announcePost(context, ownerId);
 }
 
 export async function approvePhoto(context: Context, photoId: string): Promise<void> {
   const approval = await runTransaction(context.database, (transaction) =>
     applyPhotoApproval(transaction, photoId, context.clock.now()),
   );
-  await publishPhotoApproval(context, approval);
+  publishPhotoApproval(context, approval);
 }

@@ -64,5 +64,5 @@ export async function completeSetup(
   });
 
   if (result?.inviterId) publishAccountChange(context, result.inviterId);
-  if (result?.hasJoinedPost) await announcePost(context, memberId);
+  if (result?.hasJoinedPost) announcePost(context, memberId);
 }
