@@ -1,4 +1,5 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { LocalPhoto } from '@/adapters/photo-files';
 import { useDependencies } from '@/context/dependencies';
@@ -12,6 +13,7 @@ import { OWN_PHOTOS_SCOPE, updateCachedPhotos } from './use-own-photos';
 const UPLOAD_MUTATION_KEY = ['profile-photo-upload'];
 
 export interface PhotoUpload {
+  clientId: string;
   photo: LocalPhoto;
   /** From 0 to 1. */
   progress: number;
@@ -30,38 +32,38 @@ export function usePhotoUploads() {
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
   const freeCount = limits.photoMaxCount - useMe().photos.length - uploads.length;
 
-  function updateUpload(photo: LocalPhoto, changes: Partial<PhotoUpload>) {
+  function updateUpload(clientId: string, changes: Partial<PhotoUpload>) {
     setUploads((current) =>
-      current.map((upload) => (upload.photo === photo ? { ...upload, ...changes } : upload)),
+      current.map((upload) => (upload.clientId === clientId ? { ...upload, ...changes } : upload)),
     );
   }
 
-  function discardUpload(photo: LocalPhoto) {
-    setUploads((current) => current.filter((upload) => upload.photo !== photo));
+  function discardUpload({ clientId, photo }: PhotoUpload) {
+    setUploads((current) => current.filter((upload) => upload.clientId !== clientId));
     photoFiles.remove(photo.uri);
   }
 
   const { mutate: startUpload } = useMutation({
     mutationKey: UPLOAD_MUTATION_KEY,
     scope: OWN_PHOTOS_SCOPE,
-    async mutationFn(photo: LocalPhoto) {
+    async mutationFn({ clientId, photo }: PhotoUpload) {
       const { uri } = await photoFiles.compress(photo);
-      const onProgress = (progress: number) => updateUpload(photo, { progress });
-      return uploadPhoto(dependencies, { uri, purpose: 'profile', onProgress }).finally(() =>
-        photoFiles.remove(uri),
+      const onProgress = (progress: number) => updateUpload(clientId, { progress });
+      return uploadPhoto(dependencies, { uri, purpose: 'profile', clientId, onProgress }).finally(
+        () => photoFiles.remove(uri),
       );
     },
-    async onSuccess({ id, thumbhash, state }, photo) {
+    async onSuccess({ id, thumbhash, state }, upload) {
       await updateCachedPhotos(queryClient, (photos) => [
         ...photos.filter((cached) => cached.id !== id),
         { id, thumbhash, state },
       ]);
-      discardUpload(photo);
+      discardUpload(upload);
     },
-    onError(error, photo) {
+    onError(error, upload) {
       showError(error);
-      if (isRetryable(error)) updateUpload(photo, { hasFailed: true });
-      else discardUpload(photo);
+      if (isRetryable(error)) updateUpload(upload.clientId, { hasFailed: true });
+      else discardUpload(upload);
     },
   });
 
@@ -73,8 +75,9 @@ export function usePhotoUploads() {
     }
     for (const { uri } of pickedPhotos.slice(freeCount)) photoFiles.remove(uri);
     for (const photo of pickedPhotos.slice(0, freeCount)) {
-      setUploads((current) => [...current, { photo, progress: 0, hasFailed: false }]);
-      startUpload(photo);
+      const upload = { clientId: randomUUID(), photo, progress: 0, hasFailed: false };
+      setUploads((current) => [...current, upload]);
+      startUpload(upload);
     }
   }
 
@@ -82,9 +85,9 @@ export function usePhotoUploads() {
     uploads,
     discardUpload,
     addPhotos: () => addPhotos().catch(showError),
-    retryUpload(photo: LocalPhoto) {
-      updateUpload(photo, { progress: 0, hasFailed: false });
-      startUpload(photo);
+    retryUpload(upload: PhotoUpload) {
+      updateUpload(upload.clientId, { progress: 0, hasFailed: false });
+      startUpload(upload);
     },
   };
 }

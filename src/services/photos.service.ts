@@ -7,6 +7,8 @@ interface UploadOptions {
   /** A file from `photoFiles.compress`. */
   uri: string;
   purpose: 'profile' | 'chat';
+  /** The same for each attempt, so that a retry after a lost response stores no second photo. */
+  clientId: string;
   /** Receives the sent fraction, from 0 to 1. */
   onProgress?(progress: number): void;
   signal?: AbortSignal;
@@ -14,10 +16,11 @@ interface UploadOptions {
 
 export async function uploadPhoto(
   { apiClient, photoFiles }: { apiClient: ApiClient; photoFiles: PhotoFiles },
-  { uri, purpose, onProgress, signal }: UploadOptions,
+  { uri, purpose, clientId, onProgress, signal }: UploadOptions,
 ) {
   const body = new FormData();
   body.append('purpose', purpose);
+  body.append('clientId', clientId);
   await photoFiles.appendToForm(body, uri);
   return apiClient.request('post', '/photos', {
     body,

@@ -81,8 +81,8 @@ export function PhotoEditor() {
             {upload ? (
               <UploadSlot
                 upload={upload}
-                onRetry={() => retryUpload(upload.photo)}
-                onDiscard={() => discardUpload(upload.photo)}
+                onRetry={() => retryUpload(upload)}
+                onDiscard={() => discardUpload(upload)}
               />
             ) : (
               <EmptySlot isNext={uploadIndex === uploads.length} onPress={addPhotos} />

@@ -16,7 +16,7 @@ type MessagePayload = { recipientId: string } & (
   { kind: 'text'; body: string } | { kind: 'photo'; photo: UnsentPhoto }
 );
 
-/** An upload that is never sent, as after a lost acknowledgement, is purged by the server. */
+/** The server purges an upload that is never sent. */
 async function uploadChatPhoto(
   services: OutboxServices,
   photo: UnsentPhoto,
@@ -27,6 +27,7 @@ async function uploadChatPhoto(
   const { id } = await uploadPhoto(services, {
     uri: photoFiles.getKeptUri(photo.fileKey),
     purpose: 'chat',
+    clientId,
     signal,
     onProgress: (progress) => queryClient.setQueryData(chatKeys.uploadProgress(clientId), progress),
   });

@@ -1,4 +1,4 @@
-import { index, mysqlEnum, mysqlTable, smallint, tinyint } from 'drizzle-orm/mysql-core';
+import { index, mysqlEnum, mysqlTable, smallint, tinyint, unique } from 'drizzle-orm/mysql-core';
 import { asciiColumn, instantColumn, uuidColumn } from '../columns.js';
 import { memberIdColumn } from './accounts.js';
 
@@ -9,6 +9,8 @@ export const photos = mysqlTable(
   {
     id: uuidColumn().primaryKey(),
     userId: memberIdColumn(),
+    /** The uploader's idempotency key. */
+    clientId: uuidColumn(),
     /** A chat photo is private to its owner and `recipientId`; evidence, to moderators. */
     purpose: mysqlEnum(['profile', 'chat', 'evidence']).notNull(),
     /** Set when a chat photo is sent. */
@@ -22,6 +24,7 @@ export const photos = mysqlTable(
   },
   (table) => [
     index('photos_owner').on(table.userId, table.purpose, table.sortOrder),
+    unique('photos_client_id').on(table.userId, table.clientId),
     index('photos_review_queue').on(table.state, table.createdAt),
     index('photos_unsent').on(table.purpose, table.recipientId, table.createdAt),
   ],

@@ -16,6 +16,7 @@ export { processPhoto, type ProcessedPhoto } from './photo-processing.js';
 export type Photo = typeof photos.$inferSelect;
 
 interface NewPhoto extends Pick<Photo, 'userId' | 'purpose' | 'state'> {
+  clientId?: string;
   processed: ProcessedPhoto;
 }
 
@@ -47,6 +48,20 @@ export function listProfilePhotos(database: Queryable, userId: string): Promise<
     .orderBy(asc(photos.sortOrder));
 }
 
+/** The photo that an earlier upload with this `clientId` stored. */
+export async function findUploadedPhoto(
+  database: Queryable,
+  userId: string,
+  clientId: string | null | undefined,
+): Promise<Photo | undefined> {
+  if (!clientId) return undefined;
+  const [photo] = await database
+    .select()
+    .from(photos)
+    .where(and(eq(photos.userId, userId), eq(photos.clientId, clientId)));
+  return photo;
+}
+
 /** Throws `photo_limit_reached` when the profile is full. */
 export async function getNextSortOrder(database: Queryable, userId: string): Promise<number> {
   const photoCount = (await listProfilePhotos(database, userId)).length;
@@ -66,13 +81,16 @@ async function requireUndeletedOwner(transaction: Transaction, userId: string): 
   if (deletedCount > 0) throw new ApiError('unauthorized', 'the account is deleted');
 }
 
+/** Returns the stored photo, and inserts none, when a parallel upload with `clientId` came first. */
 async function insertPhoto(
   transaction: Transaction,
   fields: Omit<Photo, 'sortOrder'>,
 ): Promise<Photo> {
-  const { userId, purpose } = fields;
+  const { userId, clientId, purpose } = fields;
   await lockMembers(transaction, userId);
   if (purpose !== 'evidence') await requireUndeletedOwner(transaction, userId);
+  const storedPhoto = await findUploadedPhoto(transaction, userId, clientId);
+  if (storedPhoto) return storedPhoto;
   const sortOrder = purpose === 'profile' ? await getNextSortOrder(transaction, userId) : 0;
   const photo = { ...fields, sortOrder };
   await transaction.insert(photos).values(photo);
@@ -85,25 +103,33 @@ async function insertPhoto(
  * to the member's others. It opens its own transaction: do not call it inside one.
  */
 export async function storePhoto(context: Context, newPhoto: NewPhoto): Promise<Photo> {
-  const { processed, ...ownership } = newPhoto;
+  const { processed, clientId = null, ...ownership } = newPhoto;
   const { thumbhash, width, height } = processed;
   const id = randomUUID();
   const createdAt = context.clock.now();
-  const fields = { ...ownership, id, recipientId: null, thumbhash, width, height, createdAt };
-  let isCommitSent = false;
+  const fields = {
+    ...ownership,
+    id,
+    clientId,
+    recipientId: null,
+    thumbhash,
+    width,
+    height,
+    createdAt,
+  };
+  let mayBeStored = false;
   try {
     for (const size of photoSizes) {
       await context.mediaStore.write(getMediaKey(id, size), processed[size]);
     }
     return await runTransaction(context.database, async (transaction) => {
       const photo = await insertPhoto(transaction, fields);
-      isCommitSent = true;
+      mayBeStored = photo.id === id;
       return photo;
     });
-  } catch (error) {
+  } finally {
     // A commit whose answer was lost may have stored the row, which then needs its files.
-    if (!isCommitSent) await removePhotoFiles(context, id);
-    throw error;
+    if (!mayBeStored) await removePhotoFiles(context, id);
   }
 }
 

@@ -12,6 +12,7 @@ export const photoQuerySchema = z.object({ size: z.enum(photoSizes).default('ful
 export const photoUploadSchema = z.object({
   file: binarySchema,
   purpose: z.enum(['profile', 'chat']).default('profile'),
+  clientId: idSchema.optional().describe('A repeated upload returns the photo stored for this id.'),
 });
 
 export const uploadedPhotoSchema = z

@@ -9,6 +9,7 @@ import { requireFinishedSetup, type Session } from '../../rules/sessions.js';
 import { createUnavailableError } from '../../rules/visibility.js';
 import { processPhoto } from './photo-processing.js';
 import {
+  findUploadedPhoto,
   getNextSortOrder,
   listProfilePhotos,
   removePhotoFiles,
@@ -21,14 +22,17 @@ import type { PhotoUpload } from './photos.schemas.js';
 export async function uploadPhoto(
   context: Context,
   session: Session,
-  { file, purpose }: PhotoUpload,
+  { file, purpose, clientId }: PhotoUpload,
 ): Promise<Photo> {
   const userId = session.memberId;
   if (purpose === 'chat') requireFinishedSetup(session);
+  const storedPhoto = await findUploadedPhoto(context.database, userId, clientId);
+  if (storedPhoto) return storedPhoto;
   // Refuses a photo past the limit before the costly decoding. `storePhoto` checks it again.
   if (purpose === 'profile') await getNextSortOrder(context.database, userId);
   const state = purpose === 'profile' ? 'pending' : 'approved';
-  return storePhoto(context, { userId, purpose, state, processed: await processPhoto(file) });
+  const processed = await processPhoto(file);
+  return storePhoto(context, { userId, clientId, purpose, state, processed });
 }
 
 async function listLockedPhotoIds(transaction: Transaction, userId: string): Promise<string[]> {
