@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { useScrollBottomPadding } from '@/hooks/use-insets';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
 
 interface PagedListProps<Item> extends Omit<
@@ -52,6 +53,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={1}
