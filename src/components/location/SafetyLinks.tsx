@@ -6,7 +6,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { useBlockedMembers } from '@/hooks/use-blocks';
 import { useAppSelector } from '@/hooks/use-store';
+import { formatListCount } from '@/utils/format-list-count';
 
 const links = [
   { routeName: 'BlockedMembers', icon: Ban },
@@ -19,7 +21,11 @@ export function SafetyLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAppLockEnabled = useAppSelector((state) => state.preferences.isAppLockEnabled);
-  const appLockValue = isAppLockEnabled ? t('settings.on') : t('settings.off');
+  const { query, blockedMembers } = useBlockedMembers();
+  const valuesByRoute: Record<string, string | undefined> = {
+    BlockedMembers: formatListCount(t, blockedMembers, query.hasNextPage),
+    AppLock: isAppLockEnabled ? t('settings.on') : t('settings.off'),
+  };
   return (
     <Card className="py-2">
       {links.map(({ routeName, icon }) => (
@@ -27,7 +33,7 @@ export function SafetyLinks() {
           key={routeName}
           icon={icon}
           label={t(`location.privacy.links.${routeName}`)}
-          value={routeName === 'AppLock' ? appLockValue : undefined}
+          value={valuesByRoute[routeName]}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}

@@ -11,20 +11,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useFavorites } from '@/hooks/use-favorites';
 import { useMe } from '@/hooks/use-me';
 import { limits } from '@/services/generated/constants';
-
-function useFavoriteCountLabel(): string | undefined {
-  const { t } = useTranslation();
-  const { query, favorites } = useFavorites();
-  if (!favorites?.length) return undefined;
-  const count = favorites.length;
-  return query.hasNextPage ? t('profile.me.favoriteCountMinimum', { count }) : String(count);
-}
+import { formatListCount } from '@/utils/format-list-count';
 
 export function MeMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, location } = useMe();
-  const favoriteCountLabel = useFavoriteCountLabel();
+  const { query, favorites } = useFavorites();
   return (
     <Card className="py-2">
       {role === 'moderator' && (
@@ -37,7 +30,7 @@ export function MeMenu() {
       <ListRow
         icon={Star}
         label={t('profile.favorites.title')}
-        value={favoriteCountLabel}
+        value={formatListCount(t, favorites, query.hasNextPage)}
         onPress={() => navigation.navigate('Favorites')}
       />
       <ListRow

@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   more: 'More',
   remove: 'Remove {{name}}',
+  minimumCount: '{{count}}+',
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',

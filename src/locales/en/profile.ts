@@ -141,7 +141,6 @@ export const profile = {
     premium: 'Lapel Premium',
     premiumOffer: 'Every viewer, every filter, no ads',
     premiumUntil: 'Yours until {{date}}',
-    favoriteCountMinimum: '{{count}}+',
     giftShop: 'Gift shop',
     invite: 'Invite a friend',
     inviteBonus: '+{{points}}',
