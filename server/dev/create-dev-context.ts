@@ -1,4 +1,4 @@
-import { createSmtpMailer } from '../src/adapters/mailer.js';
+import type { Mailer } from '../src/adapters/mailer.js';
 import type { Context } from '../src/context.js';
 import { createContext } from '../src/create-context.js';
 import type { Settings } from '../src/settings.js';
@@ -7,14 +7,14 @@ import { createFakeMailer } from './fake-mailer.js';
 import { createFakePushSender } from './fake-push-sender.js';
 import { createFakeReceiptVerifier } from './fake-receipt-verifier.js';
 
-/** Mail leaves the machine only when the environment sets SMTP_URL. */
+/** Mail leaves the machine only through `realMailer`. */
 export function createDevContext(
   settings: Settings,
   overrides: Partial<Omit<Context, keyof Fakes>> = {},
+  realMailer?: Mailer,
 ): DevContext {
-  const { SMTP_URL } = process.env;
   const fakes: Fakes = {
-    mailer: createFakeMailer(SMTP_URL ? createSmtpMailer(SMTP_URL, settings.MAIL_FROM) : undefined),
+    mailer: createFakeMailer(realMailer),
     pushSender: createFakePushSender(),
     receiptVerifier: createFakeReceiptVerifier(),
   };

@@ -4,9 +4,10 @@ import { getDatabaseUrl } from './settings.js';
 
 const TABLES_FILLED_BY_MIGRATIONS = ['__drizzle_migrations', 'gifts'];
 
+/** In alphabetical order. */
 export async function listTables(database: Database): Promise<string[]> {
   const [rows] = await database.$client.query<RowDataPacket[]>('SHOW TABLES');
-  return rows.map((row) => String(Object.values(row)[0]));
+  return rows.map((row) => String(Object.values(row)[0])).sort();
 }
 
 /** Returns the database to its state after the migrations. */

@@ -16,14 +16,14 @@ import { createMember, memberOptionsSchema } from './create-member.js';
 import { clearDatabase, dropDatabases } from './database.js';
 import { addPortraits } from './seed/portraits.js';
 import { seedDatabase } from './seed/seed.js';
-import { getDatabaseUrl, getDevSettings } from './settings.js';
+import { getDatabaseUrl, getTestSettings } from './settings.js';
 import { suppressBonuses } from './suppress-bonuses.js';
 
 // The server of one Playwright worker: the dev app on its own database, with routes for fixtures.
 // It sends its port to the parent process, and removes its data when the parent disconnects.
 
 const databaseName = `lapel_e2e_${randomBytes(4).toString('hex')}`;
-const settings = getDevSettings({
+const settings = getTestSettings({
   DATABASE_URL: getDatabaseUrl(databaseName),
   MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'lapel-media-')),
   PORT: '0',

@@ -15,6 +15,11 @@ export function getDevSettings(overrides: NodeJS.ProcessEnv = {}): Settings {
   return parseSettings({ ...defaults, ...process.env, ...overrides });
 }
 
+/** Ignores the environment, so that a setting in server/.env, such as REDIS_URL, changes no test. */
+export function getTestSettings(overrides: NodeJS.ProcessEnv): Settings {
+  return parseSettings({ ...defaults, ...overrides });
+}
+
 /** The URL of another database on the MySQL server that DATABASE_URL names. */
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(getDevSettings().DATABASE_URL);

@@ -9,7 +9,6 @@ const server = setUpTestServer();
 async function createConversation() {
   const sender = await connectMember(server);
   const recipient = await connectMember(server);
-  await recipient.client.flush();
   const { conversationId } = await sendText(server, sender, recipient);
   await sendText(server, sender, recipient);
   await sendText(server, sender, recipient);

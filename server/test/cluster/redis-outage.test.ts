@@ -1,21 +1,24 @@
 import { expect, test } from 'vitest';
-import { connectSocket } from '../support/socket-client.js';
+import { connectSocket, SERVICE_UNAVAILABLE_CLOSE_CODE } from '../support/socket-client.js';
 import { startCluster } from './support.js';
 
-const SERVICE_UNAVAILABLE_CLOSE_CODE = 4503;
-
-test('a server that is cut off from Redis answers 503, and the other carries on', async () => {
-  const { first, second } = await startCluster();
-  first.redisProxy.cut();
+test('a server without Redis answers 503', async () => {
+  const { first } = await startCluster();
+  first.redisProxy.disconnect();
   const response = await first.api.get('/me');
   expect([response.status, response.body.code]).toEqual([503, 'service_unavailable']);
   await first.server.api.get('/health').expect(503);
+});
+
+test('while one server is without Redis, the other serves its members', async () => {
+  const { first, second } = await startCluster();
+  first.redisProxy.disconnect();
   await second.server.createClient(first.member).get('/me').expect(200);
 });
 
 test('a member who missed an event is made to reconnect, and finds the message', async () => {
   const { first, second } = await startCluster();
-  first.redisProxy.cut();
+  first.redisProxy.disconnect();
   const { message } = await second.client.sendText(first.member.id);
   first.redisProxy.restore();
   expect(await first.client.closed).toBe(SERVICE_UNAVAILABLE_CLOSE_CODE);
@@ -25,7 +28,7 @@ test('a member who missed an event is made to reconnect, and finds the message',
 
 test("an event that the sender's server could not publish makes its recipient reconnect", async () => {
   const { first, second } = await startCluster();
-  first.redisProxy.cutOnMatch(/message\.new/);
+  first.redisProxy.disconnectOnMatch(/message\.new/);
   await first.client.sendText(second.member.id);
   await first.server.api.get('/health').expect(503);
   first.redisProxy.restore();
@@ -36,7 +39,7 @@ test('after Redis restarts, both servers deliver again with the same tokens', as
   const { first, second, killRedis, restartRedis } = await startCluster();
   await killRedis();
   // Each proxy reconnects its server alone, since a recovery closes the sockets of both servers.
-  second.redisProxy.cut();
+  second.redisProxy.disconnect();
   await restartRedis();
   await first.client.closed;
   const earlyClient = await connectSocket(first.server, first.member);

@@ -26,12 +26,18 @@ export async function startCluster() {
   async function startNode() {
     const redisProxy = await startTcpProxy(`redis://127.0.0.1:${redisPort}`);
     const server = await deployment.startServer({ REDIS_URL: redisProxy.url });
+    return { server, redisProxy };
+  }
+
+  async function connectMember({ server, redisProxy }) {
     const member = await deployment.createMember({ points: 100 });
     const client = await connectSocket(server, member);
     return { server, redisProxy, member, client, api: server.createClient(member) };
   }
 
-  const [first, second] = await Promise.all([startNode(), startNode()]);
+  // Members connect last: a server whose first Redis connection times out closes every socket.
+  const nodes = await Promise.all([startNode(), startNode()]);
+  const [first, second] = await Promise.all(nodes.map(connectMember));
   return {
     deployment,
     first,

@@ -32,7 +32,12 @@ test('deletion ends the session before the job runs', async () => {
 
 test('no table holds his email, name, photos, location or posts', async () => {
   const { member, photoIds } = await createEstablishedMember(server);
-  const values = [...Object.values(personalValues), ...photoIds, ':5986,', 'push-token'];
+  const values = [
+    ...Object.values(personalValues),
+    ...photoIds,
+    '"latitude_e_2":5986',
+    'push-token',
+  ];
   const listStoredValues = async () => {
     const dump = await dumpDatabase(server.context.database);
     return values.filter((value) => dump.includes(value));

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { gifts } from '../../src/database/schema/gifts.js';
 import {
   eraseDeletedAccountsJob,
   ERASURE_REPEAT_MS,
 } from '../../src/modules/deletion/deletion.jobs.js';
+import { listGifts } from '../../src/modules/gifts/gifts.service.js';
 import { sendText } from '../chat/support.js';
 import { createStatus, sendPhoto } from '../reports/support.js';
 import { createPhoto } from '../support/photos.js';
@@ -38,7 +38,7 @@ export async function createEstablishedMember(server: TestServer) {
   const { photo: chatPhoto } = await sendPhoto(server, member, partner);
   await sendText(server, partner, member, 'Looking forward to it');
   await createStatus(member, postText);
-  const [gift] = await server.context.database.select().from(gifts);
+  const [gift] = await listGifts(server.context.database);
   await member.api
     .post('/gifts/sends')
     .send({

@@ -4,11 +4,15 @@ import { messages } from '../../src/database/schema/chat.js';
 import { listGifts } from '../../src/modules/gifts/gifts.service.js';
 import { getBalance } from '../../src/rules/ledger.js';
 import { createDeployment } from '../support/deployment.js';
-import { connectSocket, openSocket } from '../support/socket-client.js';
+import {
+  connectSocket,
+  openSocket,
+  SERVICE_UNAVAILABLE_CLOSE_CODE,
+} from '../support/socket-client.js';
 import { startTcpProxy } from '../support/tcp-proxy.js';
 
-const SERVICE_UNAVAILABLE_CLOSE_CODE = 4503;
-const MORE_THAN_THE_POOL_SIZE = 50;
+/** Exceeds the size of the connection pool. */
+const REQUEST_COUNT = 50;
 
 async function startServerBehindDatabaseProxy() {
   const deployment = await createDeployment();
@@ -21,12 +25,12 @@ async function startServerBehindDatabaseProxy() {
 
 test('every request gets a 503 with Retry-After, and none a 401', async () => {
   const { proxy, server, member, api } = await startServerBehindDatabaseProxy();
-  proxy.cut();
+  proxy.disconnect();
   const responses = await Promise.all([
     server.api.get('/health'),
     server.api.post('/auth/refresh').send({ refreshToken: member.refreshToken }),
     server.api.post('/auth/verify').send({ email: member.email, code: '123456' }),
-    ...Array.from({ length: MORE_THAN_THE_POOL_SIZE }, () => api.get('/me')),
+    ...Array.from({ length: REQUEST_COUNT }, () => api.get('/me')),
   ]);
   const answers = responses.map(
     ({ status, headers }) => `${status}, retry after ${headers['retry-after']}`,
@@ -37,7 +41,7 @@ test('every request gets a 503 with Retry-After, and none a 401', async () => {
 test('sockets close as unavailable, not as unauthorized', async () => {
   const { proxy, server, member } = await startServerBehindDatabaseProxy();
   const existingClient = await connectSocket(server, member);
-  proxy.cut();
+  proxy.disconnect();
   existingClient.send({ type: 'ping' });
   const newClient = await openSocket(server);
   newClient.send({ type: 'auth', accessToken: member.accessToken });
@@ -49,17 +53,15 @@ test('sockets close as unavailable, not as unauthorized', async () => {
 
 test('the server recovers by itself, and the same tokens still work', async () => {
   const { proxy, server, member, api } = await startServerBehindDatabaseProxy();
-  proxy.cut();
-  await Promise.all(
-    Array.from({ length: MORE_THAN_THE_POOL_SIZE }, () => api.get('/me').expect(503)),
-  );
+  proxy.disconnect();
+  await Promise.all(Array.from({ length: REQUEST_COUNT }, () => api.get('/me').expect(503)));
   proxy.restore();
   expect((await api.get('/me')).body.id).toBe(member.id);
   await server.api.post('/auth/refresh').send({ refreshToken: member.refreshToken }).expect(200);
 });
 
 test.each([/begin$/, /insert into `point_entries`/, /commit$/])(
-  'a gift that is cut at %s leaves nothing, and its retry charges once',
+  'a gift that loses the database at %s leaves nothing, and its retry charges once',
   async (statementPattern) => {
     const { deployment, database, proxy, member, api } = await startServerBehindDatabaseProxy();
     const [gift] = await listGifts(database);
@@ -70,7 +72,7 @@ test.each([/begin$/, /insert into `point_entries`/, /commit$/])(
       await getBalance(database, member.id),
     ];
 
-    proxy.cutOnMatch(statementPattern);
+    proxy.disconnectOnMatch(statementPattern);
     await api.post('/gifts/sends').send(order).expect(503);
     expect(await readState()).toEqual([0, 100]);
 

@@ -10,10 +10,14 @@ function createJob() {
 }
 
 /** Starts a run that never finishes, as on a process that hangs or was killed. */
-async function startUnfinishedRun(job) {
-  job.run.mockReturnValueOnce(new Promise(() => {}));
-  void runJobOnce(server.context, job);
-  await vi.waitUntil(() => job.run.mock.calls.length === 1, 10_000);
+function startUnfinishedRun(job) {
+  return new Promise((resolve, reject) => {
+    job.run.mockImplementationOnce(() => {
+      resolve(undefined);
+      return new Promise(() => {});
+    });
+    runJobOnce(server.context, job).catch(reject);
+  });
 }
 
 test('of five processes that reach an occurrence together, one runs the job', async () => {

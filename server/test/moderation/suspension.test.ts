@@ -8,7 +8,7 @@ import {
   suspendMember,
 } from '../reports/support.js';
 import { requestCode } from '../support/sign-in.js';
-import { connectSocket } from '../support/socket-client.js';
+import { connectSocket, UNAUTHORIZED_CLOSE_CODE } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -24,7 +24,7 @@ test('a suspension closes an open socket', async () => {
   const { target, moderator } = await createReportMembers(server);
   const client = await connectSocket(server, target);
   await suspendMember(moderator, target);
-  expect(await client.closed).toBe(4401);
+  expect(await client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
 });
 
 test('a suspension ends the session at once', async () => {

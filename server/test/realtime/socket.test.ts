@@ -4,7 +4,12 @@ import { HEARTBEAT_INTERVAL_MS } from '../../src/realtime/socket-server.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
 import { connectMember, sendText } from '../chat/support.js';
 import { updateUser } from '../support/members.js';
-import { connectSocket, openSocket } from '../support/socket-client.js';
+import {
+  connectSocket,
+  openSocket,
+  SERVICE_UNAVAILABLE_CLOSE_CODE,
+  UNAUTHORIZED_CLOSE_CODE,
+} from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));
@@ -23,26 +28,28 @@ describe('authentication', () => {
   ])('a first frame with %s closes the socket', async (_name, event) => {
     const client = await openSocket(server);
     client.send(event);
-    expect(await client.closed).toBe(4401);
+    expect(await client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
   });
 
   test('a socket that sends no token is closed', async () => {
     const client = await openSocket(server);
     runHeartbeat();
-    expect(await client.closed).toBe(4401);
+    expect(await client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
   });
 
   test('an expired token cannot send', async () => {
     const { client } = await connectMember(server);
     server.clock.advance(15 * MINUTE_MS);
-    await expect(client.sendText((await server.createMember()).id)).rejects.toThrow('4401');
+    await expect(client.sendText((await server.createMember()).id)).rejects.toThrow(
+      String(UNAUTHORIZED_CLOSE_CODE),
+    );
   });
 
   test('an expired token receives nothing', async () => {
     const member = await connectMember(server);
     server.clock.advance(15 * MINUTE_MS);
     await sendText(server, await server.createMember(), member);
-    expect(await member.client.closed).toBe(4401);
+    expect(await member.client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
     expect(member.client.listEvents('message.new')).toEqual([]);
   });
 
@@ -50,14 +57,14 @@ describe('authentication', () => {
     const member = await connectMember(server);
     const otherDevice = await connectSocket(server, await server.signIn(member));
     await server.api.post('/auth/sign-out').send({ refreshToken: member.refreshToken });
-    expect(await member.client.closed).toBe(4401);
+    expect(await member.client.closed).toBe(UNAUTHORIZED_CLOSE_CODE);
     await expect(otherDevice.flush()).resolves.toBeUndefined();
   });
 
   test('the session is checked on every frame', async () => {
     const member = await connectMember(server);
     await updateUser(server, member, { status: 'suspended' });
-    await expect(member.client.flush()).rejects.toThrow('4401');
+    await expect(member.client.flush()).rejects.toThrow(String(UNAUTHORIZED_CLOSE_CODE));
   });
 });
 
@@ -66,13 +73,16 @@ describe('the event bus', () => {
     const member = await connectMember(server);
     const otherDevice = await connectSocket(server, await server.signIn(member));
     server.context.eventBus.publish({ type: 'disconnect', memberId: member.id });
-    expect([await member.client.closed, await otherDevice.closed]).toEqual([4401, 4401]);
+    expect([await member.client.closed, await otherDevice.closed]).toEqual([
+      UNAUTHORIZED_CLOSE_CODE,
+      UNAUTHORIZED_CLOSE_CODE,
+    ]);
   });
 
   test('disconnectAll closes sockets as an outage, not as a sign-out', async () => {
     const { client } = await connectMember(server);
     server.context.eventBus.publish({ type: 'disconnectAll' });
-    expect(await client.closed).toBe(4503);
+    expect(await client.closed).toBe(SERVICE_UNAVAILABLE_CLOSE_CODE);
   });
 
   test('an undeclared field of an event never leaves', async () => {
@@ -142,6 +152,7 @@ describe('heartbeats', () => {
   test('a socket that answers pings stays open', async () => {
     const { client } = await connectMember(server);
     runHeartbeat();
+    // The client answers the ping during the first flush, and the server reads that during the second.
     await client.flush();
     await client.flush();
     runHeartbeat();

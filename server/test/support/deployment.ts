@@ -9,17 +9,15 @@ import { onTestFinished, vi } from 'vitest';
 import { createDevContext } from '../../dev/create-dev-context.js';
 import { createMember, type MemberOptions } from '../../dev/create-member.js';
 import { clearDatabase } from '../../dev/database.js';
-import { getDevSettings } from '../../dev/settings.js';
+import { getTestSettings } from '../../dev/settings.js';
 import { closeContext } from '../../src/create-context.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createSession } from '../../src/modules/auth/session.service.js';
+import { startSmtpServer } from './smtp-server.js';
+import { startTcpProxy } from './tcp-proxy.js';
 import { getTestDatabaseUrl } from './test-server.js';
 
-const WAIT_TIMEOUT_MS = 45_000;
-
-export function waitUntil<Result>(getResult: () => Result | Promise<Result>) {
-  return vi.waitUntil(getResult, { timeout: WAIT_TIMEOUT_MS, interval: 25 });
-}
+const HEALTH_TIMEOUT_MS = 45_000;
 
 /** Starts a child process that is killed when the test ends, and waits for its `readyPattern`. */
 export async function startProcess(
@@ -49,18 +47,20 @@ export async function startProcess(
   return { readyLine, kill };
 }
 
-/** An empty database and media directory, shared by processes of the production entry. */
+/** An empty database, a media directory and an SMTP server for processes of the production entry. */
 export async function createDeployment() {
+  const smtpServer = await startSmtpServer();
+  const smtpProxy = await startTcpProxy(smtpServer.url);
   const environment = {
     DATABASE_URL: getTestDatabaseUrl(),
     MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'lapel-media-')),
-    SMTP_URL: 'smtp://127.0.0.1:0',
+    SMTP_URL: smtpProxy.url,
     MAIL_FROM: 'no-reply@lapel.example',
     TOKEN_SECRET: 'a-secret-for-the-tests-with-processes',
     PORT: '0',
   };
   await migrateDatabase(environment.DATABASE_URL);
-  const context = createDevContext(getDevSettings(environment));
+  const context = createDevContext(getTestSettings(environment));
   await clearDatabase(context.database);
   onTestFinished(async () => {
     await closeContext(context);
@@ -70,6 +70,8 @@ export async function createDeployment() {
   return {
     /** The test's own access to the database, which no fault touches. */
     context,
+    smtpProxy,
+    mails: smtpServer.mails,
     async createMember(options?: MemberOptions) {
       const member = await createMember(context, options);
       return { ...member, ...(await createSession(context, context.database, member.id)) };
@@ -83,13 +85,13 @@ export async function createDeployment() {
       );
       const url = `http://127.0.0.1:${JSON.parse(readyLine).port}`;
       const api = supertest.agent(url);
-      const waitUntilHealthy = () => waitUntil(async () => (await api.get('/health')).ok);
-      await waitUntilHealthy();
+      // The health check fails until the server has connected to Redis.
+      await vi.waitUntil(async () => (await api.get('/health')).ok, HEALTH_TIMEOUT_MS);
       return {
         url,
         kill,
         api,
-        waitUntilHealthy,
+
         createClient: (member: { accessToken: string }) =>
           supertest.agent(url).auth(member.accessToken, { type: 'bearer' }),
       };

@@ -2,6 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
+export const UNAUTHORIZED_CLOSE_CODE = 4401;
+export const SERVICE_UNAVAILABLE_CLOSE_CODE = 4503;
+
 /** Opens `/ws` without authenticating. The server closes it when the test ends. */
 export async function openSocket(server: { url: string }, options?: WebSocket.ClientOptions) {
   const socket = new WebSocket(`${server.url.replace(/^http/, 'ws')}/ws`, options);
@@ -82,5 +85,7 @@ export async function connectSocket(
   const client = await openSocket(server, options);
   client.send({ type: 'auth', accessToken: member.accessToken });
   await client.waitForEvent('ready');
+  // After `ready` the server marks pending messages as delivered, which would race with the test.
+  await client.flush();
   return client;
 }

@@ -2,27 +2,27 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { onTestFinished } from 'vitest';
 
-/** A loopback proxy in front of `targetUrl`, with which a test cuts its own connections only. */
+/** A loopback proxy in front of `targetUrl`, with which a test drops its own connections only. */
 export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
-  let isCut = false;
-  let cutPattern: RegExp | null = null;
+  let isDisconnected = false;
+  let disconnectPattern: RegExp | null = null;
 
-  function cut() {
-    isCut = true;
+  function disconnect() {
+    isDisconnected = true;
     for (const socket of sockets) socket.destroy();
   }
 
   const proxy = createServer({ noDelay: true }, (client) => {
-    if (isCut) return void client.resetAndDestroy();
+    if (isDisconnected) return void client.resetAndDestroy();
     const upstream = connect({
       host: target.hostname,
       port: Number(target.port || defaultPort),
       noDelay: true,
     });
     client.on('data', (chunk) =>
-      cutPattern?.test(chunk.toString()) ? cut() : upstream.write(chunk),
+      disconnectPattern?.test(chunk.toString()) ? disconnect() : upstream.write(chunk),
     );
     upstream.pipe(client);
     for (const socket of [client, upstream]) {
@@ -37,7 +37,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {
-    cut();
+    disconnect();
     proxy.close();
   });
 
@@ -46,12 +46,12 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   return {
     url: url.href,
     /** Drops the open connections and resets new ones, until `restore`. */
-    cut,
-    /** Cuts when a client sends data that matches `pattern`; that data is not forwarded. */
-    cutOnMatch: (pattern: RegExp) => void (cutPattern = pattern),
+    disconnect,
+    /** Disconnects when a client sends data that matches `pattern`; that data is not forwarded. */
+    disconnectOnMatch: (pattern: RegExp) => void (disconnectPattern = pattern),
     restore() {
-      isCut = false;
-      cutPattern = null;
+      isDisconnected = false;
+      disconnectPattern = null;
     },
   };
 }

@@ -6,7 +6,7 @@ import { afterEach, beforeAll, beforeEach } from 'vitest';
 import { createDevContext } from '../../dev/create-dev-context.js';
 import { createMember, type MemberOptions } from '../../dev/create-member.js';
 import { clearDatabase } from '../../dev/database.js';
-import { getDatabaseUrl, getDevSettings } from '../../dev/settings.js';
+import { getDatabaseUrl, getTestSettings } from '../../dev/settings.js';
 import type { BusMessage } from '../../src/adapters/event-bus.js';
 import { closeContext } from '../../src/create-context.js';
 import { migrateDatabase } from '../../src/database/migrate.js';
@@ -32,7 +32,7 @@ async function startTestServer() {
   const logLines: string[] = [];
   const busMessages: BusMessage[] = [];
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'lapel-media-'));
-  const settings = getDevSettings({
+  const settings = getTestSettings({
     DATABASE_URL: getTestDatabaseUrl(),
     MEDIA_DIRECTORY: mediaDirectory,
     PORT: '0',

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { gifts, giftSends } from '../../src/database/schema/gifts.js';
+import { giftSends } from '../../src/database/schema/gifts.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { blockMember } from '../../src/modules/blocks/blocks.service.js';
+import { listGifts } from '../../src/modules/gifts/gifts.service.js';
 import { recordPointEntry } from '../../src/rules/ledger.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -18,7 +19,7 @@ async function createGiftEntry() {
   const { database } = server.context;
   const sender = await server.createMember({ points: 5000 });
   const recipient = await server.createMember({ displayName: 'Kofi' });
-  const [gift] = await database.select().from(gifts);
+  const [gift] = await listGifts(database);
   const id = randomUUID();
   const createdAt = server.clock.now();
   await database
