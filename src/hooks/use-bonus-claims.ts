@@ -6,7 +6,7 @@ import { useToast } from '@/context/toast';
 import { claimBonuses, walletQueryKey } from '@/services/wallet.service';
 import { useMeQuery } from './use-me';
 import { useOnForeground } from './use-on-foreground';
-import { useServerEvent } from './use-server-event';
+import { useReloadOnEvents } from './use-reload-on-events';
 import { useValueChange } from './use-value-change';
 
 /** Asks the server for the bonuses that are due, and announces each one. */
@@ -28,16 +28,13 @@ export function useClaimBonuses() {
 
 /** Claims on foreground and after each saved change to the profile, and keeps the wallet current. */
 export function useBonusClaims(): void {
-  const queryClient = useQueryClient();
   const isCovered = useIsAppCovered();
   const { mutate } = useClaimBonuses();
   // The toast of a claim made under the app lock would go unseen.
   const claimUnlessCovered = () => !isCovered && mutate();
   useOnForeground(claimUnlessCovered);
   useValueChange(isCovered, claimUnlessCovered);
-  useServerEvent('account.changed', () =>
-    queryClient.invalidateQueries({ queryKey: walletQueryKey }),
-  );
+  useReloadOnEvents(walletQueryKey, 'account.changed');
 
   // The server's copy of the account: an edit that is still in the outbox earns nothing yet.
   const savedMe = useMeQuery().query.data;

@@ -17,7 +17,7 @@ import { createOwnStatus } from '@/utils/own-profile';
 import { useErrorToast } from './use-error-toast';
 import { useMe } from './use-me';
 import { useOutboxEntries } from './use-outbox';
-import { useServerEvent } from './use-server-event';
+import { useReloadOnEvents } from './use-reload-on-events';
 
 const FEED_STALE_TIME_MS = 5 * MINUTE_MS;
 /** `feed.new` reaches only members who are listed near the author, so the app also polls. */
@@ -60,8 +60,9 @@ export function useFeed(radiusKm: number) {
 export function useHasNewPosts(radiusKm: number, loadedAt: string | undefined): boolean {
   const { apiClient } = useDependencies();
   const isFocused = useIsFocused();
-  const { data, refetch } = useQuery({
-    queryKey: [...feedQueryKey, 'updates', radiusKm, loadedAt],
+  const queryKey = [...feedQueryKey, 'updates', radiusKm, loadedAt];
+  const { data } = useQuery({
+    queryKey,
     queryFn: loadedAt
       ? ({ signal }) => getFeedUpdates(apiClient, { radiusKm, since: loadedAt }, signal)
       : skipToken,
@@ -70,23 +71,27 @@ export function useHasNewPosts(radiusKm: number, loadedAt: string | undefined): 
     gcTime: 0,
     refetchInterval: UPDATES_POLL_INTERVAL_MS,
   });
-  const hasNewPosts = data?.hasNewPosts ?? false;
-  useServerEvent('feed.new', () => {
-    if (isFocused && loadedAt && !hasNewPosts) void refetch();
-  });
-  return hasNewPosts;
+  useReloadOnEvents(queryKey, 'feed.new');
+  return data?.hasNewPosts ?? false;
 }
 
 export function useDeletePost() {
   const { apiClient, queryClient } = useDependencies();
   const showError = useErrorToast();
+  const removeCachedPost = (postId: string) =>
+    updateCachedPosts(queryClient, (posts) => posts.filter(({ id }) => id !== postId));
   return useMutation({
     mutationFn: (postId: string) => deletePost(apiClient, postId),
     async onMutate(postId) {
       await queryClient.cancelQueries({ queryKey: feedPagesQueryKey });
       const snapshots = queryClient.getQueriesData({ queryKey: feedPagesQueryKey });
-      updateCachedPosts(queryClient, (posts) => posts.filter(({ id }) => id !== postId));
+      removeCachedPost(postId);
       return snapshots;
+    },
+    // A read that began during the deletion may still list the post.
+    onSuccess(_result, postId) {
+      removeCachedPost(postId);
+      void queryClient.invalidateQueries({ queryKey: feedPagesQueryKey, fetchStatus: 'fetching' });
     },
     onError(error, _postId, snapshots = []) {
       for (const [queryKey, data] of snapshots) queryClient.setQueryData(queryKey, data);

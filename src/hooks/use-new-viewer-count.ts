@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fullListQueryKey, viewersQueryKey } from '@/services/viewers.service';
 import { useMe } from './use-me';
-import { useServerEvent } from './use-server-event';
+import { useReloadOnEvents } from './use-reload-on-events';
 import { useValueChange } from './use-value-change';
 import { useViewerOverview } from './use-viewers';
 
@@ -10,12 +10,9 @@ import { useViewerOverview } from './use-viewers';
 export function useNewViewerCount(): number {
   const queryClient = useQueryClient();
   const { overview, isOpen } = useViewerOverview();
+  useReloadOnEvents(viewersQueryKey, 'viewer.new', 'account.changed');
 
   const refreshViewers = () => queryClient.invalidateQueries({ queryKey: viewersQueryKey });
-  useServerEvent('viewer.new', refreshViewers);
-  useServerEvent('account.changed', refreshViewers);
-  // Events sent while the socket was closed are lost.
-  useServerEvent('ready', refreshViewers);
   useValueChange(useMe().premiumUntil, refreshViewers);
 
   // The server may know of a renewal that keeps the list open.

@@ -7,14 +7,15 @@ import { useErrorToast } from './use-error-toast';
 
 /** Changes to the profile photos run one at a time, in the order in which they were made. */
 export const OWN_PHOTOS_SCOPE = { id: 'own-photos' };
+const mutationKey = ['own-photo-change'];
 
 /** Returns the photos as they were before the update. */
-export async function updateCachedPhotos(
+export function updateCachedPhotos(
   queryClient: QueryClient,
   update: (photos: OwnPhoto[]) => OwnPhoto[],
-): Promise<OwnPhoto[]> {
+): OwnPhoto[] {
   const me = queryClient.getQueryData<Me>(meQueryKey);
-  if (me) await cacheMe(queryClient, { ...me, photos: update(me.photos) });
+  if (me) cacheMe(queryClient, { ...me, photos: update(me.photos) });
   return me?.photos ?? [];
 }
 
@@ -25,13 +26,21 @@ function useOptimisticPhotoChange<Input>(
   const { queryClient } = useDependencies();
   const showError = useErrorToast();
   return useMutation({
+    mutationKey,
     scope: OWN_PHOTOS_SCOPE,
     mutationFn,
-    onMutate: (input) => updateCachedPhotos(queryClient, (photos) => update(photos, input)),
-    async onError(error, _input, previousPhotos) {
+    async onMutate(input) {
+      await queryClient.cancelQueries({ queryKey: meQueryKey });
+      return updateCachedPhotos(queryClient, (photos) => update(photos, input));
+    },
+    onError(error, _input, previousPhotos) {
       showError(error);
-      if (previousPhotos) await updateCachedPhotos(queryClient, () => previousPhotos);
-      void queryClient.invalidateQueries({ queryKey: meQueryKey });
+      if (previousPhotos) updateCachedPhotos(queryClient, () => previousPhotos);
+    },
+    // A read that began during the change may have undone it in the cache.
+    onSettled() {
+      const isLastChange = queryClient.isMutating({ mutationKey }) === 1;
+      if (isLastChange) void queryClient.invalidateQueries({ queryKey: meQueryKey });
     },
   }).mutate;
 }

@@ -16,6 +16,6 @@ export function usePositionSync(): void {
     const cellId = `${position.latitude},${position.longitude}`;
     if (cellId === lastCellId.current) return;
     lastCellId.current = cellId;
-    await invalidateNearbyQueries(queryClient);
+    invalidateNearbyQueries(queryClient);
   });
 }

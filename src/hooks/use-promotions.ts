@@ -8,7 +8,7 @@ import {
 } from '@/services/promotions.service';
 import { promotionTerms } from '@/utils/promotions';
 import { useHasPassed } from './use-has-passed';
-import { useServerEvent } from './use-server-event';
+import { useReloadOnEvents } from './use-reload-on-events';
 import { useSpendPoints } from './use-spend-points';
 
 const promotionsQueryKey = ['promotions'];
@@ -22,8 +22,7 @@ export function usePromotions() {
     staleTime: 0,
     meta: { isPersisted: true },
   });
-  useServerEvent('viewer.new', () => query.refetch());
-  useServerEvent('account.changed', () => query.refetch());
+  useReloadOnEvents(promotionsQueryKey, 'viewer.new', 'account.changed');
 
   const findPromotion = (kind: PromotionKind) => query.data?.find((item) => item.kind === kind);
   const hasEnded = {

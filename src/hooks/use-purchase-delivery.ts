@@ -1,11 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import type { StorePurchase } from '@/adapters/billing';
 import { useDependencies } from '@/context/dependencies';
 import { subscriptionQueryKey } from './use-billing';
 import { useOnForeground } from './use-on-foreground';
 import { usePurchaseVerification } from './use-purchase-verification';
-import { useServerEvent } from './use-server-event';
+import { useReloadOnEvents } from './use-reload-on-events';
 
 /**
  * Delivers purchases whose verification was cut off, and those that complete later. A failure here
@@ -13,7 +12,6 @@ import { useServerEvent } from './use-server-event';
  */
 export function usePurchaseDelivery(): void {
   const { billing } = useDependencies();
-  const queryClient = useQueryClient();
   const { deliverPurchase, deliverStoredPurchases } = usePurchaseVerification();
 
   useOnForeground(() => void deliverStoredPurchases().catch(() => undefined));
@@ -23,7 +21,5 @@ export function usePurchaseDelivery(): void {
   );
   useEffect(() => billing.onUpdate((purchase) => handleUpdate(purchase)), [billing]);
 
-  useServerEvent('account.changed', () =>
-    queryClient.invalidateQueries({ queryKey: subscriptionQueryKey }),
-  );
+  useReloadOnEvents(subscriptionQueryKey, 'account.changed');
 }

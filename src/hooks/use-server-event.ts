@@ -4,13 +4,17 @@ import type { ServerEvent } from '@/services/generated/api';
 
 type EventOf<Type> = Extract<ServerEvent, { type: Type }>;
 
+export function useServerEvents(handler: (event: ServerEvent) => void): void {
+  const { socketClient } = useDependencies();
+  const handleEvent = useEffectEvent(handler);
+  useEffect(() => socketClient.subscribe((event) => handleEvent(event)), [socketClient]);
+}
+
 export function useServerEvent<Type extends ServerEvent['type']>(
   type: Type,
   handler: (event: EventOf<Type>) => void,
 ): void {
-  const { socketClient } = useDependencies();
-  const handleEvent = useEffectEvent((event: ServerEvent) => {
+  useServerEvents((event) => {
     if (event.type === type) handler(event as EventOf<Type>);
   });
-  useEffect(() => socketClient.subscribe((event) => handleEvent(event)), [socketClient]);
 }

@@ -45,7 +45,7 @@ export function useCompleteSetup() {
     async mutationFn(choices: SetupCompletion) {
       // Profile edits that were made offline must arrive first.
       await outbox.drain();
-      await cacheMe(queryClient, await completeSetup(apiClient, choices));
+      cacheMe(queryClient, await completeSetup(apiClient, choices));
     },
     onSuccess() {
       playHaptic('success');

@@ -115,12 +115,16 @@ function reloadConversation(queryClient: QueryClient, memberId: string, isOnlyRu
 export function cacheMessage(queryClient: QueryClient, memberId: string, message: Message): void {
   addToHistory(queryClient, memberId, message);
   const isReceived = message.senderId === memberId;
-  const cachedConversation = findCachedConversation(queryClient, memberId);
   const conversation =
-    cachedConversation ?? buildConversation(queryClient, message.conversationId, memberId);
-  if (conversation && getLastSequence(conversation) >= message.sequence) return;
+    findCachedConversation(queryClient, memberId) ??
+    buildConversation(queryClient, message.conversationId, memberId);
+  const knownSequence = conversation ? getLastSequence(conversation) : 0;
+  if (knownSequence > message.sequence) return;
 
-  if (conversation) {
+  if (conversation && knownSequence === message.sequence) {
+    // A response can arrive before the event, and it updates only its own copy.
+    moveToTop(queryClient, conversation);
+  } else if (conversation) {
     moveToTop(queryClient, {
       ...conversation,
       lastMessage: message,
@@ -128,7 +132,7 @@ export function cacheMessage(queryClient: QueryClient, memberId: string, message
       hasReplied: conversation.hasReplied || !isReceived,
     });
   }
-  const isUpToDate = cachedConversation?.lastMessage?.sequence === message.sequence - 1;
+  const isUpToDate = knownSequence > 0 && knownSequence >= message.sequence - 1;
   reloadConversation(queryClient, memberId, isUpToDate);
 }
 

@@ -4,7 +4,7 @@ import type { CachedDetail } from './chat-cache';
 import { chatKeys } from './chat-keys';
 import { getConversationDetail, listConversations } from './chat.service';
 import type { Conversation, ConversationFilter, Message } from './generated/api';
-import { getCachedHistory, loadNewestPage } from './message-history';
+import { findLastContiguous, getCachedHistory, loadNewestPage } from './message-history';
 import { cursorPaging } from './paging';
 import { markMemberUnavailable } from './relationship-cache';
 import { hasErrorCode } from './request-error';
@@ -56,7 +56,7 @@ async function storeForOfflineReading(services: ChatServices, conversation: Conv
   queryClient.setQueryData<Message[]>(queryKey, (history) =>
     history?.slice(-OFFLINE_MESSAGE_COUNT),
   );
-  if (getCachedHistory(queryClient, memberId).at(-1)?.id === lastMessage?.id) return;
+  if (findLastContiguous(getCachedHistory(queryClient, memberId))?.id === lastMessage?.id) return;
   await queryClient.prefetchQuery({
     queryKey,
     queryFn: ({ signal }) => loadNewestPage({ ...services, conversation, signal }),
@@ -71,8 +71,6 @@ async function storeForOfflineReading(services: ChatServices, conversation: Conv
  */
 export async function synchronizeChats(services: ChatServices): Promise<void> {
   const { queryClient } = services;
-  // A request from before the connection may have missed a message.
-  await queryClient.cancelQueries({ queryKey: chatKeys.all });
   void queryClient.invalidateQueries({ queryKey: chatKeys.all });
   const list = await queryClient.fetchInfiniteQuery(getConversationsOptions(services, 'all'));
   const recentConversations = list.pages[0]?.items.slice(0, OFFLINE_CONVERSATION_COUNT) ?? [];

@@ -21,10 +21,8 @@ export function updatePosition(apiClient: ApiClient, body: Position) {
 }
 
 /** Refetches the lists that are searched from the member's own position. */
-export async function invalidateNearbyQueries(queryClient: QueryClient): Promise<void> {
+export function invalidateNearbyQueries(queryClient: QueryClient): void {
   for (const queryKey of [discoverQueryKey, feedQueryKey]) {
-    // Invalidation alone would keep a first load that began at the previous position.
-    await queryClient.cancelQueries({ queryKey });
     void queryClient.invalidateQueries({ queryKey });
   }
 }

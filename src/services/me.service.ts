@@ -23,8 +23,10 @@ export function updateNotificationSettings(
   return apiClient.request('patch', '/me/notifications', { body });
 }
 
-/** Stores a write's response. A read that began earlier would overwrite it, so it is canceled. */
-export async function cacheMe(queryClient: QueryClient, me: Me): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: meQueryKey });
+/** Stores a write's response. A read that began earlier would overwrite it, so it starts again. */
+export function cacheMe(queryClient: QueryClient, me: Me): void {
+  const isSignedOut = queryClient.getQueryData<Me>(meQueryKey)?.id !== me.id;
+  if (isSignedOut) return;
   queryClient.setQueryData(meQueryKey, me);
+  void queryClient.invalidateQueries({ queryKey: meQueryKey, fetchStatus: 'fetching' });
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, type QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -8,6 +8,7 @@ import type {
 import { DAY_MS } from '@/constants/durations';
 import { keepFirstPage, restorePageParams } from './paging';
 import { isRetryable } from './request-error';
+import { RestartingQueryClient } from './restarting-query-client';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -22,7 +23,7 @@ const MAX_QUERIES_PER_PREFIX = 20;
 const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 
 export function createQueryClient(beforeMutation: () => Promise<void>): QueryClient {
-  return new QueryClient({
+  return new RestartingQueryClient({
     mutationCache: new MutationCache({ onMutate: beforeMutation }),
     defaultOptions: {
       queries: {

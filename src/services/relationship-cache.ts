@@ -70,5 +70,9 @@ export function invalidateMemberLists(queryClient: QueryClient): void {
 }
 
 export function invalidateFavoriteLists(queryClient: QueryClient): void {
+  // The other lists have the change in the cache, where a response read before it would undo it.
+  for (const queryKey of MEMBER_LIST_QUERY_KEYS) {
+    void queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+  }
   for (const queryKey of FAVORITE_LIST_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
 }

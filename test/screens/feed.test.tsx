@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../support/actions';
+import { createDeferred } from '../support/deferred';
 import { buildMe, buildMember, MEMBER_ID } from '../support/factories';
 import { Refusal } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
@@ -78,6 +79,21 @@ test('a failed deletion restores the post', async () => {
   await pressButton('Delete');
   await screen.findByText(/having a moment/);
   await waitFor(() => expect(screen.getByText('Spare ticket')).toBeOnTheScreen());
+});
+
+test('a read during a deletion does not bring the post back', async () => {
+  const post = buildPost({ author: buildMember({ id: MEMBER_ID }) });
+  const deletion = createDeferred();
+  const { queryClient } = await renderFeed([post], {
+    [`DELETE /feed/posts/${post.id}`]: () => deletion.promise,
+  });
+  await pressButton('Options for your post');
+  await pressButton('Delete post');
+  await pressButton('Delete');
+  await act(() => queryClient.refetchQueries({ queryKey: ['feed', 'pages'] }));
+  await screen.findByText('Spare ticket');
+  deletion.resolve('');
+  expect(await screen.findByText('All quiet within 25 km')).toBeVisible();
 });
 
 test('with location off, the feed says that no one sees his posts', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../support/actions';
+import { createDeferred } from '../support/deferred';
 import { buildMe, buildPhoto } from '../support/factories';
 import { Refusal } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
@@ -126,6 +127,23 @@ describe('the photo editor', () => {
     expect(
       await screen.findByText('You need at least one photo. Add another first.'),
     ).toBeVisible();
+  });
+
+  test('a read during a removal does not bring the photo back', async () => {
+    const photos = [buildPhoto({ state: 'approved' }), respondWithPhoto()];
+    const deletion = createDeferred();
+    const responses = {
+      'GET /me': () => buildMe({ photos: [...photos] }),
+      [`DELETE /photos/${photos[1].id}`]: () => deletion.promise.then(() => void photos.pop()),
+    };
+    const { queryClient } = await renderApp({ route, responses, me: responses['GET /me']() });
+    await pressButton('Photo 2 · In review');
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+    await act(() => queryClient.refetchQueries({ queryKey: ['me'] }));
+    await screen.findByText('In review');
+    deletion.resolve();
+    await waitFor(() => expect(screen.queryByText('In review')).not.toBeOnTheScreen());
   });
 
   test('restores the order when a move fails', async () => {

@@ -1,4 +1,5 @@
 import { buildMember } from '../support/factories';
+import { createHeldResponder } from '../support/fake-api';
 import { createTestDependencies } from '../support/test-dependencies';
 
 const member = buildMember();
@@ -34,4 +35,17 @@ test('an offline block removes the names from the point history', async () => {
   outbox.enqueue('block', { member, isBlocked: true });
   const [{ entries }] = queryClient.getQueryData(['wallet', 'history']).pages;
   expect(entries).toEqual([{ delta: -50, recipientName: null }]);
+});
+
+test('a search that began before a favorite was saved does not undo it', async () => {
+  let isFavorite = false;
+  const { respond, release } = createHeldResponder(() => [{ ...member, isFavorite }]);
+  const { outbox, queryClient } = await createTestDependencies({
+    responses: { [`PUT /favorites/${member.id}`]: () => void (isFavorite = true) },
+  });
+  const search = queryClient.fetchQuery({ queryKey: ['discover'], queryFn: respond });
+  outbox.enqueue('favorite', { member, isFavorite: true });
+  await outbox.drain();
+  release();
+  await expect(search).resolves.toMatchObject([{ isFavorite: true }]);
 });

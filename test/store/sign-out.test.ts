@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { Image } from 'expo-image';
-import { testTokens } from '../support/factories';
-import { Refusal } from '../support/fake-api';
+import { buildMe, testTokens } from '../support/factories';
+import { createHeldResponder, Refusal } from '../support/fake-api';
 import { createTestDependencies } from '../support/test-dependencies';
 
 const SIGN_OUT = 'POST /auth/sign-out';
@@ -35,4 +35,16 @@ test('a sign-out that the server missed is repeated after a restart', async () =
   expect(secondRun.requests.map(({ body }) => body)).toEqual([
     { refreshToken: testTokens.refreshToken },
   ]);
+});
+
+test('a response that arrives after sign-out does not restore the account', async () => {
+  const { respond, release } = createHeldResponder(() => buildMe());
+  const { outbox, sessionManager, queryClient } = await createTestDependencies({
+    responses: { 'PATCH /me/profile': respond },
+  });
+  outbox.enqueue('profile', { bio: 'Hello' });
+  await sessionManager.signOut();
+  release();
+  await outbox.drain();
+  expect(queryClient.getQueryData(['me'])).toBeUndefined();
 });

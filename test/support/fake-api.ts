@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { createDeferred } from './deferred';
 
 /** Return it from a responder to refuse the request. */
 export class Refusal {
@@ -23,6 +24,8 @@ export function installFakeApi(responses) {
       body,
       query: config.params,
       authorization: config.headers.Authorization,
+      signal: config.signal,
+      onUploadProgress: config.onUploadProgress,
     };
     requests.push(request);
     if (!(name in responses)) return new Promise(() => undefined);
@@ -38,6 +41,20 @@ export function installFakeApi(responses) {
     });
   };
   return requests;
+}
+
+/**
+ * A responder that reads its body when the request arrives and answers on `release()`, as a slow
+ * network does. Requests after that are answered at once.
+ */
+export function createHeldResponder(getBody) {
+  const { promise, resolve } = createDeferred();
+  async function respond(request) {
+    const body = getBody(request);
+    await promise;
+    return body;
+  }
+  return { respond, release: resolve };
 }
 
 export function listBodies(requests, name: string) {

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { NoticeDialog } from '@/components/safety/NoticeDialog';
 import { useBonusClaims } from '@/hooks/use-bonus-claims';
 import { useMemberRemoval } from '@/hooks/use-member-removal';
@@ -6,14 +5,13 @@ import { usePositionSync } from '@/hooks/use-position-sync';
 import { usePurchaseDelivery } from '@/hooks/use-purchase-delivery';
 import { usePushEvents } from '@/hooks/use-push-events';
 import { useRefusedEditToast } from '@/hooks/use-refused-edit';
-import { useServerEvent } from '@/hooks/use-server-event';
+import { useReloadOnEvents } from '@/hooks/use-reload-on-events';
 import { useSocketConnection } from '@/hooks/use-socket-connection';
 import { meQueryKey } from '@/services/me.service';
 
 /** What runs in the background of every screen once a member has finished setup. */
 export function MemberEffects() {
-  const queryClient = useQueryClient();
-  useServerEvent('account.changed', () => queryClient.invalidateQueries({ queryKey: meQueryKey }));
+  useReloadOnEvents(meQueryKey, 'account.changed');
   useSocketConnection();
   useMemberRemoval();
   usePositionSync();

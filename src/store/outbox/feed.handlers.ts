@@ -8,8 +8,6 @@ const post: OutboxHandler<{ text: string }> = {
   isKeptWhenRefused: true,
   async send({ apiClient, queryClient }, { text }, id) {
     await createStatusPost(apiClient, { id, text });
-    // A read that began earlier lacks the post, so it is canceled and repeated.
-    await queryClient.cancelQueries({ queryKey: feedPagesQueryKey });
     const me = queryClient.getQueryData<Me>(meQueryKey);
     if (!me) return;
     const sentPost = createOwnStatus(me, { id, text, createdAt: new Date().toISOString() });

@@ -18,8 +18,8 @@ const location: OutboxHandler<LocationChange> = {
     },
   }),
   async send({ apiClient, queryClient }, { cityName, ...update }) {
-    await cacheMe(queryClient, await updateLocation(apiClient, update));
-    await invalidateNearbyQueries(queryClient);
+    cacheMe(queryClient, await updateLocation(apiClient, update));
+    invalidateNearbyQueries(queryClient);
   },
 };
 
