@@ -9,14 +9,18 @@ import { useServerEvent } from './use-server-event';
 
 /** Marks the messages as read while the screen is in front. Those after a gap wait for the catch-up. */
 export function useReadReceipts(messages: Message[], hasUnread: boolean): void {
-  const { socketClient } = useDependencies();
+  const { socketClient, outbox } = useDependencies();
   const isVisible = useIsScreenVisible();
   const lastMessage = findLastContiguous(messages);
 
   function sendReadReceipt() {
     if (!lastMessage || !hasUnread || !isVisible || !focusManager.isFocused()) return;
     const { conversationId, sequence } = lastMessage;
-    socketClient.sendReceipt({ type: 'message.read', conversationId, sequence });
+    if (socketClient.isReady()) {
+      socketClient.sendReceipt({ type: 'message.read', conversationId, sequence });
+    } else {
+      outbox.enqueue('readReceipt', { conversationId, sequence });
+    }
   }
 
   const sendLatestReceipt = useEffectEvent(sendReadReceipt);

@@ -11,7 +11,9 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     const { outbox, chat, feed } = store.getState();
     const unsentItems = new Set<string>(
-      outbox.entries.map(({ kind }) => t(`auth.signOut.unsentKinds.${kind}`)),
+      outbox.entries.flatMap(({ kind }) =>
+        kind === 'readReceipt' ? [] : t(`auth.signOut.unsentKinds.${kind}`),
+      ),
     );
     if (feed.draft || Object.keys(chat.drafts).length > 0)
       unsentItems.add(t('auth.signOut.unsentKinds.draft'));

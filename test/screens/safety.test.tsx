@@ -53,6 +53,17 @@ test('Report returns to the typed text after a refusal', async () => {
   expect(screen.getByDisplayValue('Links')).toBeVisible();
 });
 
+test('a refused report that returns to the form leaves the outbox', async () => {
+  const refusal = new Refusal(429, 'rate_limited', { limit: 30, retryAfterSeconds: 600 });
+  const { store } = await renderApp({
+    route: reportRoute,
+    responses: { 'POST /reports': refusal },
+  });
+  await sendSpamReport('Links');
+  await screen.findByText(/limit of 30/);
+  expect(store.getState().outbox.entries).toEqual([]);
+});
+
 test('Report asks before it discards typed text', async () => {
   await renderApp({ route: reportRoute });
   fireEvent.changeText(screen.getByLabelText(/Anything to add/), 'Links');

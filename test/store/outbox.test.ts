@@ -1,7 +1,9 @@
 import { MutationObserver, onlineManager } from '@tanstack/react-query';
+import { MINUTE_MS } from '@/constants/durations';
+import { getMe, meQueryKey } from '@/services/me.service';
 import { accountHandlers } from '@/store/outbox/account.handlers';
 import { buildMe, testTokens } from '../support/factories';
-import { Refusal } from '../support/fake-api';
+import { createHeldResponder, listBodies, Refusal } from '../support/fake-api';
 import { createTestDependencies } from '../support/test-dependencies';
 
 const accepted = {
@@ -110,4 +112,46 @@ test('a mutation waits for the privacy change and not for the entries behind it'
   outbox.enqueue('profile', { bio: 'Never answered' });
   const mutation = new MutationObserver(queryClient, { mutationFn: async () => 'sent' });
   await expect(mutation.mutate()).resolves.toBe('sent');
+});
+
+describe('a report that meets its hourly limit', () => {
+  async function queueLimitedReport() {
+    const refusal = new Refusal(429, 'rate_limited', { limit: 30, retryAfterSeconds: 600 });
+    const respond = jest.fn(() => '').mockReturnValueOnce(refusal);
+    const dependencies = await createOffline({ 'POST /reports': respond });
+    dependencies.outbox.enqueue('report', { reason: 'abuse', text: 'Threats' });
+    await reconnect(dependencies.outbox);
+    return dependencies;
+  }
+
+  test('waits without delaying other writes', async () => {
+    const { outbox, requests } = await queueLimitedReport();
+    outbox.enqueue('profile', { bio: 'Hello' });
+    await outbox.drain();
+    expect(requests.map(({ name }) => name)).toEqual(['POST /reports', 'PATCH /me/profile']);
+  });
+
+  test('is sent again once the limit has ended', async () => {
+    const { outbox, requests } = await queueLimitedReport();
+    jest.advanceTimersByTime(10 * MINUTE_MS);
+    await outbox.drain();
+    const [refusedBody, repeatedBody] = listBodies(requests, 'POST /reports');
+    expect(repeatedBody).toEqual(refusedBody);
+  });
+});
+
+test("a write's response does not drop a running read of the account", async () => {
+  const { respond, release } = createHeldResponder(() => buildMe({ isPremium: true }));
+  const { outbox, queryClient, apiClient } = await createTestDependencies({
+    responses: { ...accepted, 'GET /me': respond },
+  });
+  const read = queryClient.fetchQuery({
+    queryKey: meQueryKey,
+    queryFn: () => getMe(apiClient),
+    staleTime: 0,
+  });
+  outbox.enqueue('profile', { bio: 'Hello' });
+  await outbox.drain();
+  release();
+  await expect(read).resolves.toMatchObject({ isPremium: true });
 });

@@ -40,6 +40,7 @@ export async function renderChat(
   return {
     ...dependencies,
     socket,
+    sockets,
     emitEvent,
     receiveMessage: (message) =>
       emitEvent({ type: 'message.new', message, recipientId: MEMBER_ID }),

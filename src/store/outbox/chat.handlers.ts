@@ -65,4 +65,10 @@ const message: OutboxHandler<MessagePayload> = {
   },
 };
 
-export const chatHandlers = { message };
+const readReceipt: OutboxHandler<{ conversationId: string; sequence: number }> = {
+  canSend: ({ socketClient }) => socketClient.isReady(),
+  send: async ({ socketClient }, messageKey) =>
+    socketClient.sendReceipt({ type: 'message.read', ...messageKey }),
+};
+
+export const chatHandlers = { message, readReceipt };

@@ -17,6 +17,8 @@ export interface OutboxHandler<Payload> {
   isUrgent?: boolean;
   /** A refused entry stays in the outbox, with its `refusal`, until it is retried or discarded. */
   isKeptWhenRefused?: boolean;
+  /** An entry refused by a rate limit stays, and the first drain after the limit sends it again. */
+  isRetriedAfterLimit?: boolean;
   /** Shows the pending change in `useMe`. It disappears with the entry, so it needs no rollback. */
   applyToMe?(me: Me, payload: Payload): Me;
   /** Shows the change in cached queries. It also runs after a restart, so it must be idempotent. */
@@ -27,7 +29,7 @@ export interface OutboxHandler<Payload> {
   canSend?(services: OutboxServices): boolean;
   /**
    * Must be idempotent on the server: a lost response repeats it. A slow send should stop on
-   * `signal`, which aborts when an urgent entry must go first.
+   * `signal`, which aborts when the entry is discarded or an urgent one must go first.
    */
   send(
     services: OutboxServices,

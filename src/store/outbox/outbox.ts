@@ -18,17 +18,22 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 const isUrgent = (entry: OutboxEntry) => getOutboxHandler(entry.kind).isUrgent === true;
 
+function isPending({ kind, refusal }: OutboxEntry): boolean {
+  if (!refusal) return true;
+  const hasLimitEnded = refusal.retryAtMs !== undefined && refusal.retryAtMs <= Date.now();
+  return hasLimitEnded && getOutboxHandler(kind).isRetriedAfterLimit === true;
+}
+
 /** The one queue of writes that survive going offline and restarting. It sends one at a time. */
 export function createOutbox(store: AppStore, services: OutboxServices) {
   const refusalListeners = new Set<(refusal: Refusal) => void>();
   let activeDrain: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  /** Set while an entry that is not urgent is being sent. */
-  let interruptibleSend: AbortController | null = null;
+  let activeSend: { entry: OutboxEntry; controller: AbortController } | null = null;
 
   const getEntries = () => store.getState().outbox.entries;
-  const getPendingEntries = () => getEntries().filter((entry) => !entry.refusal);
+  const getPendingEntries = () => getEntries().filter(isPending);
   const hasUrgentEntry = () =>
     store.getState().session.isSignedIn && getPendingEntries().some(isUrgent);
 
@@ -43,6 +48,7 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
   function discard(clientId: string): void {
     const entry = getEntries().find((candidate) => candidate.clientId === clientId);
     if (!entry) return;
+    if (activeSend?.entry.clientId === clientId) activeSend.controller.abort();
     store.dispatch(entryRemoved(clientId));
     getOutboxHandler(entry.kind).dispose?.(services, entry.payload);
   }
@@ -52,7 +58,7 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
       error instanceof RequestError ? error : new RequestError('internal_error', String(error));
     const handler = getOutboxHandler(kind);
     handler.revertCache?.(services, payload);
-    if (handler.isKeptWhenRefused) {
+    if (handler.isKeptWhenRefused || (handler.isRetriedAfterLimit && details.retryAfterSeconds)) {
       const retryAtMs =
         details.retryAfterSeconds && Date.now() + details.retryAfterSeconds * SECOND_MS;
       store.dispatch(entryRefusalSet({ clientId, refusal: { code, details, retryAtMs } }));
@@ -65,7 +71,7 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
   async function sendEntries(): Promise<void> {
     for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
       const controller = new AbortController();
-      interruptibleSend = isUrgent(entry) ? null : controller;
+      activeSend = { entry, controller };
       try {
         await getOutboxHandler(entry.kind).send(
           services,
@@ -82,6 +88,8 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
           return;
         }
         refuseEntry(entry, error);
+      } finally {
+        activeSend = null;
       }
     }
   }
@@ -112,7 +120,8 @@ export function createOutbox(store: AppStore, services: OutboxServices) {
       );
       const handler = getOutboxHandler(kind);
       handler.applyToCache?.(services, payload);
-      if (handler.isUrgent) interruptibleSend?.abort();
+      if (handler.isUrgent && activeSend && !isUrgent(activeSend.entry))
+        activeSend.controller.abort();
       void drain();
       return clientId;
     },
