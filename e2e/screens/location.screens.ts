@@ -3,7 +3,9 @@ import { test } from '../support/fixtures';
 import { captureScreen, failRequests, stallRequests } from '../support/screenshots';
 
 test('privacy', async ({ openApp, backend }) => {
-  const page = await openApp(await backend.createMember());
+  const member = await backend.createMember();
+  await backend.requestAs(member, 'PUT', `/blocks/${(await backend.createMember()).id}`);
+  const page = await openApp(member);
   await openScreen(page, 'Privacy');
   await captureScreen(page, 'privacy');
   await page.context().setOffline(true);

@@ -120,9 +120,14 @@ test('blocked members', async ({ openApp, backend }) => {
 });
 
 test('Me and edit profile', async ({ openApp, backend }) => {
-  const page = await openApp(
-    await backend.createMember({ ...rafael, displayName: 'Bruno', photoCount: 2, points: 160 }),
-  );
+  const me = await backend.createMember({
+    ...rafael,
+    displayName: 'Bruno',
+    photoCount: 2,
+    points: 160,
+  });
+  await backend.requestAs(me, 'PUT', `/favorites/${(await backend.createMember()).id}`);
+  const page = await openApp(me);
   await openTab(page, 'Me');
   await getText(page, /\d points/)
     .first()

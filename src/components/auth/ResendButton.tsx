@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { SECOND_MS } from '@/constants/durations';
 import { useToast } from '@/context/toast';
 import { useRequestCode } from '@/hooks/use-auth';
@@ -33,11 +34,17 @@ export function ResendButton({ email, isCodeUnusable, onSent }: ResendButtonProp
     onSent();
   }
 
+  if (seconds > 0) {
+    return (
+      <Text className="py-[15px] text-center text-muted-foreground">
+        {t('auth.code.resendCountdown', { seconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="ghost"
-      label={seconds > 0 ? t('auth.code.resendCountdown', { seconds }) : t('auth.code.resend')}
-      disabled={seconds > 0}
+      label={t('auth.code.resend')}
       isLoading={requestCode.isPending}
       onPress={() => requestCode.mutate(email, { onSuccess: handleSent, onError: showError })}
     />

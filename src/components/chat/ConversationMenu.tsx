@@ -52,7 +52,6 @@ export function ConversationMenu(props: ConversationMenuProps) {
     {
       label: t('chat.menu.report'),
       icon: Flag,
-      isDestructive: true,
       onPress: () => navigation.navigate('Report', { memberId, conversationId }),
     },
     member && {

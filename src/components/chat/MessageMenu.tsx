@@ -35,7 +35,6 @@ export function MessageMenu({ source, sentAt, isOwn, onClose }: MessageMenuProps
     actions.push({
       label: t('chat.message.report'),
       icon: Flag,
-      isDestructive: true,
       onPress: () => navigation.navigate('Report', { memberId, conversationId, messageId }),
     });
   }

@@ -9,6 +9,7 @@ import { PhotoPlaceholder } from '@/components/member/PhotoPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { floatingShadow } from '@/constants/palette';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useUnlockViewers } from '@/hooks/use-viewers';
 import { limits } from '@/services/generated/constants';
 
@@ -40,19 +41,26 @@ function BlurredTile({ seed, width, height }: { seed: number; width: number; hei
   );
 }
 
+/** How much of the first row shows above the offer. */
+function getUncoveredFraction(rowCount: number, isCompact: boolean): number {
+  // A single row must still read as faces; on a small phone the offer must clear the tab bar.
+  if (rowCount === 1) return 0.85;
+  return isCompact ? 0.1 : 0.45;
+}
+
 /** The blurred rest of the list, under the offer to open it. */
 export function LockedViewers({ lockedCount }: { lockedCount: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { unlockList, isPending } = useUnlockViewers();
+  const isCompact = useIsCompact();
 
   const rowWidth = useWindowDimensions().width - 2 * SIDE_PADDING;
   const width = Math.floor((rowWidth + TILE_GAP) / COLUMN_COUNT - TILE_GAP);
   const height = (width * 5) / 4;
   const tileCount = Math.min(lockedCount, MAX_TILE_COUNT);
   const rowCount = Math.ceil(tileCount / COLUMN_COUNT);
-  // A single row stays mostly uncovered, so that it still reads as faces.
-  const offerTop = height * (rowCount === 1 ? 0.85 : 0.45);
+  const offerTop = height * getUncoveredFraction(rowCount, isCompact);
 
   return (
     <View style={{ minHeight: rowCount * (height + TILE_GAP), paddingTop: offerTop }}>

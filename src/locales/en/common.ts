@@ -28,6 +28,8 @@ export const common = {
   crash: { title: 'Something broke on our side', message: 'Your messages and settings are safe.' },
   member: {
     nameAndAge: '{{displayName}}, {{age}}',
+    nameSeparator: ',',
+    ageAfterName: '\u00a0{{age}}',
     online: 'Online now',
     favorite: 'Favorite',
     distance: '{{distanceKm, number}} km',
