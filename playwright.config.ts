@@ -33,5 +33,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screens/*.screens.ts', timeout: 400_000 },
+    { name: 'bench', testMatch: 'bench/*.bench.ts', timeout: 0 },
   ],
 });

@@ -10,8 +10,9 @@ export interface Member {
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 
 /** Starts the server's dev app on its own database and port. It also serves the web export. */
-export async function startBackend() {
-  const serverProcess = fork('dev/e2e-main.ts', [path.join(__dirname, '../.output/web')], {
+export async function startBackend(entryPath = 'dev/e2e-main.ts', ...entryArguments: string[]) {
+  const webDirectory = path.join(__dirname, '../.output/web');
+  const serverProcess = fork(entryPath, [webDirectory, ...entryArguments], {
     cwd: path.join(__dirname, '../../server'),
     execArgv: ['--import', 'tsx'],
   });
