@@ -7,7 +7,7 @@ import { getPortraitSet } from './seed/portrait-pool.js';
 import { getProcessedPortrait } from './seed/portraits.js';
 
 /** Sends through the real send path, without the daily limit. */
-function sendContent(
+export function sendDemoMessage(
   context: Context,
   senderId: string,
   recipientId: string,
@@ -23,7 +23,7 @@ export function sendDemoText(
   recipientId: string,
   body: string,
 ): Promise<Message> {
-  return sendContent(context, senderId, recipientId, { kind: 'text', body });
+  return sendDemoMessage(context, senderId, recipientId, { kind: 'text', body });
 }
 
 export async function sendDemoPhoto(
@@ -38,5 +38,5 @@ export async function sendDemoPhoto(
   });
   const newPhoto = { userId: senderId, purpose: 'chat', state: 'approved', processed } as const;
   const photo = await storePhoto(context, newPhoto);
-  return sendContent(context, senderId, recipientId, { kind: 'photo', photoId: photo.id });
+  return sendDemoMessage(context, senderId, recipientId, { kind: 'photo', photoId: photo.id });
 }

@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { and, eq, isNull, like, notInArray } from 'drizzle-orm';
 import type { Context } from '../src/context.js';
 import { sessions, users } from '../src/database/schema/accounts.js';
 import type { Message } from '../src/modules/chat/chat.schemas.js';
 import { recordReceipt } from '../src/modules/chat/receipts.service.js';
-import { sendMessage } from '../src/modules/chat/send.service.js';
 import { recordActivity } from '../src/rules/activity.js';
+import { sendDemoText } from './chat-messages.js';
+import { getCyclicItem } from './cyclic-item.js';
 import { testLogins } from './test-logins.js';
 
 const repliesByKind: Record<Message['kind'], string[]> = {
@@ -52,12 +52,8 @@ export function startDemoResponder(context: Context, stepDelayMs = 900): void {
     }
     await setTimeout(stepDelayMs);
     const replies = repliesByKind[message.kind];
-    const body = replies[Math.floor(message.sequence / 2) % replies.length] ?? '';
-    await sendMessage(
-      context,
-      { memberId, isPremium: false },
-      { clientId: randomUUID(), recipientId: message.senderId, content: { kind: 'text', body } },
-    );
+    const body = getCyclicItem(replies, Math.floor(message.sequence / 2));
+    await sendDemoText(context, memberId, message.senderId, body);
   }
 
   context.eventBus.subscribe((busMessage) => {

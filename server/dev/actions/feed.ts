@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { createStatusPost } from '../../src/modules/feed/posts.service.js';
+import { getCyclicItem } from '../cyclic-item.js';
 import { demoStatuses } from '../seed/feed.js';
-import { getCyclicItem } from '../seed/portrait-pool.js';
 import type { DevAction } from './action.js';
 import { addMembersAround } from './members.js';
 

@@ -2,14 +2,14 @@ import { decideReport } from '../../src/modules/moderation/decisions.service.js'
 import type { ReportDecision } from '../../src/modules/moderation/moderation.schemas.js';
 import { createMember } from '../create-member.js';
 import type { DevContext } from '../dev-context.js';
-import { fileReport } from '../seed/moderation.js';
+import { submitReport } from '../seed/moderation.js';
 import type { DevAction } from './action.js';
 
 /** Has an unlisted moderator report the member and decide the report. */
 async function moderateMember(context: DevContext, memberId: string, decision: ReportDecision) {
   const moderator = await createMember(context, { role: 'moderator', mode: 'off' });
   const subject = { kind: 'member', memberId } as const;
-  const reportId = await fileReport(context, moderator.id, { subject, reason: 'spam' });
+  const reportId = await submitReport(context, moderator.id, { subject, reason: 'spam' });
   await decideReport(context, moderator.id, reportId, decision);
 }
 

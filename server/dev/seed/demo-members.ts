@@ -7,14 +7,10 @@ import { findCityForCell, type City } from '../../src/modules/cities/cities.serv
 import { KM_PER_E2, RADIANS_PER_E2, type Cell } from '../../src/rules/distance.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
 import { createMember, type MemberOptions } from '../create-member.js';
+import { getCyclicItem } from '../cyclic-item.js';
 import { createBio } from './bios.js';
 import type { Identity } from './populations.js';
-import {
-  createVariants,
-  getCyclicItem,
-  getPortraitSet,
-  type PortraitSet,
-} from './portrait-pool.js';
+import { createVariants, getPortraitSet, type PortraitSet } from './portrait-pool.js';
 import { storePortraits } from './portraits.js';
 import { createRandom } from './random.js';
 import type { SeededMember } from './seeded-members.js';
@@ -82,11 +78,11 @@ function createLocationOptions(city: City, cell: Cell, isCityOnly: boolean): Mem
   };
 }
 
-function createProfileOptions(random: Faker, isGray: boolean, now: Date): MemberOptions {
+function createProfileOptions(random: Faker, hasGrayHair: boolean, now: Date): MemberOptions {
   const { helpers, number } = random;
   const pickOptional = <Value>(values: readonly Value[]) =>
     helpers.maybe(() => helpers.arrayElement(values), { probability: 0.75 }) ?? null;
-  const age = isGray ? number.int({ min: 48, max: 66 }) : 23 + number.int(11) + number.int(12);
+  const age = hasGrayHair ? number.int({ min: 48, max: 66 }) : 23 + number.int(11) + number.int(12);
   return {
     ...createBio(random),
     birthDate: getBirthDate(age, now),
@@ -127,7 +123,7 @@ export async function addDemoMembers(context: Context, area: Area): Promise<Seed
       displayName: identity.displayName,
       languages: identity.languages,
       inactiveMinutes: getDemoInactiveMinutes(memberNumber),
-      ...createProfileOptions(random, portraitSet.isGray, context.clock.now()),
+      ...createProfileOptions(random, portraitSet.hasGrayHair, context.clock.now()),
       ...createLocationOptions(city, pickCell(random, area, index), isCityOnly),
     });
     await storePortraits(context, member.id, portraitSet);

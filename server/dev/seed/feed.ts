@@ -6,7 +6,7 @@ import { runTransaction } from '../../src/database/transaction.js';
 import { listProfilePhotos } from '../../src/modules/photos/photo-storage.js';
 import { insertPosts } from '../../src/rules/feed-rows.js';
 import { addDuration, MINUTE_MS } from '../../src/utils/time.js';
-import { getCyclicItem } from './portrait-pool.js';
+import { getCyclicItem } from '../cyclic-item.js';
 
 export const demoStatuses = [
   'Spare ticket for the late show at the old cinema. Anyone?',

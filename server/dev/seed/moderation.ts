@@ -6,7 +6,7 @@ import { createReport } from '../../src/modules/reports/reports.service.js';
 import { sendDemoText } from '../chat-messages.js';
 import type { SeededMembers } from './seeded-members.js';
 
-export async function fileReport(
+export async function submitReport(
   context: Context,
   reporterId: string,
   report: Omit<ReportRequest, 'id'>,
@@ -32,7 +32,7 @@ export async function seedModeration(context: Context, members: SeededMembers): 
     throw new Error(`members.locals has ${members.locals.length} members; expected at least 4`);
   }
   const reporterId = reporter.id;
-  const earlierReportId = await fileReport(context, reporterId, {
+  const earlierReportId = await submitReport(context, reporterId, {
     subject: { kind: 'member', memberId: spamTarget.id },
     reason: 'spam',
   });
@@ -41,7 +41,7 @@ export async function seedModeration(context: Context, members: SeededMembers): 
     reason: 'spam',
   });
 
-  await fileReport(context, reporterId, {
+  await submitReport(context, reporterId, {
     subject: await sendReportedMessage(context, {
       targetId: spamTarget.id,
       reporterId,
@@ -50,7 +50,7 @@ export async function seedModeration(context: Context, members: SeededMembers): 
     reason: 'spam',
     text: 'Keeps sending the same offer.',
   });
-  await fileReport(context, reporterId, {
+  await submitReport(context, reporterId, {
     subject: await sendReportedMessage(context, {
       targetId: abuseTarget.id,
       reporterId,
@@ -58,7 +58,7 @@ export async function seedModeration(context: Context, members: SeededMembers): 
     }),
     reason: 'abuse',
   });
-  await fileReport(context, reporterId, {
+  await submitReport(context, reporterId, {
     subject: { kind: 'member', memberId: otherTarget.id },
     reason: 'other',
     text: 'These are my friend’s photos.',

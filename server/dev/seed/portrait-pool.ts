@@ -1,3 +1,4 @@
+import { getCyclicItem } from '../cyclic-item.js';
 import { backdrops, type Appearance, type PortraitVariant } from './portrait-drawing.js';
 import { createRandom } from './random.js';
 
@@ -5,7 +6,7 @@ import { createRandom } from './random.js';
 export interface PortraitSet {
   appearance: Appearance;
   variants: PortraitVariant[];
-  isGray: boolean;
+  hasGrayHair: boolean;
 }
 
 interface SkinToneOptions {
@@ -47,10 +48,6 @@ const skinTones = {
 
 export type SkinTone = keyof typeof skinTones;
 
-export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  return items[index % items.length] as Item;
-}
-
 /** Returns `count` variants. A larger `count` with the same `key` extends the same list. */
 export function createVariants(key: string, count: number): PortraitVariant[] {
   const { helpers, datatype } = createRandom(`scenes-${key}`);
@@ -73,19 +70,19 @@ export function getPortraitSet(skinTone: SkinTone, index: number): PortraitSet {
   // The offset keeps the sets with one index from sharing a haircut across skin tones.
   const styleIndex = poolIndex + Object.keys(skinTones).indexOf(skinTone) * 4;
   const head = getCyclicItem(heads, styleIndex);
-  const isGray = head === 'grayShort';
+  const hasGrayHair = head === 'grayShort';
   return {
     appearance: {
       head,
-      facialHair: isGray ? 'full4' : getCyclicItem(facialHairs, styleIndex),
+      facialHair: hasGrayHair ? 'full4' : getCyclicItem(facialHairs, styleIndex),
       glasses: helpers.maybe(
         () => helpers.arrayElement(['glasses', 'glasses2', 'glasses3', 'glasses5'] as const),
         { probability: 0.25 },
       ),
       skinColor,
-      hairColor: isGray ? GRAY_HAIR_COLOR : helpers.arrayElement(hairColors),
+      hairColor: hasGrayHair ? GRAY_HAIR_COLOR : helpers.arrayElement(hairColors),
     },
     variants: createVariants(key, helpers.arrayElement([1, 1, 1, 2, 2, 2, 3, 4])),
-    isGray,
+    hasGrayHair,
   };
 }

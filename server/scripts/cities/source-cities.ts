@@ -2,13 +2,13 @@ import { readFileSync } from 'node:fs';
 import type { Region } from '../../src/modules/cities/data-files.js';
 import { roundToCell } from '../../src/rules/distance.js';
 import { getElement } from '../../src/utils/arrays.js';
-import { createRegionResolver, type DumpPlace } from './regions.js';
+import { createRegionResolver, type DumpCity } from './regions.js';
 
 const MIN_POPULATION = 1000;
 /** Sections of a city, and historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW']);
 
-export interface SourceCity extends DumpPlace {
+export interface SourceCity extends DumpCity {
   id: number;
   asciiName: string;
   alternateNames: string[];
@@ -50,15 +50,15 @@ function parseLine(line: string): Omit<SourceCity, 'region'> {
   };
 }
 
-/** Reads the searchable places of a GeoNames dump, in ascending id order. */
+/** Reads the searchable cities of a GeoNames dump, in ascending id order. */
 export function readSourceCities(dumpPath: string): SourceCity[] {
-  const places = readFileSync(dumpPath, 'utf8')
+  const cities = readFileSync(dumpPath, 'utf8')
     .trimEnd()
     .split('\n')
     .map(parseLine)
-    .filter((place) => place.population >= MIN_POPULATION)
-    .filter((place) => !EXCLUDED_FEATURE_CODES.has(place.featureCode))
+    .filter((city) => city.population >= MIN_POPULATION)
+    .filter((city) => !EXCLUDED_FEATURE_CODES.has(city.featureCode))
     .sort((left, right) => left.id - right.id);
-  const resolveRegion = createRegionResolver(places);
-  return places.map((place) => ({ ...place, region: resolveRegion(place) }));
+  const resolveRegion = createRegionResolver(cities);
+  return cities.map((city) => ({ ...city, region: resolveRegion(city) }));
 }

@@ -56,7 +56,8 @@ test('sign-out leaves the sessions of other devices open', async () => {
 test('the purge job deletes expired sessions only', async () => {
   const member = await server.createMember();
   server.clock.advance(60 * DAY_MS);
-  await server.signIn(member);
+  const currentSession = await server.signIn(member);
   await purgeExpiredCredentialsJob.run(server.context);
   expect(await server.context.database.$count(sessions)).toBe(1);
+  await currentSession.api.get('/me').expect(200);
 });

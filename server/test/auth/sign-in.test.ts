@@ -7,7 +7,7 @@ import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
 const email = 'new@example.com';
-const adult = { birthDate: '1990-03-04', termsAccepted: true };
+const signUpFields = { birthDate: '1990-03-04', termsAccepted: true };
 
 const getNewCode = async (address = email) => (await requestCode(server, address)).code;
 const verifyCode = (body) => server.api.post('/auth/verify').send({ email, ...body });
@@ -21,7 +21,7 @@ describe('sign-up', () => {
   test('the same code with a birth date creates the account', async () => {
     const code = await getNewCode();
     await verifyCode({ code });
-    const { body } = await verifyCode({ code, ...adult }).expect(200);
+    const { body } = await verifyCode({ code, ...signUpFields }).expect(200);
     const me = await server.api.get('/me').auth(body.accessToken, { type: 'bearer' });
     expect(me.body).toMatchObject({ email, age: 40, isSetupComplete: false });
   });
@@ -29,7 +29,7 @@ describe('sign-up', () => {
   test('a member who turns 18 today is accepted', async () => {
     const response = await verifyCode({
       code: await getNewCode(),
-      ...adult,
+      ...signUpFields,
       birthDate: '2012-06-15',
     });
     expect(response.status).toBe(200);
@@ -38,7 +38,7 @@ describe('sign-up', () => {
   test('a member who turns 18 tomorrow gets 403 and no account', async () => {
     const response = await verifyCode({
       code: await getNewCode(),
-      ...adult,
+      ...signUpFields,
       birthDate: '2012-06-16',
     });
     expect([response.status, response.body.code]).toEqual([403, 'underage']);
@@ -47,14 +47,14 @@ describe('sign-up', () => {
 
   test('an underage attempt spends the code', async () => {
     const code = await getNewCode();
-    await verifyCode({ code, ...adult, birthDate: '2015-01-01' });
-    expect((await verifyCode({ code, ...adult })).body.code).toBe('code_expired');
+    await verifyCode({ code, ...signUpFields, birthDate: '2015-01-01' });
+    expect((await verifyCode({ code, ...signUpFields })).body.code).toBe('code_expired');
   });
 
   test.each(['1990-02-31', '2031-01-01', '1800-01-01'])(
     'birthDate %s is refused by name',
     async (birthDate) => {
-      const response = await verifyCode({ code: await getNewCode(), ...adult, birthDate });
+      const response = await verifyCode({ code: await getNewCode(), ...signUpFields, birthDate });
       expect(response.body.details.parameter).toBe('birthDate');
     },
   );
@@ -62,7 +62,7 @@ describe('sign-up', () => {
   test('the terms must be accepted', async () => {
     const response = await verifyCode({
       code: await getNewCode(),
-      ...adult,
+      ...signUpFields,
       termsAccepted: false,
     });
     expect(response.body.details.parameter).toBe('termsAccepted');
@@ -70,7 +70,7 @@ describe('sign-up', () => {
 
   test('parallel sign-ups with one code create one account', async () => {
     const code = await getNewCode();
-    await Promise.all(Array.from({ length: 5 }, () => verifyCode({ code, ...adult })));
+    await Promise.all(Array.from({ length: 5 }, () => verifyCode({ code, ...signUpFields })));
     expect(await server.context.database.$count(users)).toBe(1);
   });
 });

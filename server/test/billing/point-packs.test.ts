@@ -2,12 +2,12 @@ import supertest from 'supertest';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { OutageError } from '../../src/adapters/outage-error.js';
 import { closeContext, createContext } from '../../src/create-context.js';
-import { runTransaction } from '../../src/database/transaction.js';
 import { createApp } from '../../src/http/app.js';
 import { processStoreNotifications } from '../../src/modules/billing/store-notifications.service.js';
 import { routes } from '../../src/routes.js';
-import { getBalance, recordPointEntry } from '../../src/rules/ledger.js';
+import { getPoints } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
+import { recordEntry } from '../wallet/support.js';
 import {
   buyProduct,
   deliverStoreEvent,
@@ -17,18 +17,6 @@ import {
 } from './support.js';
 
 const server = setUpTestServer();
-
-function spendPoints(member, cost) {
-  return runTransaction(server.context.database, (transaction) =>
-    recordPointEntry(transaction, {
-      userId: member.id,
-      delta: -cost,
-      reason: 'boost',
-      refId: `spend-${cost}`,
-      createdAt: server.clock.now(),
-    }),
-  );
-}
 
 test('the three packs are listed with their bonuses', async () => {
   const member = await server.createMember();
@@ -85,7 +73,7 @@ test('a receipt that the store does not confirm credits nothing', async () => {
   expect(await listLedgerEntries(server, member)).toEqual([]);
 });
 
-test('a receipt that met a store outage is credited when it is sent again', async () => {
+test('a receipt that failed in a store outage is granted when it is sent again', async () => {
   const member = await server.createMember();
   const { receipt } = createStorePayment(server, member, 'points500');
   vi.spyOn(server.context.receiptVerifier, 'verify').mockRejectedValueOnce(
@@ -121,9 +109,9 @@ test('a refund delivered twice debits points plus bonus once', async () => {
 test('a refund of spent points leaves a negative balance, which blocks spending', async () => {
   const member = await server.createMember();
   const { purchase } = await buyProduct(server, member, 'points500');
-  await spendPoints(member, 300);
+  await recordEntry(server, member, 'boost', -300);
   await deliverStoreEvent(server, 'refunded', purchase);
-  await expect(spendPoints(member, 1)).rejects.toMatchObject({
+  await expect(recordEntry(server, member, 'boost', -1)).rejects.toMatchObject({
     code: 'insufficient_points',
     details: { balance: -300 },
   });
@@ -147,7 +135,7 @@ test('a refund in parallel with the verification leaves a balance of 0', async (
     sendReceipt(member, receipt),
     deliverStoreEvent(server, 'refunded', purchase),
   ]);
-  expect(await getBalance(server.context.database, member.id)).toBe(0);
+  expect(await getPoints(server, member)).toBe(0);
 });
 
 test('a notification that could not be applied is applied by the next run', async () => {
@@ -158,5 +146,5 @@ test('a notification that could not be applied is applied by the next run', asyn
   );
   await expect(deliverStoreEvent(server, 'refunded', purchase)).rejects.toThrow('connection lost');
   await processStoreNotifications(server.context);
-  expect(await getBalance(server.context.database, member.id)).toBe(0);
+  expect(await getPoints(server, member)).toBe(0);
 });

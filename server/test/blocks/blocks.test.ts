@@ -16,7 +16,7 @@ beforeEach(async () => {
   await blocker.api.put(`/blocks/${blocked.id}`).expect(204);
 });
 
-async function getAnswer(requester: TestMember, path: string) {
+async function getComparableResponse(requester: TestMember, path: string) {
   const { status, text, headers } = await requester.api.get(path);
   return { status, text, headers: { ...headers, date: undefined } };
 }
@@ -31,15 +31,15 @@ describe.each([
 ])('for %s', (_description, getPair) => {
   test("the other's profile answers exactly as an unknown id does", async () => {
     const { requester, target } = getPair();
-    const expected = await getAnswer(requester, `/members/${randomUUID()}`);
-    expect(await getAnswer(requester, `/members/${target.id}`)).toEqual(expected);
+    const expected = await getComparableResponse(requester, `/members/${randomUUID()}`);
+    expect(await getComparableResponse(requester, `/members/${target.id}`)).toEqual(expected);
   });
 
   test("the other's photo answers exactly as an unknown id does", async () => {
     const { requester, target } = getPair();
     const photo = await createPhoto(server.context, target.id);
-    const expected = await getAnswer(requester, `/photos/${randomUUID()}`);
-    expect(await getAnswer(requester, `/photos/${photo.id}`)).toEqual(expected);
+    const expected = await getComparableResponse(requester, `/photos/${randomUUID()}`);
+    expect(await getComparableResponse(requester, `/photos/${photo.id}`)).toEqual(expected);
   });
 
   test("unblocking restores the other's profile", async () => {

@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { MINUTE_MS } from '../../src/utils/time.js';
-import { updateUser } from '../support/members.js';
+import { addFavorite, blockMember, createMembers, updateUser } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { addFavorite, blockMember, createMembers, listBodies, sendText } from './support.js';
+import { listBodies, sendText } from './support.js';
 
 const server = setUpTestServer();
 
@@ -55,7 +54,7 @@ describe('the list', () => {
   test('filters by favorites', async () => {
     const { sender, recipient } = await createConversation();
     await sendText(server, recipient, await server.createMember());
-    await addFavorite(server, recipient, sender);
+    await addFavorite(recipient, sender);
     expect(await listMemberIds(recipient, { filter: 'favorites' })).toEqual([sender.id]);
   });
 });
@@ -73,7 +72,7 @@ describe('access', () => {
 
   test('a block hides the conversation from both members', async () => {
     const { sender, recipient, conversationId } = await createConversation();
-    await blockMember(server, sender, recipient);
+    await blockMember(sender, recipient);
     for (const member of [sender, recipient]) {
       expect(await listMemberIds(member)).toEqual([]);
       await member.api.get(`/conversations/${conversationId}/messages`).expect(404);
@@ -84,13 +83,13 @@ describe('access', () => {
   test('a block removes its messages from the unread count', async () => {
     const { sender, recipient } = await createConversation();
     await sendText(server, await server.createMember(), recipient);
-    await blockMember(server, sender, recipient);
+    await blockMember(sender, recipient);
     expect((await recipient.api.get('/me/unread-messages')).body).toEqual({ unreadCount: 1 });
   });
 
   test('unblocking restores the conversation', async () => {
     const { sender, recipient, conversationId } = await createConversation();
-    await blockMember(server, recipient, sender);
+    await blockMember(recipient, sender);
     await recipient.api.delete(`/blocks/${sender.id}`).expect(204);
     expect(await listBodies(recipient, conversationId)).toEqual(['Hello']);
   });
@@ -136,13 +135,19 @@ describe('deleting a conversation', () => {
   });
 });
 
-test('online favorites leave out inactive and unsaved members', async () => {
-  const [member, inactive] = await createMembers(server, 2);
-  server.clock.advance(6 * MINUTE_MS);
-  const [online] = await createMembers(server, 2);
-  await addFavorite(server, member, inactive);
-  await addFavorite(server, member, online);
-  expect((await member.api.get('/me/online-favorites')).body.items).toMatchObject([
-    { id: online.id },
-  ]);
+describe('online favorites', () => {
+  test('leave out a favorite who is inactive', async () => {
+    const [member, online] = await createMembers(server, 2);
+    await addFavorite(member, online);
+    await addFavorite(member, await server.createMember({ inactiveMinutes: 6 }));
+    expect((await member.api.get('/me/online-favorites')).body.items).toMatchObject([
+      { id: online.id },
+    ]);
+  });
+
+  test("leave out another member's favorite", async () => {
+    const [member, other, online] = await createMembers(server, 3);
+    await addFavorite(other, online);
+    expect((await member.api.get('/me/online-favorites')).body.items).toEqual([]);
+  });
 });

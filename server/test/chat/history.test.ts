@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { createMembers } from '../support/members.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createMembers, listBodies, sendText } from './support.js';
+import { listBodies, sendText } from './support.js';
 
 const server = setUpTestServer();
 

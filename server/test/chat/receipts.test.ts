@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { blockMember } from '../support/members.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { blockMember, connectMember, sendText } from './support.js';
+import { connectMember, sendText } from './support.js';
 
 const server = setUpTestServer();
 
@@ -30,7 +31,7 @@ test.each(['delivered', 'read'])('the sender is told that messages were %s', asy
   expect(sender.client.listEvents('message.state')).toMatchObject([{ state, sequence: 2 }]);
 });
 
-test('receipts are stored for a sender who was offline', async () => {
+test("the sender's conversation holds the delivered and read sequences", async () => {
   const { sender, sendReceipt, getConversation } = await createConversation();
   await sendReceipt('message.delivered', 3);
   await sendReceipt('message.read', 1);
@@ -81,11 +82,17 @@ test('a receipt from a third member is ignored', async () => {
   expect(sender.client.listEvents('message.state')).toEqual([]);
 });
 
-test('no receipt crosses a block', async () => {
+test('a read receipt does not cross a block', async () => {
   const { sender, recipient, sendReceipt } = await createConversation();
-  await blockMember(server, recipient, sender);
+  await blockMember(recipient, sender);
   await sendReceipt('message.read', 3);
-  await (await connectSocket(server, recipient)).flush();
+  expect(sender.client.listEvents('message.state')).toEqual([]);
+});
+
+test('connecting sends no delivery receipt across a block', async () => {
+  const { sender, recipient } = await createConversation();
+  await blockMember(recipient, sender);
+  await connectSocket(server, recipient);
   await sender.client.flush();
   expect(sender.client.listEvents('message.state')).toEqual([]);
 });

@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { conversations, messages } from '../../src/database/schema/chat.js';
 import { DAY_MS, HOUR_MS } from '../../src/utils/time.js';
-import { updateUser } from '../support/members.js';
+import { addFavorite, blockMember, createMembers, updateUser } from '../support/members.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { addFavorite, blockMember, connectMember, createMembers, sendText } from './support.js';
+import { connectMember, sendText } from './support.js';
 
 const server = setUpTestServer();
 
 describe('an unavailable recipient', () => {
   test.each([
-    ['blocked the sender', (sender, recipient) => blockMember(server, recipient, sender)],
-    ['is blocked by the sender', (sender, recipient) => blockMember(server, sender, recipient)],
+    ['blocked the sender', (sender, recipient) => blockMember(recipient, sender)],
+    ['is blocked by the sender', (sender, recipient) => blockMember(sender, recipient)],
     [
       'is suspended',
       (_sender, recipient) => updateUser(server, recipient, { status: 'suspended' }),
@@ -57,14 +57,14 @@ describe('messageFrom premiumOrFavorites', () => {
   test('admits a member whom the recipient saved', async () => {
     const sender = await connectMember(server);
     const recipient = await createRecipient();
-    await addFavorite(server, recipient, sender);
+    await addFavorite(recipient, sender);
     expect((await sender.client.sendText(recipient.id)).state).toBe('sent');
   });
 
   test('does not admit a member for saving the recipient', async () => {
     const sender = await connectMember(server);
     const recipient = await createRecipient();
-    await addFavorite(server, sender, recipient);
+    await addFavorite(sender, recipient);
     expect((await sender.client.sendText(recipient.id)).state).toBe('failed');
   });
 

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { conversations, messages } from '../../src/database/schema/chat.js';
+import { blockMember } from '../support/members.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { blockMember, connectMember, listBodies, sendText } from './support.js';
+import { connectMember, listBodies, sendText } from './support.js';
 
 const server = setUpTestServer();
 
@@ -70,7 +71,7 @@ test('a known clientId is acknowledged after a block', async () => {
   const sender = await connectMember(server);
   const recipient = await server.createMember();
   const { clientId, conversationId } = await sendText(server, sender, recipient);
-  await blockMember(server, recipient, sender);
+  await blockMember(recipient, sender);
   const answer = await sender.client.sendMessage({ clientId, conversationId, body: 'Hello' });
   expect(answer.state).toBe('sent');
 });

@@ -3,13 +3,13 @@ import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
-async function get(path: string, query = {}) {
+async function getAsMember(path: string, query = {}) {
   const member = await server.createMember();
   return member.api.get(path).query(query);
 }
 
 test('a result has its region, country, time zone and center', async () => {
-  const response = await get('/cities', { q: 'Paris, TX' });
+  const response = await getAsMember('/cities', { q: 'Paris, TX' });
   expect(response.body.cities).toEqual([
     {
       id: 4717560,
@@ -25,7 +25,7 @@ test('a result has its region, country, time zone and center', async () => {
 });
 
 test.each([undefined, '', '  ', '🌈'])('the query %j lists the popular cities', async (q) => {
-  const { cities } = (await get('/cities', { q })).body;
+  const { cities } = (await getAsMember('/cities', { q })).body;
   expect(cities.slice(0, 3).map((city) => city.name)).toEqual([
     'Berlin',
     'São Paulo',
@@ -34,28 +34,28 @@ test.each([undefined, '', '  ', '🌈'])('the query %j lists the popular cities'
 });
 
 test('no popular city is in a criminalizing country', async () => {
-  const { cities } = (await get('/cities')).body;
+  const { cities } = (await getAsMember('/cities')).body;
   expect(cities.filter((city) => city.isCriminalizing)).toEqual([]);
 });
 
 test('a city in a criminalizing country is flagged', async () => {
-  expect((await get('/cities/292223')).body).toMatchObject({
+  expect((await getAsMember('/cities/292223')).body).toMatchObject({
     name: 'Dubai',
     isCriminalizing: true,
   });
 });
 
 test.each(['1', 'abc', '-5', '1.5'])('the city id %s is refused by name', async (cityId) => {
-  const response = await get(`/cities/${cityId}`);
+  const response = await getAsMember(`/cities/${cityId}`);
   expect([response.status, response.body.details.parameter]).toEqual([400, 'cityId']);
 });
 
 test('an overlong query is refused by name', async () => {
-  const response = await get('/cities', { q: 'a'.repeat(201) });
+  const response = await getAsMember('/cities', { q: 'a'.repeat(201) });
   expect([response.status, response.body.details.parameter]).toEqual([400, 'q']);
 });
 
 test('the search text is not logged', async () => {
-  await get('/cities', { q: 'Provincetown' });
+  await getAsMember('/cities', { q: 'Provincetown' });
   expect(server.logLines.join()).not.toContain('Provincetown');
 });

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { searchCities } from '../../src/modules/cities/cities.service.js';
 import { getCityAt, getCityTable } from '../../src/modules/cities/city-table.js';
@@ -94,8 +94,8 @@ test.each(['xqzzyv', 'fire islandq'])('"%s" matches no city', (query) => {
 });
 
 test('no text makes the search throw', () => {
-  fastCheck.assert(
-    fastCheck.property(fastCheck.string({ unit: 'binary', maxLength: 100 }), (query) => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 100 }), (query) => {
       expect(searchCities(query).length).toBeLessThanOrEqual(20);
     }),
     { seed: 1, numRuns: 500 },

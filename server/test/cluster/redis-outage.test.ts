@@ -38,7 +38,7 @@ test("an event that the sender's server could not publish makes its recipient re
 test('after Redis restarts, both servers deliver again with the same tokens', async () => {
   const { first, second, killRedis, restartRedis } = await startCluster();
   await killRedis();
-  // Each proxy reconnects its server alone, since a recovery closes the sockets of both servers.
+  // The servers reconnect one at a time, since a recovery closes the sockets of both servers.
   second.redisProxy.disconnect();
   await restartRedis();
   await first.client.closed;

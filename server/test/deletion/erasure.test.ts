@@ -3,13 +3,14 @@ import { expect, test, vi } from 'vitest';
 import { feedPosts } from '../../src/database/schema/feed.js';
 import { pendingErasures } from '../../src/database/schema/moderation.js';
 import { eraseDeletedAccountsJob } from '../../src/modules/deletion/deletion.jobs.js';
-import { blockMember, sendText } from '../chat/support.js';
+import { sendText } from '../chat/support.js';
 import { createReportMembers, listQueue, reportMember, suspendMember } from '../reports/support.js';
 import { dumpDatabase } from '../support/database-dump.js';
+import { blockMember } from '../support/members.js';
 import { createPhoto, listMediaFiles } from '../support/photos.js';
 import { requestCode } from '../support/sign-in.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createEstablishedMember, personalValues, runFinalErasure } from './support.js';
+import { createMemberWithData, personalValues, runFinalErasure } from './support.js';
 
 const server = setUpTestServer();
 
@@ -19,19 +20,19 @@ async function deleteAndErase(member) {
 }
 
 test('deletion hides the member before the job runs', async () => {
-  const { member, partner } = await createEstablishedMember(server);
+  const { member, partner } = await createMemberWithData(server);
   await member.api.delete('/me').expect(204);
   await partner.api.get(`/members/${member.id}`).expect(404);
 });
 
 test('deletion ends the session before the job runs', async () => {
-  const { member } = await createEstablishedMember(server);
+  const { member } = await createMemberWithData(server);
   await member.api.delete('/me').expect(204);
   await member.api.get('/me').expect(401);
 });
 
 test('no table holds his email, name, photos, location or posts', async () => {
-  const { member, photoIds } = await createEstablishedMember(server);
+  const { member, photoIds } = await createMemberWithData(server);
   const values = [
     ...Object.values(personalValues),
     ...photoIds,
@@ -48,7 +49,7 @@ test('no table holds his email, name, photos, location or posts', async () => {
 });
 
 test('his id remains only in the tables that outlive him', async () => {
-  const { member } = await createEstablishedMember(server);
+  const { member } = await createMemberWithData(server);
   await deleteAndErase(member);
   const tables = Object.entries(JSON.parse(await dumpDatabase(server.context.database)));
   const tableNames = tables
@@ -65,13 +66,13 @@ test('his id remains only in the tables that outlive him', async () => {
 });
 
 test('no file of his remains', async () => {
-  const { member } = await createEstablishedMember(server);
+  const { member } = await createMemberWithData(server);
   await deleteAndErase(member);
   expect(await listMediaFiles(server.context)).toEqual([]);
 });
 
 test("the other member's chat keeps the text, from a deleted member", async () => {
-  const { member, partner, conversationId } = await createEstablishedMember(server);
+  const { member, partner, conversationId } = await createMemberWithData(server);
   await deleteAndErase(member);
 
   expect((await partner.api.get('/conversations')).body.items).toMatchObject([{ member: null }]);
@@ -83,14 +84,14 @@ test("the other member's chat keeps the text, from a deleted member", async () =
 });
 
 test('his gift note leaves the chat before the job runs', async () => {
-  const { member, partner, conversationId } = await createEstablishedMember(server);
+  const { member, partner, conversationId } = await createMemberWithData(server);
   await member.api.delete('/me').expect(204);
   const response = await partner.api.get(`/conversations/${conversationId}/messages`).expect(200);
   expect(response.body.items.at(-1).gift).toMatchObject({ note: null });
 });
 
 test('an erasure that fails is finished by the next run', async () => {
-  const { member } = await createEstablishedMember(server);
+  const { member } = await createMemberWithData(server);
   vi.spyOn(server.context.mediaStore, 'remove').mockRejectedValueOnce(new Error('disk failure'));
   await deleteAndErase(member);
   expect(await listMediaFiles(server.context)).not.toEqual([]);
@@ -134,7 +135,7 @@ test.each(['blocker', 'blocked'])(
   async (role) => {
     const { reporter, target } = await createReportMembers(server);
     await sendText(server, target, reporter);
-    await blockMember(server, target, reporter);
+    await blockMember(target, reporter);
     const [deleted, remaining] = role === 'blocker' ? [target, reporter] : [reporter, target];
     await deleteAndErase(deleted);
     expect((await remaining.api.get('/conversations')).body.items).toEqual([]);

@@ -4,12 +4,13 @@ import {
   ERASURE_REPEAT_MS,
 } from '../../src/modules/deletion/deletion.jobs.js';
 import { listGifts } from '../../src/modules/gifts/gifts.service.js';
-import { sendText } from '../chat/support.js';
-import { createStatus, sendPhoto } from '../reports/support.js';
+import { sendPhoto, sendText } from '../chat/support.js';
+import { createStatus } from '../feed/support.js';
+import { addFavorite, blockMember } from '../support/members.js';
 import { createPhoto } from '../support/photos.js';
 import type { TestServer } from '../support/test-server.js';
 
-/** Values of the member from `createEstablishedMember` that no other row holds. */
+/** Values of the member from `createMemberWithData` that no other row holds. */
 export const personalValues = {
   email: 'henrik@lapel.example',
   displayName: 'Henrik Lindqvist',
@@ -21,7 +22,7 @@ export const personalValues = {
 };
 
 /** A member who has used every feature, and the partner with whom he did. */
-export async function createEstablishedMember(server: TestServer) {
+export async function createMemberWithData(server: TestServer) {
   const { postText, giftNote, ...profile } = personalValues;
   const position = { latitude: 59.86, longitude: 17.64 };
   const member = await server.createMember({
@@ -54,12 +55,12 @@ export async function createEstablishedMember(server: TestServer) {
     .expect(204);
   await member.api.post('/devices').send({ pushToken: 'push-token', platform: 'ios' }).expect(204);
   await member.api.get('/invites').expect(200);
-  await member.api.put(`/blocks/${blockedMember.id}`).expect(204);
+  await blockMember(member, blockedMember);
   for (const [actor, other] of [
     [member, partner],
     [partner, member],
   ]) {
-    await actor.api.put(`/favorites/${other.id}`).expect(204);
+    await addFavorite(actor, other);
     await actor.api.post(`/members/${other.id}/views`).expect(204);
   }
   return { member, partner, conversationId, photoIds: [profilePhoto.id, chatPhoto.id] };

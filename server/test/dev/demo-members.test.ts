@@ -3,13 +3,14 @@ import { addDemoMembers } from '../../dev/seed/demo-members.js';
 import { lisbonPopulation } from '../../dev/seed/populations.js';
 import { clearDatabase } from '../../dev/database.js';
 import { profiles } from '../../src/database/schema/profiles.js';
+import { roundToCell } from '../../src/rules/distance.js';
+import { positions } from '../location/support.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
-const BERLIN = { latitude: 52.52, longitude: 13.41 };
 
 function addMembersInBerlin() {
-  const center = { latitudeE2: 5252, longitudeE2: 1341 };
+  const center = roundToCell(positions.berlin.latitude, positions.berlin.longitude);
   const area = { ...lisbonPopulation, center, meanDistanceKm: 3, memberCount: 3 };
   return addDemoMembers(server.context, area);
 }
@@ -21,7 +22,7 @@ async function listProfiles() {
 
 test('demo members appear in the grid of their area, with photos', async () => {
   await addMembersInBerlin();
-  const reader = await server.createMember(BERLIN);
+  const reader = await server.createMember(positions.berlin);
   const response = await reader.api
     .post('/discover/search')
     .send({ mode: 'nearby', radiusKm: 10, filters: { hasPhoto: true } });

@@ -6,10 +6,11 @@ import type { Cell } from '../../src/rules/distance.js';
 const TAGS = ['bear', 'cub', 'tennis', 'activism'] as const;
 const LANGUAGES = ['en', 'pt', 'ca'] as const;
 
-const chooseSome = <Value>(values: readonly Value[]) => fc.subarray([...values]);
-const chooseOptional = <Value>(values: readonly Value[]) => fc.constantFrom(null, ...values);
+const createSubsetArbitrary = <Value>(values: readonly Value[]) => fc.subarray([...values]);
+const createNullableArbitrary = <Value>(values: readonly Value[]) =>
+  fc.constantFrom(null, ...values);
 
-function chooseRarely<Value>(rare: fc.Arbitrary<Value>, usual: Value, usualWeight: number) {
+function createRareArbitrary<Value>(rare: fc.Arbitrary<Value>, usual: Value, usualWeight: number) {
   return fc.oneof(
     { arbitrary: fc.constant(usual), weight: usualWeight },
     { arbitrary: rare, weight: 1 },
@@ -37,21 +38,21 @@ const attributesArbitrary = fc.record({
   birthDate: fc.constantFrom('1980-02-29', '2000-06-14', '2000-06-15', '2000-06-16', '2011-01-01'),
   inactiveMinutes: fc.constantFrom(0, 4, 5, 600, 20_000, 43_199, 43_200),
   joinedDaysAgo: fc.constantFrom(1, 6, 7, 400),
-  showInExplore: chooseRarely(fc.constant(false), true, 5),
+  showInExplore: createRareArbitrary(fc.constant(false), true, 5),
   hasPhoto: fc.boolean(),
-  lookingFor: chooseSome(catalog.lookingFor),
-  tags: chooseSome(TAGS),
-  languages: chooseSome(LANGUAGES),
-  heightCm: chooseOptional([160, 175, 190]),
-  bodyType: chooseOptional(catalog.bodyTypes),
-  position: chooseOptional(catalog.positions),
-  relationship: chooseOptional(catalog.relationships),
-  promotion: chooseRarely(
+  lookingFor: createSubsetArbitrary(catalog.lookingFor),
+  tags: createSubsetArbitrary(TAGS),
+  languages: createSubsetArbitrary(LANGUAGES),
+  heightCm: createNullableArbitrary([160, 175, 190]),
+  bodyType: createNullableArbitrary(catalog.bodyTypes),
+  position: createNullableArbitrary(catalog.positions),
+  relationship: createNullableArbitrary(catalog.relationships),
+  promotion: createRareArbitrary(
     fc.constantFrom<'boost' | 'spotlight' | null>('boost', 'spotlight'),
     null,
     10,
   ),
-  block: chooseRarely(
+  block: createRareArbitrary(
     fc.constantFrom<'blocked' | 'blocking' | null>('blocked', 'blocking'),
     null,
     15,
@@ -67,23 +68,23 @@ export function createMemberArbitrary(center: Cell) {
 export type RandomMember =
   ReturnType<typeof createMemberArbitrary> extends fc.Arbitrary<infer Member> ? Member : never;
 
-const setRarely = <Value>(value: fc.Arbitrary<Value>) =>
-  chooseRarely<Value | undefined>(value, undefined, 7);
+const createRareFilterArbitrary = <Value>(value: fc.Arbitrary<Value>) =>
+  createRareArbitrary<Value | undefined>(value, undefined, 7);
 
 export const filtersArbitrary = fc.record({
-  minAge: setRarely(fc.constantFrom(18, 29, 30)),
-  maxAge: setRarely(fc.constantFrom(30, 49, 50, 99)),
-  lookingFor: setRarely(chooseSome(catalog.lookingFor)),
-  isOnline: setRarely(fc.boolean()),
-  hasPhoto: setRarely(fc.boolean()),
-  tags: setRarely(chooseSome(TAGS)),
+  minAge: createRareFilterArbitrary(fc.constantFrom(18, 29, 30)),
+  maxAge: createRareFilterArbitrary(fc.constantFrom(30, 49, 50, 99)),
+  lookingFor: createRareFilterArbitrary(createSubsetArbitrary(catalog.lookingFor)),
+  isOnline: createRareFilterArbitrary(fc.boolean()),
+  hasPhoto: createRareFilterArbitrary(fc.boolean()),
+  tags: createRareFilterArbitrary(createSubsetArbitrary(TAGS)),
   tagMatch: fc.constantFrom(undefined, 'any', 'all'),
-  minHeightCm: setRarely(fc.constantFrom(160, 175)),
-  maxHeightCm: setRarely(fc.constantFrom(175, 189)),
-  bodyTypes: setRarely(chooseSome(catalog.bodyTypes)),
-  positions: setRarely(chooseSome(catalog.positions)),
-  relationships: setRarely(chooseSome(catalog.relationships)),
-  languages: setRarely(chooseSome(LANGUAGES)),
+  minHeightCm: createRareFilterArbitrary(fc.constantFrom(160, 175)),
+  maxHeightCm: createRareFilterArbitrary(fc.constantFrom(175, 189)),
+  bodyTypes: createRareFilterArbitrary(createSubsetArbitrary(catalog.bodyTypes)),
+  positions: createRareFilterArbitrary(createSubsetArbitrary(catalog.positions)),
+  relationships: createRareFilterArbitrary(createSubsetArbitrary(catalog.relationships)),
+  languages: createRareFilterArbitrary(createSubsetArbitrary(LANGUAGES)),
   includeUnspecified: fc.boolean(),
-  isNew: setRarely(fc.boolean()),
+  isNew: createRareFilterArbitrary(fc.boolean()),
 });

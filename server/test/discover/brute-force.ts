@@ -49,7 +49,8 @@ export function searchByBruteForce(
     .filter((member) => matchesFilters(member, search.filters))
     .map((member) => ({
       ...member,
-      phase: member.promotion === (search.mode === 'nearby' ? 'boost' : 'spotlight') ? 0 : 1,
+      promotionRank:
+        member.promotion === (search.mode === 'nearby' ? 'boost' : 'spotlight') ? 0 : 1,
       distanceKm: Math.max(
         member.mode === 'city' ? 5 : 1,
         calculateDistanceKm(search.origin, roundToCell(member.latitude, member.longitude)),
@@ -58,7 +59,7 @@ export function searchByBruteForce(
     .filter((member) => member.distanceKm <= search.radiusKm)
     .sort(
       (first, second) =>
-        first.phase - second.phase ||
+        first.promotionRank - second.promotionRank ||
         first.distanceKm - second.distanceKm ||
         first.inactiveMinutes - second.inactiveMinutes ||
         (first.id < second.id ? -1 : 1),

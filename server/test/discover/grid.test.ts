@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { LISBON } from '../../dev/create-member.js';
 import { requireCity } from '../../src/modules/cities/cities.service.js';
+import { createMembers } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createMemberBatch,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -30,7 +30,7 @@ test('a member across the antimeridian is 3 km away', async () => {
   expect(await listTiles(requester, { radiusKm: 5 })).toMatchObject([{ distanceKm: 3 }]);
 });
 
-test('a City only member ranks at 5 km from his own center', async () => {
+test("a City only member ranks at 5 km although his city's center is nearer", async () => {
   const requester = await server.createMember();
   const cityOnly = await server.createMember({ mode: 'city' });
   const at4Km = await server.createMember(getPositionNorth(3));
@@ -127,7 +127,7 @@ test('the count is that of the matching members', async () => {
 
 test('the count stops at 500', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, 501);
+  await createMembers(server, 501);
 
   const response = await postSearch(requester, {}, '/discover/count');
 
@@ -136,7 +136,7 @@ test('the count stops at 500', async () => {
 
 test('a full last page has no cursor', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, 60);
+  await createMembers(server, 60);
 
   const page = await getPage(requester);
 

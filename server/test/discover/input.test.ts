@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '../../src/utils/time.js';
+import { createMembers } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createMemberBatch, EXPLORE_LISBON, getPage, postSearch } from './support.js';
+import { EXPLORE_LISBON, getPage, postSearch } from './support.js';
 
 const server = setUpTestServer();
 
@@ -68,7 +69,7 @@ test('advanced filters lock when the subscription ends', async () => {
 
 test('a tampered cursor gets a 400 that names it', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, 61);
+  await createMembers(server, 61);
   const bytes = Buffer.from(String((await getPage(requester)).nextCursor), 'base64url');
   bytes[40] ^= 1;
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { blockMember, createMembers } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createMemberBatch,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -46,7 +46,7 @@ test('the tile of a City only member has his city and no distance', async () => 
 
 test('a cursor does not reveal its sort key', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, 61);
+  await createMembers(server, 61);
 
   const { members, nextCursor } = await getPage(requester);
 
@@ -78,14 +78,14 @@ test('a block removes each member from the grid of the other', async () => {
   const [blocker, blocked] = [await server.createMember(), await server.createMember()];
   await promoteMember(server, blocker.id, 'boost');
 
-  await blocker.api.put(`/blocks/${blocked.id}`).expect(204);
+  await blockMember(blocker, blocked);
 
   expect([await listIds(blocker), await listIds(blocked)]).toEqual([[], []]);
 });
 
 test('the count leaves out a member who blocked the requester', async () => {
   const [blocker, blocked] = [await server.createMember(), await server.createMember()];
-  await blocker.api.put(`/blocks/${blocked.id}`).expect(204);
+  await blockMember(blocker, blocked);
 
   expect((await postSearch(blocked, {}, '/discover/count')).body.count).toBe(0);
 });
@@ -93,7 +93,7 @@ test('the count leaves out a member who blocked the requester', async () => {
 test('the wider search leaves out a member who blocked the requester', async () => {
   const blocker = await server.createMember(getPositionNorth(60));
   const blocked = await server.createMember();
-  await blocker.api.put(`/blocks/${blocked.id}`).expect(204);
+  await blockMember(blocker, blocked);
 
   expect((await getPage(blocked)).widerSearch).toBeNull();
 });

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { limits } from '../../src/limits.js';
 import { MINUTE_MS } from '../../src/utils/time.js';
+import { createMembers } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
-  createMemberBatch,
   EXPLORE_LISBON,
   getPage,
   getPositionNorth,
@@ -14,9 +14,9 @@ import {
 
 const server = setUpTestServer();
 
-test('a boosted member 40 km away leads a dense grid', async () => {
+test('a boosted member 41 km away is first in a dense grid', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, 2 * limits.gridPageSize);
+  await createMembers(server, 2 * limits.gridPageSize);
   const boosted = await server.createMember(getPositionNorth(36));
   await promoteMember(server, boosted.id, 'boost');
 
@@ -65,15 +65,18 @@ test('a Boost gives no badge from the instant it ends', async () => {
 test('more boosted members than a page holds all precede the others', async () => {
   const requester = await server.createMember();
   const regular = await server.createMember();
-  const crowd = await createMemberBatch(server, limits.gridPageSize + 5, getPositionNorth(10));
-  for (const { id } of crowd) await promoteMember(server, id, 'boost');
+  const boostedMembers = await createMembers(server, limits.gridPageSize + 5, getPositionNorth(10));
+  for (const { id } of boostedMembers) await promoteMember(server, id, 'boost');
 
-  expect(await listIds(requester)).toEqual([...crowd.map(({ id }) => id).sort(), regular.id]);
+  expect(await listIds(requester)).toEqual([
+    ...boostedMembers.map(({ id }) => id).sort(),
+    regular.id,
+  ]);
 });
 
 test('a member whose Boost ends between pages appears once', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, limits.gridPageSize + 1);
+  await createMembers(server, limits.gridPageSize + 1);
   const boosted = await server.createMember(getPositionNorth(10));
   await promoteMember(server, boosted.id, 'boost', limits.boostMinutes - 1);
 
@@ -84,7 +87,7 @@ test('a member whose Boost ends between pages appears once', async () => {
 
 test('a member whose Boost starts between pages appears once', async () => {
   const requester = await server.createMember();
-  await createMemberBatch(server, limits.gridPageSize + 1);
+  await createMembers(server, limits.gridPageSize + 1);
   const boosted = await server.createMember(getPositionNorth(10));
 
   const tiles = await listTiles(requester, {}, async () => {

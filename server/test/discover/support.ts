@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { createMember, LISBON, type MemberOptions } from '../../dev/create-member.js';
+import { LISBON } from '../../dev/create-member.js';
 import { promotions } from '../../src/database/schema/points.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { limits } from '../../src/limits.js';
@@ -29,16 +29,16 @@ export async function getPage(
   return response.body;
 }
 
-/** Follows the cursor to the end. `betweenPages` runs before each page after the first. */
+/** Follows the cursor to the end. `beforeNextPage` runs before each page after the first. */
 export async function listTiles(
   member: TestMember,
   request?: Partial<SearchRequest>,
-  betweenPages?: () => Promise<unknown>,
+  beforeNextPage?: () => Promise<unknown>,
 ) {
   let page = await getPage(member, request);
   const tiles = [...page.members];
   while (page.nextCursor) {
-    await betweenPages?.();
+    await beforeNextPage?.();
     page = await getPage(member, { ...request, cursor: page.nextCursor });
     tiles.push(...page.members);
   }
@@ -63,8 +63,4 @@ export async function promoteMember(
       .values({ id: randomUUID(), userId, kind, startsAt, endsAt });
     await syncSearchRow(transaction, userId);
   });
-}
-
-export function createMemberBatch(server: TestServer, length: number, options?: MemberOptions) {
-  return Promise.all(Array.from({ length }, () => createMember(server.context, options)));
 }

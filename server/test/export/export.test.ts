@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { blockMember, sendText } from '../chat/support.js';
-import { createEstablishedMember, personalValues } from '../deletion/support.js';
+import { sendText } from '../chat/support.js';
+import { createMemberWithData, personalValues } from '../deletion/support.js';
 import { createReportMembers, decideReport, reportMember } from '../reports/support.js';
+import { addFavorite, blockMember } from '../support/members.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 
@@ -10,7 +11,7 @@ const server = setUpTestServer();
 const getExport = (member) => member.api.get('/me/export').expect(200);
 
 test('the export holds what he has given and written', async () => {
-  const { member } = await createEstablishedMember(server);
+  const { member } = await createMemberWithData(server);
   const { text } = await getExport(member);
   for (const value of [...Object.values(personalValues), 'See you on Friday']) {
     expect(text).toContain(value);
@@ -18,13 +19,13 @@ test('the export holds what he has given and written', async () => {
 });
 
 test('the export lists his profile and chat photos', async () => {
-  const { member, photoIds } = await createEstablishedMember(server);
+  const { member, photoIds } = await createMemberWithData(server);
   const { photos } = (await getExport(member)).body;
   expect(photos.map(({ id }) => id).sort()).toEqual(photoIds.sort());
 });
 
 test('he can read each photo of his export', async () => {
-  const { member, photoIds } = await createEstablishedMember(server);
+  const { member, photoIds } = await createMemberWithData(server);
   const { photos } = (await getExport(member)).body;
   expect(photos).toHaveLength(photoIds.length);
   for (const { id } of photos) await member.api.get(`/photos/${id}?size=full`).expect(200);
@@ -33,11 +34,11 @@ test('he can read each photo of his export', async () => {
 test('the export does not reveal who viewed, saved, wrote to, reported or blocked him', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
   await reporter.api.post(`/members/${target.id}/views`).expect(204);
-  await reporter.api.put(`/favorites/${target.id}`).expect(204);
+  await addFavorite(reporter, target);
   await sendText(server, reporter, target, 'Private words');
   const reportId = await reportMember(reporter, target, { text: 'Reported words' });
   await decideReport(moderator, reportId, { kind: 'warn', reason: 'spam' });
-  await blockMember(server, reporter, target);
+  await blockMember(reporter, target);
 
   const { text } = await getExport(target);
   for (const value of [reporter.id, moderator.id, reportId, 'Private words', 'Reported words']) {
@@ -63,7 +64,7 @@ test('a dismissed report about him does not change his export', async () => {
 });
 
 test('the export holds no credential or hash', async () => {
-  const { member } = await createEstablishedMember(server);
+  const { member } = await createMemberWithData(server);
   expect((await getExport(member)).text).not.toMatch(/push-token|[\da-f]{64}/);
 });
 

@@ -11,7 +11,7 @@ import { setUpTestServer } from '../support/test-server.js';
 import {
   addIllFormedValue,
   createArbitrary,
-  illFormedValue,
+  illFormedValueArbitrary,
   openApiDocument,
 } from './input-arbitraries.js';
 
@@ -46,8 +46,8 @@ async function createScenario() {
   await reporter.api.post('/reports').send({ id: reportId, subject, reason: 'spam' }).expect(204);
   await other.api.post('/feed/posts').send({ id: postId, text: 'Hello' }).expect(204);
 
-  const applicantEmail = 'applicant@example.com';
-  await server.api.post('/auth/code').send({ email: applicantEmail }).expect(204);
+  const signUpEmail = 'applicant@example.com';
+  await server.api.post('/auth/code').send({ email: signUpEmail }).expect(204);
 
   const memberIds = [member.id, other.id, other.id.toUpperCase()];
   const photoIds = photos.map(({ id }) => id);
@@ -70,8 +70,8 @@ async function createScenario() {
     radiusKm: limits.radiusStepsKm,
     minAge: [limits.minimumAge],
     minHeightCm: [limits.heightMinCm],
-    email: [applicantEmail, other.email],
-    code: [context.mailer.getLastCode(applicantEmail)],
+    email: [signUpEmail, other.email],
+    code: [context.mailer.getLastCode(signUpEmail)],
     termsAccepted: [true],
     timeZone: ['UTC', 'Pacific/Kiritimati', '+05:30'],
     file: [
@@ -102,7 +102,7 @@ function createRequestArbitrary(operation, knownValues) {
   });
 }
 
-const toText = (value) =>
+const convertToText = (value) =>
   (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed();
 
 /** An array becomes a repeated field. */
@@ -113,7 +113,7 @@ function listFields(values) {
 }
 
 const encodeQuery = (values) =>
-  new URLSearchParams(listFields(values).map(([name, value]) => [name, toText(value)]));
+  new URLSearchParams(listFields(values).map(([name, value]) => [name, convertToText(value)]));
 
 function encodeBody(mediaType, body) {
   if (mediaType === 'application/x-www-form-urlencoded') return encodeQuery(body);
@@ -121,7 +121,7 @@ function encodeBody(mediaType, body) {
     return new Blob([JSON.stringify(body)], { type: mediaType });
   const form = new FormData();
   for (const [name, value] of listFields(body)) {
-    form.append(name, Buffer.isBuffer(value) ? new Blob([value]) : toText(value));
+    form.append(name, Buffer.isBuffer(value) ? new Blob([value]) : convertToText(value));
   }
   return form;
 }
@@ -132,7 +132,7 @@ async function sendRequest(
   { pathValues, queryValues, body, isTruncated },
 ) {
   const pathname = path.replaceAll(/\{(\w+)\}/g, (_, name) =>
-    encodeURIComponent(toText(pathValues?.[name] ?? null)),
+    encodeURIComponent(convertToText(pathValues?.[name] ?? null)),
   );
   const [mediaType] = Object.keys(operation.requestBody?.content ?? {});
   const content = mediaType && (await new Response(encodeBody(mediaType, body)).blob());
@@ -175,7 +175,7 @@ test.each([
     );
     const frames = fc.oneof(
       { weight: 8, arbitrary: event.map((value) => JSON.stringify(value)) },
-      { weight: 1, arbitrary: illFormedValue.map(toText) },
+      { weight: 1, arbitrary: illFormedValueArbitrary.map(convertToText) },
       { weight: 1, arbitrary: fc.uint8Array() },
     );
     const property = fc.asyncProperty(frames, async (frame) => {

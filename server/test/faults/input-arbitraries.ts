@@ -13,20 +13,20 @@ const ILL_FORMED_VALUES = [
   '9999-12-31T23:59:59.999Z', [], [null], [[]], {}, { toString: null }, { length: 1e9 },
 ];
 
-export const illFormedValue = fc.oneof(
+export const illFormedValueArbitrary = fc.oneof(
   { weight: 4, arbitrary: fc.constantFrom(...ILL_FORMED_VALUES) },
   { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2 }) },
 );
 
-const instant = fc
+const instantArbitrary = fc
   .date({ min: new Date('0000-01-01'), max: new Date('9999-12-31'), noInvalidDate: true })
   .map((date) => date.toISOString());
 
 function createStringArbitrary({ format, minLength = 0, maxLength = 40 }) {
   if (format === 'uuid') return fc.uuid();
   if (format === 'email') return fc.emailAddress();
-  if (format === 'date-time') return instant;
-  if (format === 'date') return instant.map((text) => text.slice(0, 10));
+  if (format === 'date-time') return instantArbitrary;
+  if (format === 'date') return instantArbitrary.map((text) => text.slice(0, 10));
   const createText = (unit) => fc.string({ unit, minLength, maxLength: Math.min(maxLength, 200) });
   const longestText = fc.constantFrom('a', '😀').map((character) => character.repeat(maxLength));
   return fc.oneof(createText('binary'), createText('grapheme-ascii'), longestText);
@@ -104,7 +104,7 @@ export function addIllFormedValue(validInput: fc.Arbitrary<unknown>) {
   return fc.oneof(
     validInput,
     fc
-      .tuple(validInput, indexes, illFormedValue)
+      .tuple(validInput, indexes, illFormedValueArbitrary)
       .map((parameters) => replaceNestedValue(...parameters)),
   );
 }

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/utils/time.js';
+import { positions } from '../location/support.js';
+import { blockMember, createMemberWithDevice } from '../support/members.js';
 import { connectSocket } from '../support/socket-client.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 import { postStatus } from './support.js';
@@ -18,8 +20,7 @@ function listNotifiedMemberIds(): string[] {
 }
 
 async function createOfflineReader(isFeedPushEnabled: boolean) {
-  const reader = await server.createMember();
-  await reader.api.post('/devices').send({ pushToken: 'token', platform: 'ios' });
+  const reader = await createMemberWithDevice(server);
   await reader.api.patch('/me/notifications').send({ feed: isFeedPushEnabled });
   server.clock.advance(HOUR_MS);
 }
@@ -31,14 +32,14 @@ test('a nearby reader receives an event that names no one', async () => {
 });
 
 test('a distant member receives no event', async () => {
-  await server.createMember({ latitude: 41.15, longitude: -8.61 });
+  await server.createMember(positions.porto);
   await postAndAnnounce(await server.createMember());
   expect(listNotifiedMemberIds()).toEqual([]);
 });
 
 test('a blocked member receives no event', async () => {
   const [author, reader] = [await server.createMember(), await server.createMember()];
-  await author.api.put(`/blocks/${reader.id}`);
+  await blockMember(author, reader);
   await postAndAnnounce(author);
   expect(listNotifiedMemberIds()).toEqual([]);
 });

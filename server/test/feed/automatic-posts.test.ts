@@ -1,19 +1,17 @@
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { photos } from '../../src/database/schema/photos.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { createJoinedPost } from '../../src/modules/feed/automatic-posts.js';
 import { approvePhoto } from '../../src/modules/photos/photo-review.js';
 import { HOUR_MS } from '../../src/utils/time.js';
-import { createPhoto } from '../support/photos.js';
+import { createPhoto, updatePhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { getPosts } from './support.js';
 
 const server = setUpTestServer();
 
-async function createPendingPhotos(owner: { id: string }, count: number) {
+async function createPendingPhotos(owner: { id: string }, photoCount: number) {
   const pendingPhotos = [];
-  while (pendingPhotos.length < count) {
+  while (pendingPhotos.length < photoCount) {
     pendingPhotos.push(await createPhoto(server.context, owner.id, { state: 'pending' }));
   }
   return pendingPhotos;
@@ -25,13 +23,21 @@ async function addApprovedPhoto(owner: { id: string }) {
   return photo;
 }
 
-async function getKinds() {
+async function createMemberWithJoinedPost() {
+  const member = await server.createMember({ joinedDaysAgo: 0 });
+  await runTransaction(server.context.database, (transaction) =>
+    createJoinedPost(transaction, member.id, server.clock.now()),
+  );
+  return member;
+}
+
+async function listPostKinds() {
   return (await getPosts(await server.createMember())).map(({ kind }) => kind);
 }
 
 test('a pending photo is not posted', async () => {
   await createPendingPhotos(await server.createMember(), 1);
-  expect(await getKinds()).toEqual([]);
+  expect(await listPostKinds()).toEqual([]);
 });
 
 test('an approved photo is posted with its ThumbHash', async () => {
@@ -42,33 +48,27 @@ test('an approved photo is posted with its ThumbHash', async () => {
 });
 
 test("setup's six photos give one post, even when approved hours apart", async () => {
-  const owner = await server.createMember({ joinedDaysAgo: 0 });
-  await runTransaction(server.context.database, (transaction) =>
-    createJoinedPost(transaction, owner.id, server.clock.now()),
-  );
+  const owner = await createMemberWithJoinedPost();
   for (const photo of await createPendingPhotos(owner, 6)) {
     server.clock.advance(2 * HOUR_MS);
     await approvePhoto(server.context, photo.id);
   }
-  expect(await getKinds()).toEqual(['photo', 'joined']);
+  expect(await listPostKinds()).toEqual(['photo', 'joined']);
 });
 
 test("setup's photos do not reveal a member who joined unannounced", async () => {
   await addApprovedPhoto(await server.createMember({ joinedDaysAgo: 0 }));
-  expect(await getKinds()).toEqual([]);
+  expect(await listPostKinds()).toEqual([]);
 });
 
 test("setup's photos do not reveal a member who deleted his joined post", async () => {
-  const owner = await server.createMember({ joinedDaysAgo: 0 });
-  await runTransaction(server.context.database, (transaction) =>
-    createJoinedPost(transaction, owner.id, server.clock.now()),
-  );
+  const owner = await createMemberWithJoinedPost();
   const [joinedPost] = await getPosts(owner);
   await owner.api.delete(`/feed/posts/${joinedPost.id}`).expect(204);
 
   await addApprovedPhoto(owner);
 
-  expect(await getKinds()).toEqual([]);
+  expect(await listPostKinds()).toEqual([]);
 });
 
 test('a photo uploaded hours after the last gets its own post', async () => {
@@ -76,16 +76,13 @@ test('a photo uploaded hours after the last gets its own post', async () => {
   await addApprovedPhoto(owner);
   server.clock.advance(2 * HOUR_MS);
   await addApprovedPhoto(owner);
-  expect(await getKinds()).toEqual(['photo', 'photo']);
+  expect(await listPostKinds()).toEqual(['photo', 'photo']);
 });
 
 test('hiding a photo removes its post', async () => {
   const photo = await addApprovedPhoto(await server.createMember());
-  await server.context.database
-    .update(photos)
-    .set({ state: 'hidden' })
-    .where(eq(photos.id, photo.id));
-  expect(await getKinds()).toEqual([]);
+  await updatePhoto(server.context, photo.id, { state: 'hidden' });
+  expect(await listPostKinds()).toEqual([]);
 });
 
 test('removing a photo removes its post', async () => {
@@ -93,5 +90,5 @@ test('removing a photo removes its post', async () => {
   await createPhoto(server.context, owner.id);
   const photo = await addApprovedPhoto(owner);
   await owner.api.delete(`/photos/${photo.id}`);
-  expect(await getKinds()).toEqual([]);
+  expect(await listPostKinds()).toEqual([]);
 });

@@ -1,12 +1,13 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { feedPosts } from '../../src/database/schema/feed.js';
 import { CROWDED_AREA_POST_COUNT } from '../../src/modules/feed/feed.queries.js';
+import { positions } from '../location/support.js';
 import { dumpDatabase } from '../support/database-dump.js';
+import { blockMember } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { getPosts, getTexts, insertStatuses, postStatus } from './support.js';
 
 const server = setUpTestServer();
-const PORTO = { latitude: 41.15, longitude: -8.61 };
 
 describe.each([
   ['a quiet area', 1],
@@ -14,7 +15,7 @@ describe.each([
 ])('searching %s', (_, deletedPostCount) => {
   // Deleted posts crowd an area without being listed.
   beforeEach(async () => {
-    for (const position of [{}, PORTO]) {
+    for (const position of [{}, positions.porto]) {
       await insertStatuses(server, await server.createMember(position), deletedPostCount);
     }
     await server.context.database.update(feedPosts).set({ isDeleted: true });
@@ -34,10 +35,10 @@ describe.each([
 
   test('a post moves with its author', async () => {
     const author = await createPostedAuthor();
-    await author.api.put('/me/position').send(PORTO).expect(200);
+    await author.api.put('/me/position').send(positions.porto).expect(200);
     expect({
       lisbon: await getTexts(await server.createMember()),
-      porto: await getTexts(await server.createMember(PORTO)),
+      porto: await getTexts(await server.createMember(positions.porto)),
     }).toEqual({ lisbon: [], porto: ['Hello'] });
   });
 
@@ -55,13 +56,13 @@ describe.each([
 
   test("a reader does not see a blocked author's posts", async () => {
     const [author, reader] = [await createPostedAuthor(), await server.createMember()];
-    await reader.api.put(`/blocks/${author.id}`).expect(204);
+    await blockMember(reader, author);
     expect(await getPosts(reader)).toEqual([]);
   });
 
   test("a blocked reader does not see the author's posts", async () => {
     const [author, reader] = [await createPostedAuthor(), await server.createMember()];
-    await author.api.put(`/blocks/${reader.id}`).expect(204);
+    await blockMember(author, reader);
     expect(await getPosts(reader)).toEqual([]);
   });
 });
@@ -75,7 +76,7 @@ test('an author with location off still sees his own posts', async () => {
 test('no table keeps the cell from which an author posted', async () => {
   const author = await server.createMember({ latitude: 38.77, longitude: -9.19 });
   await postStatus(author, 'Hello');
-  await author.api.put('/me/position').send(PORTO).expect(200);
+  await author.api.put('/me/position').send(positions.porto).expect(200);
   expect(await dumpDatabase(server.context.database)).not.toMatch(/:(3877|-919)[,}]/);
 });
 

@@ -3,12 +3,12 @@ import { feedPosts } from '../../src/database/schema/feed.js';
 import { purgeExpiredPostsJob } from '../../src/modules/feed/feed.jobs.js';
 import { CROWDED_AREA_POST_COUNT } from '../../src/modules/feed/feed.queries.js';
 import { DAY_MS } from '../../src/utils/time.js';
+import { positions } from '../location/support.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 import { getPosts, getTexts, insertStatuses, postStatus } from './support.js';
 
 const server = setUpTestServer();
 const TWELVE_KM_NORTH = { latitude: 38.83 };
-const BERLIN = { latitude: 52.52, longitude: 13.41 };
 
 async function listAllPostIds(reader: TestMember): Promise<string[]> {
   const ids = [];
@@ -66,7 +66,7 @@ test.each([25, CROWDED_AREA_POST_COUNT])(
   async (postCount) => {
     const ids = await insertStatuses(server, await server.createMember(), postCount);
     server.clock.advance(1000);
-    await insertStatuses(server, await server.createMember(BERLIN), 100);
+    await insertStatuses(server, await server.createMember(positions.berlin), 100);
     expect(await listAllPostIds(await server.createMember())).toEqual(ids.toSorted().toReversed());
   },
 );

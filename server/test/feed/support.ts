@@ -7,6 +7,13 @@ export function postStatus(member: TestMember, text: string, id = randomUUID()) 
   return member.api.post('/feed/posts').send({ id, text });
 }
 
+/** Returns the post's id. */
+export async function createStatus(author: TestMember, text: string) {
+  const id = randomUUID();
+  await postStatus(author, text, id).expect(204);
+  return id;
+}
+
 export async function getPosts(reader: TestMember, query = {}) {
   return (await reader.api.get('/feed').query(query).expect(200)).body.posts;
 }
@@ -16,8 +23,12 @@ export async function getTexts(reader: TestMember, query = {}): Promise<string[]
 }
 
 /** Inserts statuses directly, past the daily limit, and returns their ids. */
-export async function insertStatuses(server: TestServer, author: { id: string }, count: number) {
-  const posts = Array.from({ length: count }, () => ({
+export async function insertStatuses(
+  server: TestServer,
+  author: { id: string },
+  postCount: number,
+) {
+  const posts = Array.from({ length: postCount }, () => ({
     id: randomUUID(),
     userId: author.id,
     kind: 'status' as const,

@@ -5,8 +5,8 @@ import { cityIds, isListed, positions, sendLocation, sendPosition } from './supp
 
 const server = setUpTestServer();
 
-function createPositions(count: number) {
-  return Array.from({ length: count }, (_, index) => ({
+function createPositions(positionCount: number) {
+  return Array.from({ length: positionCount }, (_, index) => ({
     latitude: 39 + index / 100,
     longitude: -9,
   }));

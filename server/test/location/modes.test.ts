@@ -54,9 +54,9 @@ test('Off shows neither distance nor city on his profile', async () => {
 });
 
 test('in Off, he still browses from the center of his city', async () => {
-  const [member, neighbor] = [await server.createMember(), await server.createMember()];
+  const [member, nearbyMember] = [await server.createMember(), await server.createMember()];
   await sendLocation(member, { mode: 'off' });
-  expect(await searchNearby(member)).toMatchObject([{ id: neighbor.id, distanceKm: 3 }]);
+  expect(await searchNearby(member)).toMatchObject([{ id: nearbyMember.id, distanceKm: 3 }]);
 });
 
 test.each(['city', 'off'])(

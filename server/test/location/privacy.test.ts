@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { sendText } from '../chat/support.js';
 import { dumpDatabase } from '../support/database-dump.js';
+import { addFavorite } from '../support/members.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
-import { cityIds, sendLocation, sendPosition } from './support.js';
+import { cityIds, positions, sendLocation, sendPosition } from './support.js';
 
 const server = setUpTestServer();
 
@@ -16,7 +17,7 @@ const BIRTH_DATE = '1988-03-27';
 async function createRelatedMembers() {
   const member = await server.createMember({ ...CELL, birthDate: BIRTH_DATE });
   const viewer = await server.createMember({ isPremium: true });
-  await viewer.api.put(`/favorites/${member.id}`).expect(204);
+  await addFavorite(viewer, member);
   await member.api.post(`/members/${viewer.id}/views`).expect(204);
   await member.api.post('/feed/posts').send({ id: randomUUID(), text: 'Coffee?' }).expect(204);
   await sendText(server, member, viewer, 'Hello');
@@ -60,7 +61,7 @@ test.each(['city', 'off'])('a position in mode %s changes no response to others'
   const { member, viewer } = await createRelatedMembers();
   await sendLocation(member, { mode }).expect(200);
   const expected = await readResponses(viewer, member);
-  await sendPosition(member, { latitude: 41.17, longitude: -8.63 }).expect(200);
+  await sendPosition(member, positions.porto).expect(200);
   expect(await readResponses(viewer, member)).toEqual(expected);
 });
 
@@ -71,20 +72,19 @@ test.each(['city', 'off'])('a position in mode %s is stored nowhere', async (mod
   expect(await dumpDatabase(server.context.database)).not.toMatch(CELL_PATTERN);
 });
 
-test('the current cell is what the database dump would show', async () => {
+test('CELL_PATTERN matches the current cell in the database dump', async () => {
   await createRelatedMembers();
   expect(await dumpDatabase(server.context.database)).toMatch(CELL_PATTERN);
 });
 
-test.each([
-  { mode: 'approximate', position: { latitude: 41.17, longitude: -8.63 } },
-  { mode: 'city' },
-  { mode: 'off' },
-])('no table holds the previous cell after a change to $mode', async (update) => {
-  const { member } = await createRelatedMembers();
-  await sendLocation(member, update).expect(200);
-  expect(await dumpDatabase(server.context.database)).not.toMatch(CELL_PATTERN);
-});
+test.each([{ mode: 'approximate', position: positions.porto }, { mode: 'city' }, { mode: 'off' }])(
+  'no table holds the previous cell after a change to $mode',
+  async (update) => {
+    const { member } = await createRelatedMembers();
+    await sendLocation(member, update).expect(200);
+    expect(await dumpDatabase(server.context.database)).not.toMatch(CELL_PATTERN);
+  },
+);
 
 test("no response or event holds another member's coordinates, birth date or email", async () => {
   const { member, viewer } = await createRelatedMembers();

@@ -9,6 +9,7 @@ export const cityIds = { lisbon: 2267057, porto: 2735943, dubai: 292223, riyadh:
 export const positions = {
   lisbon: { latitude: 38.73, longitude: -9.15 },
   porto: { latitude: 41.17, longitude: -8.63 },
+  berlin: { latitude: 52.52, longitude: 13.41 },
   dubai: { latitude: 25.11, longitude: 55.21 },
   abuDhabi: { latitude: 24.47, longitude: 54.37 },
   riyadh: { latitude: 24.71, longitude: 46.68 },

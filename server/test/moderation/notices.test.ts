@@ -18,9 +18,9 @@ test("a warning holds the moderator's reason and nothing of the report", async (
 });
 
 test("a warning reaches the member's open socket", async () => {
-  const parties = await createReportMembers(server);
-  const client = await connectSocket(server, parties.target);
-  await warnTarget(parties);
+  const members = await createReportMembers(server);
+  const client = await connectSocket(server, members.target);
+  await warnTarget(members);
   expect(await client.waitForEvent('account.changed')).toEqual({ type: 'account.changed' });
 });
 
@@ -32,15 +32,15 @@ test('a dismissed report gives the member no notice and no event', async () => {
 });
 
 test('an acknowledged notice is no longer listed', async () => {
-  const parties = await createReportMembers(server);
-  const [notice] = await warnTarget(parties);
-  await parties.target.api.post(`/notices/${notice.id}/acknowledgement`).expect(204);
-  expect((await parties.target.api.get('/notices')).body).toEqual([]);
+  const members = await createReportMembers(server);
+  const [notice] = await warnTarget(members);
+  await members.target.api.post(`/notices/${notice.id}/acknowledgement`).expect(204);
+  expect((await members.target.api.get('/notices')).body).toEqual([]);
 });
 
 test("a member cannot acknowledge another member's notice", async () => {
-  const parties = await createReportMembers(server);
-  const [notice] = await warnTarget(parties);
-  await parties.reporter.api.post(`/notices/${notice.id}/acknowledgement`);
-  expect((await parties.target.api.get('/notices')).body).toEqual([notice]);
+  const members = await createReportMembers(server);
+  const [notice] = await warnTarget(members);
+  await members.reporter.api.post(`/notices/${notice.id}/acknowledgement`);
+  expect((await members.target.api.get('/notices')).body).toEqual([notice]);
 });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { routes } from '../../src/routes.js';
+import { createStatus } from '../feed/support.js';
 import {
   createReportMembers,
   decideReport,
   listQueue,
-  createStatus,
   reportMember,
   sendReport,
 } from '../reports/support.js';
@@ -46,10 +46,15 @@ test("the queue reveals neither the reporter nor the target's private details", 
   }
 });
 
-test('a moderator can neither see nor decide a report about himself', async () => {
+test('a moderator cannot see a report about himself', async () => {
+  const { reporter, moderator } = await createReportMembers(server);
+  await reportMember(reporter, moderator);
+  expect(await listQueue(moderator)).toEqual([]);
+});
+
+test('a moderator cannot decide a report about himself', async () => {
   const { reporter, moderator } = await createReportMembers(server);
   const reportId = await reportMember(reporter, moderator);
-  expect(await listQueue(moderator)).toEqual([]);
   await decideReport(moderator, reportId, { kind: 'dismiss' }).expect(404);
 });
 

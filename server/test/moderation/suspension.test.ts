@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { blockMember, sendText } from '../chat/support.js';
+import { sendText } from '../chat/support.js';
 import { listIds } from '../discover/support.js';
 import {
   createReportMembers,
@@ -7,6 +7,7 @@ import {
   reportMember,
   suspendMember,
 } from '../reports/support.js';
+import { blockMember } from '../support/members.js';
 import { requestCode } from '../support/sign-in.js';
 import { connectSocket, UNAUTHORIZED_CLOSE_CODE } from '../support/socket-client.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -54,7 +55,7 @@ test('only his chat partners are told that he is unavailable', async () => {
 test('a chat partner whom he blocked is not told of his suspension', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, target, reporter);
-  await blockMember(server, target, reporter);
+  await blockMember(target, reporter);
   await suspendMember(moderator, target);
   expect(server.busMessages.at(-1)).toMatchObject({ type: 'deliver', memberIds: [] });
 });

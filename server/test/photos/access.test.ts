@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { photos } from '../../src/database/schema/photos.js';
 import { copyPhotoAsEvidence } from '../../src/modules/photos/photo-storage.js';
-import { updateUser } from '../support/members.js';
-import { createPhoto } from '../support/photos.js';
+import { blockMember, updateUser } from '../support/members.js';
+import { createPhoto, updatePhoto } from '../support/photos.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -74,8 +72,7 @@ describe('a profile photo', () => {
 describe('a chat photo', () => {
   async function createSentPhoto(state: 'approved' | 'hidden' = 'approved') {
     const { id } = await createPhoto(server.context, owner.id, { purpose: 'chat', state });
-    const { database } = server.context;
-    await database.update(photos).set({ recipientId: other.id }).where(eq(photos.id, id));
+    await updatePhoto(server.context, id, { recipientId: other.id });
     return id;
   }
 
@@ -94,7 +91,7 @@ describe('a chat photo', () => {
 
   test('is unavailable to its recipient after a block', async () => {
     const photoId = await createSentPhoto();
-    await owner.api.put(`/blocks/${other.id}`);
+    await blockMember(owner, other);
     expect(await getStatuses(photoId)).toEqual([200, 404, 404]);
   });
 });

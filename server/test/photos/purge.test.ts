@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { photos } from '../../src/database/schema/photos.js';
 import {
   purgeUnsentChatPhotosJob,
   UNSENT_PHOTO_RETENTION_MS,
 } from '../../src/modules/photos/photos.jobs.js';
-import { createPhoto, listMediaFiles } from '../support/photos.js';
+import { createPhoto, listMediaFiles, updatePhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -36,7 +35,7 @@ test('a more recent unsent chat photo is kept', async () => {
 test('a sent chat photo is kept', async () => {
   const { id } = await createMemberPhoto('chat');
   const recipientId = (await server.createMember()).id;
-  await server.context.database.update(photos).set({ recipientId }).where(eq(photos.id, id));
+  await updatePhoto(server.context, id, { recipientId });
   expect(await purgeAfter(UNSENT_PHOTO_RETENTION_MS)).toEqual({ rowCount: 1, fileCount: 2 });
 });
 

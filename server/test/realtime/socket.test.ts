@@ -130,7 +130,7 @@ describe('limits', () => {
     expect(await member.client.closed).toBe(4429);
   });
 
-  test('a socket that stops reading is dropped before its events pile up', async () => {
+  test('a socket that stops reading is dropped before its send buffer grows large', async () => {
     const { id, client } = await connectMember(server);
     const message = await sendText(server, await server.createMember(), { id }, '😀'.repeat(2000));
     const event = { type: 'message.new', message, recipientId: id } as const;

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
-import { blockMember, createMembers, sendText } from '../chat/support.js';
+import { sendText } from '../chat/support.js';
+import { blockMember, createMembers } from '../support/members.js';
 import { setUpTestServer, START_TIME } from '../support/test-server.js';
 import { createReportMembers, listQueue, sendReport } from './support.js';
 
@@ -28,14 +29,14 @@ test('a block does not change the list', async () => {
   const { reporter, target } = await createReportMembers(server);
   await sendText(server, target, reporter);
   const listBeforeBlock = await listConversations(reporter);
-  await blockMember(server, target, reporter);
+  await blockMember(target, reporter);
   expect(await listConversations(reporter)).toEqual(listBeforeBlock);
 });
 
 test('a member who has blocked the reporter can be reported from the list', async () => {
   const { reporter, target, moderator } = await createReportMembers(server);
   await sendText(server, target, reporter, 'I know where you work');
-  await blockMember(server, target, reporter);
+  await blockMember(target, reporter);
 
   const [{ conversationId }] = (await listConversations(reporter)).items;
   await sendReport(reporter, { kind: 'conversation', conversationId }).expect(204);

@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { sendText } from '../chat/support.js';
+import { sendPhoto, sendText } from '../chat/support.js';
+import { createStatus } from '../feed/support.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer } from '../support/test-server.js';
 import {
   createReportMembers,
   getMessageSubject,
   listQueue,
-  createStatus,
   reportMember,
-  sendPhoto,
   sendReport,
 } from './support.js';
 

@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sendMessage } from '../../src/modules/chat/send.service.js';
-import { postStatus } from '../feed/support.js';
-import { createPhoto } from '../support/photos.js';
 import type { TestMember, TestServer } from '../support/test-server.js';
 
 export function sendReport(reporter: TestMember, subject: object, fields: object = {}) {
@@ -40,23 +37,6 @@ export async function suspendMember(moderator: TestMember, target: { id: string 
   await decideReport(moderator, reportId, { kind: 'suspend', reason: 'abuse' }).expect(204);
 }
 
-export async function sendPhoto(server: TestServer, sender: TestMember, recipient: TestMember) {
-  const photo = await createPhoto(server.context, sender.id, { purpose: 'chat' });
-  const content = { kind: 'photo', photoId: photo.id } as const;
-  return sendMessage(
-    server.context,
-    { memberId: sender.id, isPremium: true },
-    { clientId: randomUUID(), recipientId: recipient.id, content },
-  );
-}
-
 export function getMessageSubject(message: { id: string; conversationId: string }) {
   return { kind: 'message', conversationId: message.conversationId, messageId: message.id };
-}
-
-/** Returns the post's id. */
-export async function createStatus(author: TestMember, text: string) {
-  const id = randomUUID();
-  await postStatus(author, text, id).expect(204);
-  return id;
 }

@@ -2,15 +2,15 @@ import { expect, test } from 'vitest';
 import { feedPosts } from '../../src/database/schema/feed.js';
 import { runTransaction } from '../../src/database/transaction.js';
 import { createAccount } from '../../src/modules/auth/auth.service.js';
-import { getBalance } from '../../src/rules/ledger.js';
 import { cityIds, isListed, positions, searchNearby, sendLocation } from '../location/support.js';
+import { getPoints } from '../support/members.js';
 import { createPhoto } from '../support/photos.js';
 import { setUpTestServer, type TestMember } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
 async function createPendingMember({ hasName = true, hasPhoto = true } = {}) {
-  const account = { email: 'pendingMember@lapel.example', birthDate: '1995-01-01' };
+  const account = { email: 'rui@lapel.example', birthDate: '1995-01-01' };
   const id = await runTransaction(server.context.database, (transaction) =>
     createAccount(server.context, transaction, account),
   );
@@ -109,7 +109,7 @@ test('parallel repeats make one post and reward the inviter once', async () => {
   const [inviter, pendingMember] = [await createInviter(), await createPendingMember()];
   const choices = { announceJoin: true, inviteCode: ` ${inviter.code.toLowerCase()} ` };
   await Promise.all([1, 2, 3].map(() => completeSetup(pendingMember, choices).expect(200)));
-  const balance = await getBalance(server.context.database, inviter.id);
+  const balance = await getPoints(server, inviter);
   expect([await countPosts(), balance]).toEqual([1, 100]);
 });
 

@@ -1,6 +1,8 @@
 import { readdir } from 'node:fs/promises';
+import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import type { Context } from '../../src/context.js';
+import { photos } from '../../src/database/schema/photos.js';
 import { processPhoto, storePhoto, type Photo } from '../../src/modules/photos/photo-storage.js';
 import type { TestMember } from './test-server.js';
 
@@ -16,6 +18,11 @@ export async function createPhoto(
 ) {
   const processed = await processPhoto(await createImage().jpeg().toBuffer());
   return storePhoto(context, { userId, purpose, state, processed });
+}
+
+/** Changes the `photos` row alone. */
+export async function updatePhoto(context: Context, photoId: string, changes: Partial<Photo>) {
+  await context.database.update(photos).set(changes).where(eq(photos.id, photoId));
 }
 
 export async function uploadPhoto(

@@ -3,9 +3,8 @@ import { expect, test } from 'vitest';
 import type { MemberOptions } from '../../dev/create-member.js';
 import { subscriptions } from '../../src/database/schema/billing.js';
 import { DEFAULT_PAGE_SIZE } from '../../src/http/paging.js';
-import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { addDuration, DAY_MS } from '../../src/utils/time.js';
-import { getPoints } from '../support/members.js';
+import { blockMember, getPoints } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { addViewers, getFullList, getNames, getOverview, unlockList } from './support.js';
 
@@ -53,7 +52,7 @@ test('a cursor from an unlocked list is refused once the list has locked', async
 
 test('blocking the three free rows reveals no one', async () => {
   const { member, viewers } = await createViewedMember();
-  for (const viewer of viewers.slice(0, 3)) await blockMember(server.context, member.id, viewer.id);
+  for (const viewer of viewers.slice(0, 3)) await blockMember(member, viewer);
   expect(await getOverview(server, member)).toMatchObject({ freeViewers: [], viewerCount: 2 });
 });
 
@@ -95,7 +94,7 @@ test('repeating an old idempotency key neither charges nor opens the list', asyn
   expect((await getOverview(server, member)).access).toBe('locked');
 });
 
-test('an unlock beyond the balance names the shortfall and changes nothing', async () => {
+test('an unlock beyond the balance names both amounts and leaves the list locked', async () => {
   const { member } = await createViewedMember({ points: 49 });
   const response = await unlockList(member).expect(402);
   expect(response.body.details).toEqual({ balance: 49, cost: 50 });
@@ -110,7 +109,7 @@ test('nobody is charged when every viewer is already shown', async () => {
 
 test('nobody is charged when the only locked viewer is blocked', async () => {
   const { member, viewers } = await createViewedMember({ points: 120 }, 4);
-  await blockMember(server.context, member.id, viewers[3].id);
+  await blockMember(member, viewers[3]);
   expect((await unlockList(member)).body.code).toBe('nothing_to_unlock');
 });
 

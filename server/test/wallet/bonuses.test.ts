@@ -32,7 +32,7 @@ async function createCompleteMember({ photo = {}, ...options } = {}) {
   return member;
 }
 
-test('parallel claims credit and announce each bonus once', async () => {
+test('parallel claims award each bonus once', async () => {
   const member = await createCompleteMember();
   const results = await Promise.all(Array.from({ length: 20 }, () => claimAwards(member)));
   expect(results.flat()).toEqual([DAILY_AWARD, PROFILE_AWARD]);

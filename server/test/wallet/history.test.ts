@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { giftSends } from '../../src/database/schema/gifts.js';
-import { runTransaction } from '../../src/database/transaction.js';
-import { blockMember } from '../../src/modules/blocks/blocks.service.js';
 import { listGifts } from '../../src/modules/gifts/gifts.service.js';
-import { recordPointEntry } from '../../src/rules/ledger.js';
+import { blockMember } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
+import { recordEntry } from './support.js';
 
 const server = setUpTestServer();
-
-function recordEntry(member, entry) {
-  return runTransaction(server.context.database, (transaction) =>
-    recordPointEntry(transaction, { userId: member.id, createdAt: server.clock.now(), ...entry }),
-  );
-}
 
 async function createGiftEntry() {
   const { database } = server.context;
@@ -25,7 +18,7 @@ async function createGiftEntry() {
   await database
     .insert(giftSends)
     .values({ id, giftId: gift.id, fromId: sender.id, toId: recipient.id, createdAt });
-  await recordEntry(sender, { reason: 'gift', refId: id, delta: -gift.pointCost });
+  await recordEntry(server, sender, 'gift', -gift.pointCost, id);
   return { sender, recipient, gift };
 }
 
@@ -37,7 +30,7 @@ test('pages list each entry once, newest first', async () => {
   const member = await server.createMember();
   const deltas = Array.from({ length: 35 }, (_, index) => index + 1);
   for (const delta of deltas) {
-    await recordEntry(member, { reason: 'purchase', refId: randomUUID(), delta });
+    await recordEntry(server, member, 'purchase', delta);
   }
   const firstPage = await getHistory(member);
   const lastPage = await getHistory(member, firstPage.nextCursor);
@@ -59,7 +52,7 @@ test('a gift entry names the gift and its recipient', async () => {
 
 test('a gift entry stops naming a recipient who blocks the sender', async () => {
   const { sender, recipient, gift } = await createGiftEntry();
-  await blockMember(server.context, recipient.id, sender.id);
+  await blockMember(recipient, sender);
   const [entry] = (await getHistory(sender)).entries;
   expect(entry).toMatchObject({ giftName: gift.name, recipientName: null });
 });
