@@ -23,7 +23,7 @@ export const contact: LegalDocument = {
     {
       heading: 'To report a member',
       paragraphs: [
-        'Use Report in the app. It goes straight to a moderator, with a copy of what you saw.',
+        'Use Report in the app. It goes to our moderators, with a copy of what you saw.',
       ],
     },
     {

@@ -2,10 +2,11 @@ import { limits } from '../../../limits.js';
 import type { LegalDocument } from '../legal.schemas.js';
 
 export const retainedDataItems = [
-  'Text messages you sent, shown as from “Deleted user”.',
+  'Text messages and gifts you sent, without the gifts’ notes, shown as from “Deleted user”.',
   'Records of points, purchases, moderator decisions and other members’ blocks, without your name.',
   'A scrambled form of your email address, so that suspensions and invite rewards can’t be reset.',
-  `Evidence in a report, until ${limits.evidenceRetentionDays} days after the report is closed.`,
+  `Reports by or about you, until ${limits.evidenceRetentionDays} days after they are closed. They can hold a copy of your profile, photos and messages.`,
+  'Copies in our backups, until those expire.',
 ];
 
 export const deleteAccount: LegalDocument = {

@@ -31,8 +31,8 @@ export const terms: LegalDocument = {
     {
       heading: 'Moderation',
       paragraphs: [
-        'A moderator checks every profile photo before others see it. You can report any profile, photo, message or post, and block anyone.',
-        'When a rule is broken, we may hide a photo, send a warning or suspend the account. We tell you the reason, and never who reported you. If you think we got it wrong, contact us.',
+        'A moderator checks every profile photo before others see it. Chat photos aren’t checked unless they are reported. You can report any profile, photo, message or post, and block anyone.',
+        'When a rule is broken, we may hide a photo, remove a post, send a warning or suspend the account. We tell you the reason, and never who reported you. If you think we got it wrong, contact us.',
       ],
     },
     {
