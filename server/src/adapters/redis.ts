@@ -1,7 +1,7 @@
 import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
 
-const REDIS_TIMEOUT_MS = 2000;
+const REDIS_TIMEOUT_MS = 5000;
 const RECONNECT_DELAY_MS = 500;
 
 /**

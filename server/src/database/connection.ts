@@ -29,7 +29,7 @@ export function connectDatabase(databaseUrl: string): Database {
     charset: 'utf8mb4_unicode_ci',
     timezone: 'Z',
     connectionLimit: 20,
-    connectTimeout: 2000,
+    connectTimeout: 5000,
     stream: openSocket,
     // Drizzle's wrapping error has the caller's stack; the driver need not capture one per query.
     trace: false,
