@@ -18,7 +18,7 @@ const hasPermission = { notificationPermission: 'granted' };
 const pressLong = (locator: Locator) => locator.click({ delay: 900 });
 
 test('chats with demo data', async ({ openApp, backend }) => {
-  const { free, locals } = await backend.seedDemo();
+  const { free, nearbyMembers } = await backend.seedDemo();
   const page = await openApp(free, hasPermission);
   await waitForSocket(page);
   await openTab(page, 'Chats');
@@ -53,7 +53,7 @@ test('chats with demo data', async ({ openApp, backend }) => {
   );
   await captureScreen(page, 'conversation-photo-sending');
 
-  await openConversation(page, locals[6]);
+  await openConversation(page, nearbyMembers[6]);
   await getButton(page, 'Tap to see photo').waitFor();
   await captureScreen(page, 'conversation-photo-blurred');
   await pressButton(page, 'Tap to see photo');

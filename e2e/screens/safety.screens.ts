@@ -3,7 +3,7 @@ import { test } from '../support/fixtures';
 import { captureScreen, failRequests, stallRequests } from '../support/screenshots';
 
 test('safety and reporting', async ({ openApp, backend }) => {
-  const { free, locals } = await backend.seedDemo();
+  const { free, nearbyMembers } = await backend.seedDemo();
   const page = await openApp(free);
   await openScreen(page, 'Safety');
   await captureScreen(page, 'safety');
@@ -11,7 +11,7 @@ test('safety and reporting', async ({ openApp, backend }) => {
   await getText(page, 'Find the chat').waitFor();
   await captureScreen(page, 'safety-recent-chats');
 
-  await openScreen(page, 'Report', { memberId: locals[0].id });
+  await openScreen(page, 'Report', { memberId: nearbyMembers[0].id });
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
   await captureScreen(page, 'safety-report');
   await page.context().setOffline(true);

@@ -43,8 +43,12 @@ export async function startBackend(entryPath = 'dev/e2e-main.ts', ...entryArgume
     signIn,
     requestAs,
     reset: () => sendRequest('POST', '/dev/reset'),
-    seedDemo: (): Promise<{ free: Member; premium: Member; moderator: Member; locals: Member[] }> =>
-      sendRequest('POST', '/dev/seed'),
+    seedDemo: (): Promise<{
+      free: Member;
+      premium: Member;
+      moderator: Member;
+      nearbyMembers: Member[];
+    }> => sendRequest('POST', '/dev/seed'),
     /** Takes the options of the server's `createMember`, plus `photoCount` and `hasClaimedBonuses`. */
     createMember: (options: object = {}): Promise<Member> =>
       sendRequest('POST', '/dev/members', options),

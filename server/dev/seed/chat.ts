@@ -101,9 +101,9 @@ async function seedConversation(
 /** Gives both member logins the same conversations. */
 export async function seedChat(context: Context, members: SeededMembers): Promise<void> {
   for (const conversation of conversations) {
-    const nearbyMember = members.locals[conversation.nearbyMemberIndex];
+    const nearbyMember = members.nearbyMembers[conversation.nearbyMemberIndex];
     if (!nearbyMember)
-      throw new Error(`members.locals has no index ${conversation.nearbyMemberIndex}`);
+      throw new Error(`members.nearbyMembers has no index ${conversation.nearbyMemberIndex}`);
     for (const login of [members.free, members.premium]) {
       await seedConversation(context, conversation, login.id, nearbyMember.id);
     }

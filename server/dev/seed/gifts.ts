@@ -8,11 +8,11 @@ import type { SeededMembers } from './seeded-members.js';
 /** A member in Lisbon buys a pack, then sends a gift to the free member and to the premium member. */
 export async function seedGifts(
   context: DevContext,
-  { free, premium, locals }: SeededMembers,
+  { free, premium, nearbyMembers }: SeededMembers,
 ): Promise<void> {
-  const sender = locals[11];
+  const sender = nearbyMembers[11];
   const [coffee, rose] = await listGifts(context.database);
-  if (!sender || !coffee || !rose) throw new Error('seedGifts needs 12 locals and 2 gifts');
+  if (!sender || !coffee || !rose) throw new Error('seedGifts needs 12 nearbyMembers and 2 gifts');
 
   const receipt = createFakeReceipt({
     transactionId: randomUUID(),

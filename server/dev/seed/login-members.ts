@@ -13,7 +13,9 @@ const variants: PortraitVariant[] = [
 ];
 
 /** Creates the members behind the dev panel's test logins. All three are in Lisbon. */
-export async function addLoginMembers(context: Context): Promise<Omit<SeededMembers, 'locals'>> {
+export async function addLoginMembers(
+  context: Context,
+): Promise<Omit<SeededMembers, 'nearbyMembers'>> {
   async function addMember(
     age: number,
     appearance: Appearance,

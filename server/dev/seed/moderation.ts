@@ -27,9 +27,11 @@ async function sendReportedMessage(
 
 /** Three open reports, one of them about a member with an earlier warning. */
 export async function seedModeration(context: Context, members: SeededMembers): Promise<void> {
-  const [reporter, spamTarget, abuseTarget, otherTarget] = members.locals.slice(-4);
+  const [reporter, spamTarget, abuseTarget, otherTarget] = members.nearbyMembers.slice(-4);
   if (!reporter || !spamTarget || !abuseTarget || !otherTarget) {
-    throw new Error(`members.locals has ${members.locals.length} members; expected at least 4`);
+    throw new Error(
+      `members.nearbyMembers has ${members.nearbyMembers.length} members; expected at least 4`,
+    );
   }
   const reporterId = reporter.id;
   const earlierReportId = await submitReport(context, reporterId, {

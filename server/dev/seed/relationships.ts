@@ -8,10 +8,12 @@ const BLOCKED_COUNT = 2;
 
 /** Gives both member logins some favorites and some blocked members. */
 export async function seedRelationships(context: Context, members: SeededMembers): Promise<void> {
-  const favorites = members.locals.filter((_member, index) => FAVORITE_INDEXES.includes(index));
+  const favorites = members.nearbyMembers.filter((_member, index) =>
+    FAVORITE_INDEXES.includes(index),
+  );
   for (const member of [members.free, members.premium]) {
     for (const { id } of favorites) await addFavorite(context, member.id, id);
-    for (const { id } of members.locals.slice(-BLOCKED_COUNT))
+    for (const { id } of members.nearbyMembers.slice(-BLOCKED_COUNT))
       await blockMember(context, member.id, id);
   }
 }

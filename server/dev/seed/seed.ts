@@ -24,7 +24,7 @@ async function addRemoteMembers(context: DevContext): Promise<void> {
 /** Fills an empty database. Apart from ids and times, every run gives the same data. */
 export async function seedDatabase(context: DevContext): Promise<SeededMembers> {
   const loginMembers = await addLoginMembers(context);
-  const locals = await addDemoMembers(context, {
+  const nearbyMembers = await addDemoMembers(context, {
     ...lisbonPopulation,
     center: roundToCell(LISBON.latitude, LISBON.longitude),
     meanDistanceKm: 7,
@@ -32,7 +32,7 @@ export async function seedDatabase(context: DevContext): Promise<SeededMembers> 
   await addRemoteMembers(context);
   await refreshDemoActivity(context);
 
-  const members = { ...loginMembers, locals };
+  const members = { ...loginMembers, nearbyMembers };
   await seedWallet(context, members);
   await seedViewers(context, members);
   await seedChat(context, members);

@@ -9,5 +9,5 @@ export interface SeededMembers {
   premium: SeededMember;
   moderator: SeededMember;
   /** The demo members around Lisbon, in a fixed order. Each has an approved photo. */
-  locals: SeededMember[];
+  nearbyMembers: SeededMember[];
 }

@@ -48,6 +48,6 @@ async function seedViewList(context: Context, member: SeededMember, viewers: See
 
 /** Call it before any block is seeded: a blocked member cannot record a view. */
 export async function seedViewers(context: Context, members: SeededMembers): Promise<void> {
-  await seedViewList(context, members.free, members.locals);
-  await seedViewList(context, members.premium, members.locals.slice(2));
+  await seedViewList(context, members.free, members.nearbyMembers);
+  await seedViewList(context, members.premium, members.nearbyMembers.slice(2));
 }

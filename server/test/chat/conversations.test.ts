@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { MAX_ONLINE_FAVORITE_COUNT } from '../../src/modules/chat/online-favorites.service.js';
 import { addFavorite, blockMember, createMembers, updateUser } from '../support/members.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { listBodies, sendText } from './support.js';
@@ -149,5 +150,18 @@ describe('online favorites', () => {
     const [member, other, online] = await createMembers(server, 3);
     await addFavorite(other, online);
     expect((await member.api.get('/me/online-favorites')).body.items).toEqual([]);
+  });
+
+  test('do not count those who blocked him toward their limit', async () => {
+    const [member, visibleFavorite] = [await server.createMember(), await server.createMember()];
+    await member.api.put(`/favorites/${visibleFavorite.id}`).expect(204);
+    server.clock.advance(1000);
+    for (let count = 0; count < MAX_ONLINE_FAVORITE_COUNT; count += 1) {
+      const blocker = await server.createMember();
+      await member.api.put(`/favorites/${blocker.id}`).expect(204);
+      await blocker.api.put(`/blocks/${member.id}`).expect(204);
+    }
+    const { body } = await member.api.get('/me/online-favorites');
+    expect(body.items).toMatchObject([{ id: visibleFavorite.id }]);
   });
 });
