@@ -13,7 +13,7 @@ const email = 'new@example.com';
 test('acceptance 1: underage signup', async ({ openApp, backend }) => {
   const page = await openApp();
   await signInWithCode(page, backend, email);
-  await fillBirthDate(page, 1, 1, new Date().getFullYear() - 17);
+  await fillBirthDate(page, 1, 1, new Date().getUTCFullYear() - 17);
   await pressButton(page, 'That’s right');
 
   await expect(getText(page, 'Lapel is for adults only')).toBeVisible();

@@ -19,7 +19,8 @@ test('a new post shows a pill and enters the list only when it is pressed', asyn
 }) => {
   const author = await backend.createMember({ displayName: 'Miguel' });
   await postStatus(backend, author, 'First post');
-  const page = await openApp(await backend.createMember());
+  // In mode `approximate`, the position sync at start-up reloads the feed.
+  const page = await openApp(await backend.createMember({ mode: 'city' }));
   await openTab(page, 'Feed');
   await getText(page, 'First post').waitFor();
 

@@ -1,4 +1,5 @@
 import { getButton, getText, openScreen, openTab, pressButton } from './support/actions';
+import { waitForSocket } from './support/chat';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 8: gift', async ({ openApp, backend }) => {
@@ -7,6 +8,7 @@ test('acceptance 8: gift', async ({ openApp, backend }) => {
   const recipientPage = await openApp(recipient);
   await openTab(recipientPage, 'Chats');
   await getText(recipientPage, 'No chats yet').waitFor();
+  await waitForSocket(recipientPage);
 
   const page = await openApp(sender);
   await pressButton(page, /^Rafael/);

@@ -57,7 +57,8 @@ async function blockOpenProfile(page: Page, name: string) {
 
 test('a block from the profile hides the profile and the tile', async ({ openApp, backend }) => {
   const andre = await backend.createMember({ displayName: 'Andre' });
-  const rafael = await backend.createMember({ displayName: 'Rafael' });
+  // In mode `approximate`, the position sync at start-up could reload his grid after the block.
+  const rafael = await backend.createMember({ displayName: 'Rafael', mode: 'city' });
   const blockerPage = await openApp(andre);
   const blockedPage = await openApp(rafael);
   await getListItem(blockedPage, 'Andre').waitFor();
