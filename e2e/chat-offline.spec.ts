@@ -147,3 +147,25 @@ test('a recent chat and its draft are readable after an offline restart', async 
   await expect(getBubble(page, 'Bruno: The kiosk at 6?')).toBeVisible();
   await expect(getComposer(page)).toHaveValue('On my w');
 });
+
+test('a chat read offline is read on the server after reconnecting', async ({
+  openApp,
+  backend,
+}) => {
+  const [andre, bruno] = await createPair(backend);
+  const page = await openApp(andre);
+  await sendTextsAs(page, backend, [bruno, andre], ['The kiosk at 6?', 'Bring a jacket']);
+  // The next connection stores the history for offline reading.
+  await page.reload();
+  await waitForStoredCache(page, 'The kiosk at 6?');
+
+  await page.context().setOffline(true);
+  await openTab(page, 'Chats');
+  await pressButton(page, /^Bruno, Bring a jacket/);
+  await getBubble(page, 'Bruno: Bring a jacket').waitFor();
+  await pressButton(page, 'Back');
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => backend.requestAs(andre, 'GET', '/me/unread-messages'))
+    .toEqual({ unreadCount: 0 });
+});
