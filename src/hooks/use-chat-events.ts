@@ -27,7 +27,7 @@ function useMessageBanner(): (message: Message) => Promise<void> {
     return ids.includes(senderId) || ids.includes(conversationId);
   }
 
-  // Not a query: `synchronizeChats` cancels and removes the chat queries that no screen observes.
+  // Not a query: `synchronizeChats` removes the chat queries that no screen observes.
   async function findDisplayName(memberId: string): Promise<string | undefined> {
     const cachedMember = findCachedMember(queryClient, memberId);
     if (cachedMember) return cachedMember.displayName;

@@ -53,8 +53,8 @@ export function usePhotoUploads() {
         () => photoFiles.remove(uri),
       );
     },
-    async onSuccess({ id, thumbhash, state }, upload) {
-      await updateCachedPhotos(queryClient, (photos) => [
+    onSuccess({ id, thumbhash, state }, upload) {
+      updateCachedPhotos(queryClient, (photos) => [
         ...photos.filter((cached) => cached.id !== id),
         { id, thumbhash, state },
       ]);
