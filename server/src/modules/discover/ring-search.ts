@@ -47,9 +47,9 @@ export async function findMatches(
 ): Promise<Match[]> {
   if (after && !after.isPromoted) return findRegularMatches(database, search, after, limit);
   const ring = getRemainingRing(search, after);
-  const promoted = await selectMatches(database, search, { isPromoted: true, ring, after, limit });
-  return [
-    ...promoted,
-    ...(await findRegularMatches(database, search, undefined, limit - promoted.length)),
-  ];
+  const [promotedMatches, regularMatches] = await Promise.all([
+    selectMatches(database, search, { isPromoted: true, ring, after, limit }),
+    findRegularMatches(database, search, undefined, limit),
+  ]);
+  return [...promotedMatches, ...regularMatches].slice(0, limit);
 }
