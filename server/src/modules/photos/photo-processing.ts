@@ -5,7 +5,8 @@ import { limits } from '../../limits.js';
 
 export const TILE_MAX_BYTES = 30_000;
 const TILE_ASPECT_RATIO = 4 / 5;
-const FULL_QUALITY = 80;
+/** The default `effort` of 4 takes 2.5 times as long for about the same size. */
+const FULL_ENCODING = { quality: 80, effort: 2 };
 const THUMBHASH_INPUT_PIXELS = 64;
 
 /** Tried in order until the tile is under `TILE_MAX_BYTES`. */
@@ -95,7 +96,7 @@ export async function processPhoto(file: Buffer): Promise<ProcessedPhoto> {
   const image = sharp(data, { raw: { width, height, channels } });
   const [tile, full, thumbhash] = await Promise.all([
     createTile(image),
-    image.clone().webp({ quality: FULL_QUALITY }).toBuffer(),
+    image.clone().webp(FULL_ENCODING).toBuffer(),
     createThumbhash(image),
   ]);
   return { tile, full, thumbhash, width, height };
