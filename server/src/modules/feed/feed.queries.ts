@@ -18,6 +18,10 @@ export interface PostKey {
   createdAt: Date;
 }
 
+export interface AuthoredPostKey extends PostKey {
+  authorId: string;
+}
+
 export type KeyColumns = Record<keyof PostKey, Column>;
 
 interface PostRange {
@@ -59,12 +63,12 @@ async function isCrowdedArea(database: Database, isWithinArea: SQL): Promise<boo
 export async function findNearbyPostKeys(
   database: Database,
   search: PostSearch,
-): Promise<PostKey[]> {
+): Promise<AuthoredPostKey[]> {
   const ring = { origin: search.origin, innerKm: 0, outerKm: search.radiusKm };
   const isWithinArea = isWithinRing(ring);
   const isCrowded = await isCrowdedArea(database, isWithinArea);
   return database
-    .select(rowKeyColumns)
+    .select({ ...rowKeyColumns, authorId: feedPosts.userId })
     .from(feedRows, { forceIndex: isCrowded ? 'feed_rows_recent' : 'PRIMARY' })
     .innerJoin(feedPosts, eq(feedPosts.id, feedRows.postId), { forceIndex: 'PRIMARY' })
     .where(
@@ -84,9 +88,9 @@ export async function findOwnPostKeys(
   database: Database,
   memberId: string,
   range: PostRange,
-): Promise<PostKey[]> {
+): Promise<AuthoredPostKey[]> {
   return database
-    .select(postKeyColumns)
+    .select({ ...postKeyColumns, authorId: feedPosts.userId })
     .from(feedPosts, { forceIndex: 'feed_posts_author' })
     .where(and(eq(feedPosts.userId, memberId), isInRange(postKeyColumns, range), isListedPost))
     .orderBy(...newestPostFirst)

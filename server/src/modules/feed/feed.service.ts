@@ -12,6 +12,7 @@ import {
   findNearbyPostKeys,
   findOwnPostKeys,
   newestPostFirst,
+  type AuthoredPostKey,
   type KeyColumns,
   type PostKey,
 } from './feed.queries.js';
@@ -41,18 +42,21 @@ function compareNewestFirst(left: PostKey, right: PostKey): number {
 async function loadPosts(
   context: Context,
   reader: Requester,
-  keys: PostKey[],
+  keys: AuthoredPostKey[],
 ): Promise<FeedPost[]> {
   if (keys.length === 0) return [];
   const ids = keys.map(({ id }) => id);
-  const rows = await context.database
+  const authorIds = keys.map(({ authorId }) => authorId);
+  const postsQuery = context.database
     .select({ post: feedPosts, photo: { id: photos.id, thumbhash: photos.thumbhash } })
     .from(feedPosts)
     .leftJoin(photos, eq(photos.id, feedPosts.photoId))
     .where(inArray(feedPosts.id, ids))
     .orderBy(...newestPostFirst);
-  const authorIds = rows.map(({ post }) => post.userId);
-  const authors = await getMemberSummaries(context, reader, authorIds);
+  const [rows, authors] = await Promise.all([
+    postsQuery,
+    getMemberSummaries(context, reader, authorIds),
+  ]);
   return rows.flatMap(({ post, photo }) => {
     const author = authors.get(post.userId);
     return author && !post.isDeleted ? { ...post, photo, author } : [];
