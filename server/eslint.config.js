@@ -4,7 +4,7 @@ import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 export default defineConfig(
-  { ignores: ['dist', '.media'] },
+  { ignores: ['dist'] },
   javascript.configs.recommended,
   typescript.configs.recommended,
   importPlugin.flatConfigs.typescript,

@@ -1,4 +1,5 @@
-import { fileURLToPath } from 'node:url';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { parseSettings, type Settings } from '../src/settings.js';
 
 const defaults = {
@@ -6,7 +7,8 @@ const defaults = {
   SMTP_URL: 'smtp://127.0.0.1:1025',
   MAIL_FROM: 'Lapel <no-reply@lapel.example>',
   TOKEN_SECRET: 'development-secret-never-used-in-production',
-  MEDIA_DIRECTORY: fileURLToPath(new URL('../.media', import.meta.url)),
+  // Outside the clone, because every clone shares the default database, which lists these files.
+  MEDIA_DIRECTORY: join(homedir(), '.lapel', 'media'),
   PORT: '4000',
   SUPPORT_EMAIL: 'support@lapel.example',
 };
