@@ -150,6 +150,21 @@ test('DownloadData shares one archive of the records and photos', async () => {
   expect([...files['photos/p1.webp']]).toEqual([1, 2, 3]);
 });
 
+test('DownloadData leaves out a photo whose file the server no longer has', async () => {
+  const fileSharer = { shareFile: jest.fn().mockResolvedValue(), removeSharedFiles() {} };
+  const responses = {
+    'GET /me/export': { photos: [{ id: 'p1' }], records: {} },
+    // A binary request's error body is not parsed, so the refusal has no code.
+    'GET /photos/p1': new Refusal(404, undefined),
+  };
+  await renderApp({ route: ['DownloadData'], responses, adapters: { fileSharer } });
+  await pressButton('Download');
+  await screen.findByText('Your file is ready');
+
+  const files = unzipSync(fileSharer.shareFile.mock.calls[0][0].content);
+  expect(Object.keys(files)).toEqual(['data.json']);
+});
+
 test('notices are shown one after another, with their reasons', async () => {
   const notices = [
     { id: 1, kind: 'warn', reason: 'spam', photo: null },

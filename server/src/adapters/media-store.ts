@@ -5,7 +5,8 @@ import { OutageError } from './outage-error.js';
 /** Stores files by key. The server generates every key; none comes from a request. */
 export interface MediaStore {
   write(key: string, content: Buffer): Promise<void>;
-  read(key: string): Promise<Buffer>;
+  /** Null when the file is absent. */
+  read(key: string): Promise<Buffer | null>;
   /** Succeeds when the file is already absent. */
   remove(key: string): Promise<void>;
 }
@@ -24,7 +25,10 @@ export function createFileMediaStore(mediaDirectory: string): MediaStore {
   const getPath = (key: string) => join(mediaDirectory, key.slice(0, 2), key);
   return {
     write: (key, content) => writeDurably(getPath(key), content).catch(throwOutageError),
-    read: (key) => readFile(getPath(key)).catch(throwOutageError),
+    read: (key) =>
+      readFile(getPath(key)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? null : throwOutageError(error),
+      ),
     remove: (key) => rm(getPath(key), { force: true }).catch(throwOutageError),
   };
 }

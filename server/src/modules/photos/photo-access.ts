@@ -44,5 +44,7 @@ export async function readAuthorizedPhoto(
     .leftJoin(users, and(eq(users.id, photos.userId), isVisibleTo(session.memberId)))
     .where(eq(photos.id, photoId));
   if (!photo || !canReadPhoto(session, photo)) throw createUnavailableError();
-  return readPhotoFile(context, photoId, size);
+  const content = await readPhotoFile(context, photoId, size);
+  if (!content) throw createUnavailableError();
+  return content;
 }

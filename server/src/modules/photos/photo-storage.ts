@@ -24,7 +24,12 @@ function getMediaKey(photoId: string, size: PhotoSize): string {
   return `${photoId}-${size}.webp`;
 }
 
-export function readPhotoFile(context: Context, photoId: string, size: PhotoSize): Promise<Buffer> {
+/** Null when the row has outlived its files, as after an interrupted removal. */
+export function readPhotoFile(
+  context: Context,
+  photoId: string,
+  size: PhotoSize,
+): Promise<Buffer | null> {
   return context.mediaStore.read(getMediaKey(photoId, size));
 }
 
@@ -135,7 +140,8 @@ export async function storePhoto(context: Context, newPhoto: NewPhoto): Promise<
 
 /**
  * Makes a copy that only moderators can read and that outlives the original. Returns its id, or
- * null when `photoId` is unknown. The caller authorizes the reporter, outside any transaction.
+ * null when `photoId` is unknown or has no files. The caller authorizes the reporter, outside any
+ * transaction.
  */
 export async function copyPhotoAsEvidence(
   context: Context,
@@ -146,6 +152,7 @@ export async function copyPhotoAsEvidence(
   const { userId, thumbhash, width, height } = photo;
   const tile = await readPhotoFile(context, photoId, 'tile');
   const full = await readPhotoFile(context, photoId, 'full');
+  if (!tile || !full) return null;
   const processed = { tile, full, thumbhash, width, height };
   const copy = await storePhoto(context, {
     userId,
