@@ -9,7 +9,7 @@ test('a retry after a lost response adds the photo once', async ({ openApp, back
   await page.route(
     '**/photos',
     async (route) => {
-      await route.fetch();
+      await expect(await route.fetch()).toBeOK();
       await route.abort();
     },
     { times: 1 },

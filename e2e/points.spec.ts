@@ -38,6 +38,5 @@ test('each bonus is announced when it is earned', async ({ openApp, backend }) =
   await page.getByRole('textbox', { name: 'About you' }).fill('Slow runner.');
   await pressButton(page, 'Save');
   await expect(getText(page, '+50 points for completing your profile')).toBeVisible();
-  // A run that crosses midnight earns a second daily bonus.
-  await expect(page.getByTestId('balance')).toHaveText(/^(60|70)$/);
+  await expect(page.getByTestId('balance')).toHaveText('60');
 });
